@@ -1,0 +1,37 @@
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+from fastapi.middleware.gzip import GZipMiddleware
+from pydantic.alias_generators import to_camel
+
+from pathloom.api.error_handlers import ErrorResponse, register_error_handlers
+from pathloom.api.routing import create_root_router
+from pathloom.core.adapters import Adapters
+from pathloom.core.settings import Settings
+
+
+def create_api() -> FastAPI:
+    """Build the routes without settings or adapters, which is enough for the OpenAPI file."""
+    app = FastAPI(
+        title="Pathloom",
+        responses={"4XX": {"model": ErrorResponse, "description": "The request was refused"}},
+        generate_unique_id_function=lambda route: to_camel(route.name),
+        docs_url=None,
+        redoc_url=None,
+    )
+    app.include_router(create_root_router())
+    register_error_handlers(app)
+    return app
+
+
+def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    app = create_api()
+    app.state.settings = settings
+    app.state.adapters = adapters
+    app.add_middleware(GZipMiddleware, compresslevel=4)
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origins=settings.browser_origins,
+        allow_methods=["*"],
+        allow_headers=["*"],
+    )
+    return app

@@ -1,0 +1,55 @@
+"""Reading CSV files as spreadsheets save them, and writing ones that they open safely."""
+
+import csv
+import io
+from collections.abc import Iterable, Sequence
+
+import charset_normalizer
+
+from pathloom.core.errors import InvalidInputError
+
+DELIMITERS = (",", ";", "\t")
+FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r")
+HEADER_SEARCH_ROW_COUNT = 20
+
+
+class UnreadableFileError(InvalidInputError):
+    code = "unreadable_file"
+
+
+def decode_text_file(content: bytes) -> str:
+    match = charset_normalizer.from_bytes(
+        content, cp_isolation=["utf_8", "utf_16", "cp1252"]
+    ).best()
+    if match is None or "\x00" in str(match):
+        raise UnreadableFileError("file is not UTF-8, UTF-16 or Windows-1252 text")
+    return str(match)
+
+
+def read_csv_rows(content: bytes) -> list[list[str]]:
+    """Return every row with trimmed cells. Empty rows stay, so index + 1 is the row number."""
+    text = decode_text_file(content)
+    first_lines = text.splitlines()[:HEADER_SEARCH_ROW_COUNT]
+    # csv.Sniffer fails on a title above the header, so take the delimiter of the most lines.
+    delimiter = max(
+        DELIMITERS,
+        key=lambda option: (sum(option in line for line in first_lines), text.count(option)),
+    )
+    reader = csv.reader(io.StringIO(text, newline=""), delimiter=delimiter, strict=True)
+    try:
+        return [[cell.strip() for cell in row] for row in reader]
+    except csv.Error as error:
+        raise UnreadableFileError(
+            f"line {reader.line_num} is not valid CSV: {error}", line_number=reader.line_num
+        ) from error
+
+
+def write_csv_rows(rows: Iterable[Sequence[object]]) -> str:
+    """Return CSV text with the byte-order mark that Excel needs. Pass numbers as numbers."""
+    output = io.StringIO()
+    csv.writer(output).writerows([_escape_formula(cell) for cell in row] for row in rows)
+    return "\ufeff" + output.getvalue()
+
+
+def _escape_formula(cell: object) -> object:
+    return f"'{cell}" if isinstance(cell, str) and cell.startswith(FORMULA_PREFIXES) else cell

@@ -1,0 +1,75 @@
+"""Keyset pagination: the cost of a page does not depend on its position."""
+
+from base64 import urlsafe_b64decode, urlsafe_b64encode
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass
+from typing import Any, Generic, TypeVar
+
+from pydantic import TypeAdapter
+from pydantic_core import to_json
+from sqlalchemy import Label, Row, Select, SQLColumnExpression, literal, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.sql.expression import Tuple
+
+from pathloom.core.errors import InvalidInputError
+from pathloom.core.schemas import Schema
+
+DEFAULT_PAGE_SIZE = 50
+MAX_PAGE_SIZE = 100
+
+ItemT = TypeVar("ItemT")
+AnyRow = Row[*tuple[Any, ...]]
+AnySelect = Select[*tuple[Any, ...]]
+
+
+@dataclass(frozen=True)
+class PageRequest:
+    cursor: str | None = None
+    limit: int = DEFAULT_PAGE_SIZE
+
+
+class Page(Schema, Generic[ItemT]):
+    items: list[ItemT]
+    next_cursor: str | None
+
+
+async def fetch_page(
+    db_session: AsyncSession,
+    statement: AnySelect,
+    page_request: PageRequest,
+    *,
+    sort_columns: Sequence[SQLColumnExpression[Any]],
+    is_descending: bool = False,
+    build_item: Callable[[AnyRow], ItemT],
+) -> Page[ItemT]:
+    """Return one page of `statement`. `sort_columns` must be non-null and unique together."""
+    sort_keys: list[Label[Any]] = [
+        column.label(f"sort_key_{index}") for index, column in enumerate(sort_columns)
+    ]
+    if page_request.cursor:
+        row_key, cursor_key = tuple_(*sort_columns), _decode_cursor(page_request.cursor, sort_keys)
+        statement = statement.where(row_key < cursor_key if is_descending else row_key > cursor_key)
+    result = await db_session.execute(
+        statement.add_columns(*sort_keys)
+        .order_by(*(key.desc() if is_descending else key.asc() for key in sort_keys))
+        .limit(page_request.limit + 1)
+    )
+    rows = result.all()
+    page_rows = rows[: page_request.limit]
+    next_cursor = None
+    if len(rows) > len(page_rows):
+        next_cursor = urlsafe_b64encode(to_json(page_rows[-1][-len(sort_keys) :])).decode()
+    return Page(items=[build_item(row) for row in page_rows], next_cursor=next_cursor)
+
+
+def _decode_cursor(cursor: str, sort_keys: Sequence[Label[Any]]) -> Tuple:
+    try:
+        values = TypeAdapter(list[object]).validate_json(urlsafe_b64decode(cursor))
+        return tuple_(
+            *(
+                literal(TypeAdapter(key.type.python_type).validate_python(value), key.type)
+                for key, value in zip(sort_keys, values, strict=True)
+            )
+        )
+    except ValueError as error:
+        raise InvalidInputError("cursor is not a nextCursor of this list") from error

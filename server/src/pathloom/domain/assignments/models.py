@@ -1,0 +1,44 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from pathloom.core.models import Base, IdMixin, TenantMixin
+
+
+class Payer(StrEnum):
+    INSTITUTION = "institution"
+    CANDIDATE = "candidate"
+
+
+class EnrollmentMode(StrEnum):
+    SELF_REGISTER = "self_register"
+    MANUAL = "manual"
+
+
+class Assignment(IdMixin, TenantMixin, Base):
+    __tablename__ = "assignments"
+    __table_args__ = (
+        UniqueConstraint("institution_id", "idempotency_key"),
+        CheckConstraint("opens_at < closes_at", name="opens_before_closing"),
+    )
+
+    subscription_id: Mapped[UUID] = mapped_column(ForeignKey("subscriptions.id"))
+    assessment_id: Mapped[UUID] = mapped_column(ForeignKey("assessments.id"))
+    opens_at: Mapped[datetime]
+    closes_at: Mapped[datetime] = mapped_column(index=True)
+    payer: Mapped[Payer]
+    mode: Mapped[EnrollmentMode]
+    idempotency_key: Mapped[str]
+    created_at: Mapped[datetime]
+
+
+class AssignmentGroup(TenantMixin, Base):
+    __tablename__ = "assignment_groups"
+
+    assignment_id: Mapped[UUID] = mapped_column(ForeignKey("assignments.id"), primary_key=True)
+    group_id: Mapped[UUID] = mapped_column(
+        ForeignKey("groups.id", ondelete="CASCADE"), primary_key=True, index=True
+    )

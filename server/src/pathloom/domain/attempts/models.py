@@ -1,0 +1,69 @@
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import BigInteger, ForeignKey, Index, Numeric, SmallInteger, UniqueConstraint
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Mapped, mapped_column
+
+from pathloom.core.models import Base, IdMixin, TenantMixin
+
+
+class AttemptState(StrEnum):
+    INVITED = "invited"
+    PAID = "paid"
+    STARTED = "started"
+    SUBMITTED = "submitted"
+    """Arrived after `closes_at`, and is scored when staff accept it."""
+    SCORED = "scored"
+    EXPIRED = "expired"
+    CANCELLED = "cancelled"
+
+
+OPEN_STATES = (AttemptState.INVITED, AttemptState.PAID, AttemptState.STARTED)
+COMPLETED_STATES = (AttemptState.SUBMITTED, AttemptState.SCORED)
+
+
+class Attempt(IdMixin, TenantMixin, Base):
+    __tablename__ = "attempts"
+    __table_args__ = (
+        UniqueConstraint("assignment_id", "candidate_id"),
+        Index(None, "institution_id", "state", "assessment_id"),
+    )
+
+    assignment_id: Mapped[UUID] = mapped_column(ForeignKey("assignments.id"))
+    assessment_id: Mapped[UUID] = mapped_column(ForeignKey("assessments.id"))
+    candidate_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id"), index=True)
+    state: Mapped[AttemptState]
+    retail_price: Mapped[int | None] = mapped_column(BigInteger)
+    """What the candidate pays, fixed at creation. None when they owe nothing."""
+    wholesale_owed: Mapped[int] = mapped_column(BigInteger, default=0)
+    """Zero when a seat or a subscription has covered the wholesale cost."""
+    holds_seat: Mapped[bool] = mapped_column(default=False)
+    extra_time_min: Mapped[int] = mapped_column(default=0)
+    is_synced_late: Mapped[bool] = mapped_column(default=False)
+    has_identical_answers: Mapped[bool] = mapped_column(default=False)
+    total_score: Mapped[Decimal | None] = mapped_column(Numeric(10, 4))
+    """The mean of the scale scores."""
+    created_at: Mapped[datetime]
+    paid_at: Mapped[datetime | None]
+    started_at: Mapped[datetime | None]
+    submitted_at: Mapped[datetime | None]
+
+
+class Answer(TenantMixin, Base):
+    __tablename__ = "answers"
+
+    attempt_id: Mapped[UUID] = mapped_column(ForeignKey("attempts.id"), primary_key=True)
+    item_id: Mapped[UUID] = mapped_column(ForeignKey("items.id"), primary_key=True)
+    option_indexes: Mapped[list[int]] = mapped_column(ARRAY(SmallInteger))
+    revision: Mapped[int] = mapped_column(BigInteger)
+
+
+class ScaleScore(TenantMixin, Base):
+    __tablename__ = "scale_scores"
+
+    attempt_id: Mapped[UUID] = mapped_column(ForeignKey("attempts.id"), primary_key=True)
+    scale_key: Mapped[str] = mapped_column(primary_key=True)
+    score: Mapped[Decimal] = mapped_column(Numeric(10, 4))

@@ -1,0 +1,75 @@
+"""Renders a notification as a mail with text and HTML parts."""
+
+from dataclasses import dataclass
+from email.headerregistry import Address
+from email.message import EmailMessage
+from email.utils import make_msgid
+
+from jinja2 import Environment, PackageLoader, select_autoescape
+
+from pathloom.core.settings import Settings
+from pathloom.domain.institutions.models import Institution
+from pathloom.domain.memberships.models import Membership
+from pathloom.domain.notifications.models import Notification
+from pathloom.domain.users.models import User
+
+APP_LINK_PREFIX = "pathloom://"
+TEMPLATES = Environment(
+    loader=PackageLoader("pathloom.domain.delivery"),
+    autoescape=select_autoescape(),
+    trim_blocks=True,
+)
+
+
+@dataclass(frozen=True)
+class MailBrand:
+    name: str
+    color: str
+    logo_url: str | None
+
+
+PLATFORM_BRAND = MailBrand(name="Pathloom", color="#047857", logo_url=None)
+
+
+def build_mail_brand(settings: Settings, institution: Institution | None) -> MailBrand:
+    if institution is None:
+        return PLATFORM_BRAND
+    logo_url = institution.logo_url and settings.public_url + institution.logo_url
+    return MailBrand(institution.name, institution.primary_color, logo_url)
+
+
+def render_mail(
+    notification: Notification,
+    *,
+    recipient: Membership | User,
+    brand: MailBrand,
+    sender_address: str,
+    code: str | None,
+) -> EmailMessage:
+    is_invitation = code and isinstance(recipient, Membership)
+    link_path = f"invite/{code}" if is_invitation else notification.link_path
+    context = {
+        "brand": brand,
+        "recipient_name": recipient.full_name,
+        "title": notification.title,
+        "body": notification.body,
+        "code": code,
+        "link_url": link_path and APP_LINK_PREFIX + link_path,
+    }
+    sender = _build_address(brand.name, sender_address)
+    message = EmailMessage()
+    message["From"] = sender
+    message["To"] = _build_address(recipient.full_name, recipient.email)
+    message["Subject"] = " ".join(notification.title.split())
+    message["Date"] = notification.created_at
+    message["Message-ID"] = make_msgid(domain=sender.domain)
+    message.set_content(TEMPLATES.get_template("notification.txt").render(context))
+    message.add_alternative(TEMPLATES.get_template("notification.html").render(context), "html")
+    if notification.calendar_file:
+        message.add_attachment(notification.calendar_file, "calendar", filename="session.ics")
+    return message
+
+
+def _build_address(display_name: str, email: str) -> Address:
+    username, _, domain = email.rpartition("@")
+    return Address(display_name, username, domain)

@@ -1,0 +1,69 @@
+"""Which groups and candidates a principal may see: an admin all, a manager their subtrees."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, select, true
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
+
+from pathloom.core.errors import NotFoundError
+from pathloom.domain.access.principal import Principal
+from pathloom.domain.access.roles import Role
+from pathloom.domain.groups.models import Group, GroupCandidate, GroupManager
+
+GroupIds = Collection[UUID] | Select[UUID]
+
+
+def select_subtree_ids(root_ids: GroupIds) -> Select[UUID]:
+    """Select `root_ids` and the IDs of their descendants."""
+    roots = select(Group.id).where(Group.id.in_(root_ids)).cte(recursive=True)
+    subtree = roots.union(select(Group.id).join(roots, Group.parent_id == roots.c.id))
+    return select(subtree.c.id)
+
+
+def select_candidate_ids(group_ids: GroupIds) -> Select[UUID]:
+    """Select the candidates directly in `group_ids`, for use with `IN`. IDs may repeat."""
+    return (
+        select(GroupCandidate.candidate_id)
+        .where(GroupCandidate.group_id.in_(group_ids))
+        .correlate(None)
+    )
+
+
+def select_visible_group_ids(principal: Principal) -> Select[UUID]:
+    if principal.role is Role.ADMIN:
+        return (
+            select(Group.id).where(Group.institution_id == principal.institution_id).correlate(None)
+        )
+    return select_subtree_ids(
+        select(GroupManager.group_id).where(GroupManager.manager_id == principal.membership_id)
+    )
+
+
+def build_scope_filter(
+    principal: Principal, candidate_id: InstrumentedAttribute[UUID]
+) -> ColumnElement[bool]:
+    """Limit `candidate_id` to a manager's scope. The caller still filters by institution."""
+    if principal.role is Role.ADMIN:
+        return true()
+    return candidate_id.in_(select_candidate_ids(select_visible_group_ids(principal)))
+
+
+async def get_visible_group(
+    db_session: AsyncSession, principal: Principal, group_id: UUID
+) -> Group:
+    group = await db_session.scalar(
+        select(Group).where(Group.id == group_id, Group.id.in_(select_visible_group_ids(principal)))
+    )
+    if group is None:
+        raise NotFoundError(f"group {group_id} does not exist")
+    return group
+
+
+async def require_visible_groups(
+    db_session: AsyncSession, principal: Principal, group_ids: Collection[UUID]
+) -> None:
+    visible_ids = await db_session.scalars(select_visible_group_ids(principal))
+    if missing_ids := set(group_ids).difference(visible_ids):
+        raise NotFoundError(f"group {min(missing_ids)} does not exist")

@@ -1,0 +1,40 @@
+from datetime import datetime
+from enum import StrEnum
+
+from sqlalchemy import String
+from sqlalchemy.orm import Mapped, mapped_column
+
+from pathloom.core.models import Base, IdMixin
+from pathloom.domain.access.roles import InstitutionStatus
+
+
+class InstitutionType(StrEnum):
+    SCHOOL = "school"
+    CORPORATE = "corporate"
+    GOVERNMENT = "government"
+    TRAINING = "training"
+    CONSULTING = "consulting"
+    INDIVIDUAL = "individual"
+
+
+class Institution(IdMixin, Base):
+    __tablename__ = "institutions"
+
+    name: Mapped[str]
+    type: Mapped[InstitutionType]
+    country: Mapped[str] = mapped_column(String(2))
+    currency: Mapped[str] = mapped_column(String(3))
+    time_zone: Mapped[str]
+    primary_color: Mapped[str] = mapped_column(String(7))
+    secondary_color: Mapped[str] = mapped_column(String(7))
+    logo_png: Mapped[bytes | None] = mapped_column(deferred=True)
+    logo_digest: Mapped[str | None]
+    code: Mapped[str] = mapped_column(unique=True)
+    allows_self_registration: Mapped[bool] = mapped_column(default=False)
+    status: Mapped[InstitutionStatus]
+    created_at: Mapped[datetime]
+
+    @property
+    def logo_url(self) -> str | None:
+        """The logo's path on the API. It changes with the image, so clients can cache it."""
+        return f"/logos/{self.id}/{self.logo_digest}" if self.logo_digest else None

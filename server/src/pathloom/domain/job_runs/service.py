@@ -1,0 +1,26 @@
+from datetime import datetime, timedelta
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pathloom.domain.job_runs.models import JobRun
+
+
+async def record_job_run(
+    db_session: AsyncSession,
+    job_name: str,
+    *,
+    interval: timedelta,
+    is_successful: bool,
+    current_time: datetime,
+) -> None:
+    values = {
+        "interval_seconds": int(interval.total_seconds()),
+        "finished_at": current_time,
+        "is_successful": is_successful,
+    }
+    await db_session.execute(
+        insert(JobRun)
+        .values(job_name=job_name, **values)
+        .on_conflict_do_update(index_elements=[JobRun.job_name], set_=values)
+    )

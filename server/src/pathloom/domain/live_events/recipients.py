@@ -1,0 +1,76 @@
+"""Decides who receives live events when they are sent, so a revocation reaches open sockets."""
+
+from collections import defaultdict
+from collections.abc import Collection
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pathloom.core.events import LiveEvent, MemberEvent, ProgressEvent
+from pathloom.core.queries import match_any
+from pathloom.domain.access.principal import Principal
+from pathloom.domain.access.roles import Role
+from pathloom.domain.auth.principals import load_principals_across_tenants
+from pathloom.domain.groups.scope import build_scope_filter
+from pathloom.domain.memberships.models import Membership
+
+# Maps an event name and its assignment ID to the login session IDs that receive it.
+Recipients = dict[tuple[str, UUID | None], set[UUID]]
+
+
+async def find_recipients(
+    db_session: AsyncSession, events: Collection[LiveEvent], current_time: datetime
+) -> Recipients:
+    member_events = [event for event in events if isinstance(event, MemberEvent)]
+    progress_events = [event for event in events if isinstance(event, ProgressEvent)]
+    return {
+        **await _find_member_recipients(db_session, member_events, current_time),
+        **await _find_progress_recipients(db_session, progress_events, current_time),
+    }
+
+
+async def _find_member_recipients(
+    db_session: AsyncSession, events: list[MemberEvent], current_time: datetime
+) -> Recipients:
+    names_by_membership_id: dict[UUID, set[str]] = defaultdict(set)
+    for event in events:
+        for membership_id in event.membership_ids:
+            names_by_membership_id[membership_id].add(event.name)
+    is_addressed = match_any(Membership.id, names_by_membership_id)
+    recipients: Recipients = defaultdict(set)
+    for principal in await load_principals_across_tenants(db_session, is_addressed, current_time):
+        for name in names_by_membership_id[principal.membership_id]:
+            recipients[name, None].add(principal.login_session_id)
+    return recipients
+
+
+async def _find_progress_recipients(
+    db_session: AsyncSession, events: list[ProgressEvent], current_time: datetime
+) -> Recipients:
+    is_watcher = Membership.role.in_([Role.ADMIN, Role.GROUP_MANAGER]) & match_any(
+        Membership.institution_id, {event.institution_id for event in events}
+    )
+    recipients: Recipients = defaultdict(set)
+    for principal in await load_principals_across_tenants(db_session, is_watcher, current_time):
+        for event in await _filter_visible_events(db_session, principal, events):
+            recipients[event.name, event.assignment_id].add(principal.login_session_id)
+    return recipients
+
+
+async def _filter_visible_events(
+    db_session: AsyncSession, principal: Principal, events: list[ProgressEvent]
+) -> list[ProgressEvent]:
+    own_events = [event for event in events if event.institution_id == principal.institution_id]
+    if principal.role is Role.ADMIN:
+        return own_events
+    visible_ids = set(
+        await db_session.scalars(
+            select(Membership.id).where(
+                match_any(Membership.id, {event.candidate_id for event in own_events}),
+                build_scope_filter(principal, Membership.id),
+            )
+        )
+    )
+    return [event for event in own_events if event.candidate_id in visible_ids]

@@ -1,0 +1,116 @@
+"""Records notifications in the transaction of their cause. The delivery job mails them."""
+
+from collections.abc import Sequence
+from dataclasses import asdict, dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, func, insert, literal, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pathloom.core.events import MemberEvent, queue_event
+from pathloom.core.queries import match_any
+from pathloom.domain.access.roles import Role
+from pathloom.domain.memberships.models import CURRENT_STATUSES, Membership, MembershipStatus
+from pathloom.domain.notifications.models import (
+    DeliveryStatus,
+    Notification,
+    NotificationChannel,
+    NotificationKind,
+)
+from pathloom.domain.users.models import User
+
+
+@dataclass(frozen=True)
+class NotificationContent:
+    """Plain text in the recipient's words. It must never contain a score.
+
+    The delivery job adds a fresh code to the mail of EMAIL_CONFIRMATION and PASSWORD_RESET, and
+    an invitation code to any mail for a membership that is still invited.
+    """
+
+    kind: NotificationKind
+    title: str
+    body: str
+    link_path: str | None = None
+    """The deep link of the screen to open, without the scheme: "results/<attempt ID>"."""
+    channel: NotificationChannel = NotificationChannel.EMAIL
+    calendar_file: str | None = None
+
+
+async def notify_members(
+    db_session: AsyncSession,
+    membership_ids: Sequence[UUID],
+    content: NotificationContent,
+    current_time: datetime,
+) -> None:
+    await _notify_matching_members(
+        db_session, match_any(Membership.id, membership_ids), content, current_time
+    )
+
+
+async def notify_admins(
+    db_session: AsyncSession,
+    institution_id: UUID,
+    content: NotificationContent,
+    current_time: datetime,
+) -> None:
+    is_active_admin = (
+        (Membership.institution_id == institution_id)
+        & (Membership.role == Role.ADMIN)
+        & (Membership.status == MembershipStatus.ACTIVE)
+    )
+    await _notify_matching_members(db_session, is_active_admin, content, current_time)
+
+
+async def notify_user(
+    db_session: AsyncSession,
+    user_id: UUID,
+    content: NotificationContent,
+    current_time: datetime,
+    *,
+    brand_institution_id: UUID | None = None,
+) -> None:
+    values = build_notification_values(content, current_time)
+    db_session.add(Notification(user_id=user_id, institution_id=brand_institution_id, **values))
+    await db_session.flush()
+
+
+async def notify_operators(
+    db_session: AsyncSession, content: NotificationContent, current_time: datetime
+) -> None:
+    for user_id in await db_session.scalars(select(User.id).where(User.is_operator)):
+        await notify_user(db_session, user_id, content, current_time)
+
+
+def build_notification_values(
+    content: NotificationContent, current_time: datetime
+) -> dict[str, object]:
+    is_mailed = content.channel is NotificationChannel.EMAIL
+    return asdict(content) | {
+        "status": DeliveryStatus.PENDING if is_mailed else DeliveryStatus.SENT,
+        "deliver_after": current_time,
+        "created_at": current_time,
+    }
+
+
+async def _notify_matching_members(
+    db_session: AsyncSession,
+    member_filter: ColumnElement[bool],
+    content: NotificationContent,
+    current_time: datetime,
+) -> None:
+    values = build_notification_values(content, current_time)
+    columns = Notification.__table__.c
+    rows = select(
+        func.gen_random_uuid(),
+        Membership.institution_id,
+        Membership.id,
+        *(literal(value, columns[name].type) for name, value in values.items()),
+    ).where(member_filter, Membership.status.in_(CURRENT_STATUSES))
+    membership_ids = await db_session.scalars(
+        insert(Notification)
+        .from_select(["id", "institution_id", "membership_id", *values], rows)
+        .returning(columns.membership_id)
+    )
+    queue_event(db_session, MemberEvent("notification.created", tuple(membership_ids)))

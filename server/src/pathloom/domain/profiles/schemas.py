@@ -1,0 +1,22 @@
+from datetime import datetime
+from uuid import UUID
+
+from pathloom.core.schemas import Schema
+from pathloom.domain.access.roles import Role
+from pathloom.domain.institutions.schemas import InstitutionSummary
+
+
+class UserProfile(Schema):
+    id: UUID
+    email: str
+    full_name: str
+    phone: str | None
+    mfa_enabled: bool
+    deletion_requested_at: datetime | None
+
+
+class Identity(Schema):
+    user: UserProfile
+    role: Role | None
+    membership_id: UUID | None
+    institution: InstitutionSummary | None

@@ -1,0 +1,47 @@
+from collections.abc import Awaitable, Callable
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pathloom.core.adapters import Adapters
+from pathloom.core.database import open_transaction
+from pathloom.core.settings import Settings
+from pathloom.domain.job_runs.service import record_job_run
+
+JobFunction = Callable[[Settings, Adapters], Awaitable[None]]
+
+
+@dataclass(frozen=True)
+class Job:
+    """Periodic work. `function` must be safe to repeat and to run concurrently with itself."""
+
+    name: str
+    interval: timedelta
+    function: JobFunction
+
+
+def wrap_in_transaction(
+    service: Callable[[AsyncSession, datetime], Awaitable[object]],
+) -> JobFunction:
+    async def run_service(_settings: Settings, adapters: Adapters) -> None:
+        async with open_transaction(adapters.engine, adapters.event_publisher) as db_session:
+            await service(db_session, adapters.clock.get_current_time())
+
+    return run_service
+
+
+async def run_job(job: Job, settings: Settings, adapters: Adapters) -> None:
+    is_successful = False
+    try:
+        await job.function(settings, adapters)
+        is_successful = True
+    finally:
+        async with open_transaction(adapters.engine, adapters.event_publisher) as db_session:
+            await record_job_run(
+                db_session,
+                job.name,
+                interval=job.interval,
+                is_successful=is_successful,
+                current_time=adapters.clock.get_current_time(),
+            )

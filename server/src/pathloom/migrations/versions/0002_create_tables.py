@@ -1,0 +1,680 @@
+"""Create tables"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "assessments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(collation="und-x-icu"), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("category", sa.Text(), nullable=False),
+        sa.Column("item_prompt", sa.Text(), nullable=False),
+        sa.Column("duration_min", sa.Integer(), nullable=False),
+        sa.Column("item_count", sa.Integer(), nullable=False),
+        sa.Column("is_timed", sa.Boolean(), nullable=False),
+        sa.Column("has_total_score", sa.Boolean(), nullable=False),
+        sa.Column("wholesale_cost", sa.BigInteger(), nullable=False),
+        sa.Column("yearly_price", sa.BigInteger(), nullable=True),
+        sa.Column("currency", sa.String(length=3), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft", "active", "inactive", name="assessmentstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_assessments")),
+    )
+    op.create_table(
+        "currency_settings",
+        sa.Column("currency", sa.String(length=3), nullable=False),
+        sa.Column("units_per_usd", sa.Numeric(precision=18, scale=8), nullable=False),
+        sa.Column("mobile_money_instructions", sa.Text(), nullable=True),
+        sa.Column("bank_instructions", sa.Text(), nullable=True),
+        sa.Column("card_payment_url", sa.Text(), nullable=True),
+        sa.CheckConstraint(
+            "num_nonnulls(mobile_money_instructions, bank_instructions, card_payment_url) > 0",
+            name=op.f("ck_currency_settings_has_instructions"),
+        ),
+        sa.CheckConstraint("units_per_usd > 0", name=op.f("ck_currency_settings_rate_is_positive")),
+        sa.PrimaryKeyConstraint("currency", name=op.f("pk_currency_settings")),
+    )
+    op.create_table(
+        "institutions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "school",
+                "corporate",
+                "government",
+                "training",
+                "consulting",
+                "individual",
+                name="institutiontype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("country", sa.String(length=2), nullable=False),
+        sa.Column("currency", sa.String(length=3), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("primary_color", sa.String(length=7), nullable=False),
+        sa.Column("secondary_color", sa.String(length=7), nullable=False),
+        sa.Column("logo_png", sa.LargeBinary(), nullable=True),
+        sa.Column("logo_digest", sa.Text(), nullable=True),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("allows_self_registration", sa.Boolean(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "active",
+                "suspended",
+                name="institutionstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_institutions")),
+        sa.UniqueConstraint("code", name=op.f("uq_institutions_code")),
+    )
+    op.create_table(
+        "job_runs",
+        sa.Column("job_name", sa.Text(), nullable=False),
+        sa.Column("interval_seconds", sa.Integer(), nullable=False),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_successful", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("job_name", name=op.f("pk_job_runs")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("full_name", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("is_operator", sa.Boolean(), nullable=False),
+        sa.Column("email_confirmed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("encrypted_totp_secret", sa.Text(), nullable=True),
+        sa.Column("mfa_enabled", sa.Boolean(), nullable=False),
+        sa.Column("deletion_requested_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("anonymized_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("institution_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "staff_invited",
+                "invitation_revoked",
+                "role_changed",
+                "scope_changed",
+                "member_deactivated",
+                "member_reactivated",
+                "mfa_reset",
+                "password_reset",
+                "attempt_restarted",
+                "price_changed",
+                "payment_confirmed",
+                "payment_refunded",
+                "withdrawal_requested",
+                "withdrawal_approved",
+                "withdrawal_paid",
+                "withdrawal_rejected",
+                "results_exported",
+                "ledger_exported",
+                name="auditaction",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject_id", sa.Uuid(), nullable=True),
+        sa.Column("details", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_user_id"], ["users.id"], name=op.f("fk_audit_entries_actor_user_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["institution_id"], ["institutions.id"], name=op.f("fk_audit_entries_institution_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(
+        op.f("ix_audit_entries_institution_id_created_at_id"),
+        "audit_entries",
+        ["institution_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "groups",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("institution_id", sa.Uuid(), nullable=False),
+        sa.Column("parent_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(collation="und-x-icu"), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "class",
+                "campus",
+                "department",
+                "other",
+                name="groupkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("depth", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "(parent_id IS NULL) = (depth = 1)", name=op.f("ck_groups_root_has_depth_one")
+        ),
+        sa.CheckConstraint("depth BETWEEN 1 AND 5", name=op.f("ck_groups_depth_in_range")),
+        sa.ForeignKeyConstraint(
+            ["institution_id"], ["institutions.id"], name=op.f("fk_groups_institution_id")
+        ),
+        sa.ForeignKeyConstraint(["parent_id"], ["groups.id"], name=op.f("fk_groups_parent_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_groups")),
+    )
+    op.create_index(op.f("ix_groups_institution_id"), "groups", ["institution_id"], unique=False)
+    op.create_index(op.f("ix_groups_parent_id"), "groups", ["parent_id"], unique=False)
+    op.create_table(
+        "items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("assessment_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("likert5", "single", "multi", name="itemtype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("scale_key", sa.Text(), nullable=False),
+        sa.Column("is_reversed", sa.Boolean(), nullable=False),
+        sa.Column("options", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["assessment_id"],
+            ["assessments.id"],
+            name=op.f("fk_items_assessment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_items")),
+        sa.UniqueConstraint(
+            "assessment_id", "position", name=op.f("uq_items_assessment_id_position")
+        ),
+    )
+    op.create_table(
+        "memberships",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("institution_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "admin",
+                "group_manager",
+                "mentor",
+                "candidate",
+                "operator",
+                name="role",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "invited",
+                "active",
+                "deactivated",
+                "anonymized",
+                name="membershipstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("full_name", sa.Text(collation="und-x-icu"), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("role <> 'operator'", name=op.f("ck_memberships_role_is_not_operator")),
+        sa.CheckConstraint(
+            "status <> 'active' OR user_id IS NOT NULL", name=op.f("ck_memberships_active_has_user")
+        ),
+        sa.ForeignKeyConstraint(
+            ["institution_id"], ["institutions.id"], name=op.f("fk_memberships_institution_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_memberships_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_memberships")),
+        sa.UniqueConstraint(
+            "institution_id", "email", "role", name=op.f("uq_memberships_institution_id_email_role")
+        ),
+    )
+    op.create_index(op.f("ix_memberships_email"), "memberships", ["email"], unique=False)
+    op.create_index(
+        op.f("ix_memberships_institution_id_role_full_name_id"),
+        "memberships",
+        ["institution_id", "role", "full_name", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
+    op.create_table(
+        "scales",
+        sa.Column("assessment_id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("min_score", sa.Integer(), nullable=False),
+        sa.Column("max_score", sa.Integer(), nullable=False),
+        sa.Column("recommendations", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["assessment_id"],
+            ["assessments.id"],
+            name=op.f("fk_scales_assessment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("assessment_id", "key", name=op.f("pk_scales")),
+    )
+    op.create_table(
+        "subscriptions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("institution_id", sa.Uuid(), nullable=False),
+        sa.Column("assessment_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "pricing_model",
+            sa.Enum(
+                "per_test",
+                "bulk",
+                "subscription",
+                name="pricingmodel",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("retail_price", sa.BigInteger(), nullable=False),
+        sa.Column("seats_remaining", sa.Integer(), nullable=False),
+        sa.Column("subscription_end", sa.Date(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "seats_remaining >= 0", name=op.f("ck_subscriptions_seats_not_negative")
+        ),
+        sa.ForeignKeyConstraint(
+            ["assessment_id"], ["assessments.id"], name=op.f("fk_subscriptions_assessment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["institution_id"], ["institutions.id"], name=op.f("fk_subscriptions_institution_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_subscriptions")),
+        sa.UniqueConstraint(
+            "institution_id",
+            "assessment_id",
+            name=op.f("uq_subscriptions_institution_id_assessment_id"),
+        ),
+    )
+    op.create_table(
+        "assignments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("institution_id", sa.Uuid(), nullable=False),
+        sa.Column("subscription_id", sa.Uuid(), nullable=False),
+        sa.Column("assessment_id", sa.Uuid(), nullable=False),
+        sa.Column("opens_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closes_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "payer",
+            sa.Enum("institution", "candidate", name="payer", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "mode",
+            sa.Enum("self_register", "manual", name="enrollmentmode", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("idempotency_key", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "opens_at < closes_at", name=op.f("ck_assignments_opens_before_closing")
+        ),
+        sa.ForeignKeyConstraint(
+            ["assessment_id"], ["assessments.id"], name=op.f("fk_assignments_assessment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["institution_id"], ["institutions.id"], name=op.f("fk_assignments_institution_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["subscription_id"], ["subscriptions.id"], name=op.f("fk_assignments_subscription_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_assignments")),
+        sa.UniqueConstraint(
+            "institution_id",
+            "idempotency_key",
+            name=op.f("uq_assignments_institution_id_idempotency_key"),
+        ),
+    )
+    op.create_index(op.f("ix_assignments_closes_at"), "assignments", ["closes_at"], unique=False)
+    op.create_table(
+        "group_candidates",
+        sa.Column("institution_id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("candidate_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["candidate_id"],
+            ["memberships.id"],
+            name=op.f("fk_group_candidates_candidate_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_group_candidates_group_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["institution_id"], ["institutions.id"], name=op.f("fk_group_candidates_institution_id")
+        ),
+        sa.PrimaryKeyConstraint("group_id", "candidate_id", name=op.f("pk_group_candidates")),
+    )
+    op.create_index(
+        op.f("ix_group_candidates_candidate_id"), "group_candidates", ["candidate_id"], unique=False
+    )
+    op.create_table(
+        "group_managers",
+        sa.Column("institution_id", sa.Uuid(), nullable=False),
+        sa.Column("manager_id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_group_managers_group_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["institution_id"], ["institutions.id"], name=op.f("fk_group_managers_institution_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["manager_id"],
+            ["memberships.id"],
+            name=op.f("fk_group_managers_manager_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("manager_id", "group_id", name=op.f("pk_group_managers")),
+    )
+    op.create_table(
+        "login_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("membership_id", sa.Uuid(), nullable=True),
+        sa.Column("is_mfa_verified", sa.Boolean(), nullable=False),
+        sa.Column("refresh_generation", sa.Integer(), nullable=False),
+        sa.Column("idle_expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["membership_id"], ["memberships.id"], name=op.f("fk_login_sessions_membership_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_login_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_login_sessions")),
+    )
+    op.create_index(
+        op.f("ix_login_sessions_membership_id"), "login_sessions", ["membership_id"], unique=False
+    )
+    op.create_index(op.f("ix_login_sessions_user_id"), "login_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "mailed_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "invitation",
+                "email_confirmation",
+                "password_reset",
+                name="codepurpose",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("membership_id", sa.Uuid(), nullable=True),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["membership_id"],
+            ["memberships.id"],
+            name=op.f("fk_mailed_codes_membership_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_mailed_codes_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_mailed_codes")),
+    )
+    op.create_index(op.f("ix_mailed_codes_code_hash"), "mailed_codes", ["code_hash"], unique=False)
+    op.create_index(
+        op.f("ix_mailed_codes_membership_id"), "mailed_codes", ["membership_id"], unique=False
+    )
+    op.create_index(op.f("ix_mailed_codes_user_id"), "mailed_codes", ["user_id"], unique=False)
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("institution_id", sa.Uuid(), nullable=True),
+        sa.Column("membership_id", sa.Uuid(), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "invite",
+                "reminder",
+                "result",
+                "late_submission",
+                "payment",
+                "payout",
+                "mentoring",
+                "support",
+                "account",
+                "email_confirmation",
+                "password_reset",
+                name="notificationkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "channel",
+            sa.Enum("email", "push", name="notificationchannel", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("link_path", sa.Text(), nullable=True),
+        sa.Column("calendar_file", sa.Text(), nullable=True),
+        sa.Column("reminder_date", sa.Date(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "sent",
+                "failed",
+                "dropped",
+                name="deliverystatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("deliver_after", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("failure_reason", sa.Text(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(membership_id IS NULL) <> (user_id IS NULL)",
+            name=op.f("ck_notifications_one_recipient"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["institution_id"], ["institutions.id"], name=op.f("fk_notifications_institution_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["membership_id"],
+            ["memberships.id"],
+            name=op.f("fk_notifications_membership_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_membership_id_created_at"),
+        "notifications",
+        ["membership_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notifications_status_deliver_after"),
+        "notifications",
+        ["status", "deliver_after"],
+        unique=False,
+        postgresql_where=sa.text("status <> 'sent'"),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id"),
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("user_id IS NOT NULL"),
+    )
+    op.create_index(
+        "uq_notifications_daily_reminder",
+        "notifications",
+        ["membership_id", "reminder_date"],
+        unique=True,
+        postgresql_where=sa.text("reminder_date IS NOT NULL"),
+    )
+    op.create_table(
+        "assignment_groups",
+        sa.Column("institution_id", sa.Uuid(), nullable=False),
+        sa.Column("assignment_id", sa.Uuid(), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["assignment_id"], ["assignments.id"], name=op.f("fk_assignment_groups_assignment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["group_id"],
+            ["groups.id"],
+            name=op.f("fk_assignment_groups_group_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["institution_id"],
+            ["institutions.id"],
+            name=op.f("fk_assignment_groups_institution_id"),
+        ),
+        sa.PrimaryKeyConstraint("assignment_id", "group_id", name=op.f("pk_assignment_groups")),
+    )
+    op.create_index(
+        op.f("ix_assignment_groups_group_id"), "assignment_groups", ["group_id"], unique=False
+    )
+    op.create_table(
+        "attempts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("institution_id", sa.Uuid(), nullable=False),
+        sa.Column("assignment_id", sa.Uuid(), nullable=False),
+        sa.Column("assessment_id", sa.Uuid(), nullable=False),
+        sa.Column("candidate_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "invited",
+                "paid",
+                "started",
+                "submitted",
+                "scored",
+                "expired",
+                "cancelled",
+                name="attemptstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("retail_price", sa.BigInteger(), nullable=True),
+        sa.Column("wholesale_owed", sa.BigInteger(), nullable=False),
+        sa.Column("holds_seat", sa.Boolean(), nullable=False),
+        sa.Column("extra_time_min", sa.Integer(), nullable=False),
+        sa.Column("is_synced_late", sa.Boolean(), nullable=False),
+        sa.Column("has_identical_answers", sa.Boolean(), nullable=False),
+        sa.Column("total_score", sa.Numeric(precision=10, scale=4), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["assessment_id"], ["assessments.id"], name=op.f("fk_attempts_assessment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["assignment_id"], ["assignments.id"], name=op.f("fk_attempts_assignment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["candidate_id"], ["memberships.id"], name=op.f("fk_attempts_candidate_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["institution_id"], ["institutions.id"], name=op.f("fk_attempts_institution_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attempts")),
+        sa.UniqueConstraint(
+            "assignment_id", "candidate_id", name=op.f("uq_attempts_assignment_id_candidate_id")
+        ),
+    )
+    op.create_index(op.f("ix_attempts_candidate_id"), "attempts", ["candidate_id"], unique=False)
+    op.create_index(
+        op.f("ix_attempts_institution_id_state_assessment_id"),
+        "attempts",
+        ["institution_id", "state", "assessment_id"],
+        unique=False,
+    )
+    op.create_table(
+        "answers",
+        sa.Column("institution_id", sa.Uuid(), nullable=False),
+        sa.Column("attempt_id", sa.Uuid(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("option_indexes", postgresql.ARRAY(sa.SmallInteger()), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["attempt_id"], ["attempts.id"], name=op.f("fk_answers_attempt_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["institution_id"], ["institutions.id"], name=op.f("fk_answers_institution_id")
+        ),
+        sa.ForeignKeyConstraint(["item_id"], ["items.id"], name=op.f("fk_answers_item_id")),
+        sa.PrimaryKeyConstraint("attempt_id", "item_id", name=op.f("pk_answers")),
+    )
+    op.create_table(
+        "scale_scores",
+        sa.Column("institution_id", sa.Uuid(), nullable=False),
+        sa.Column("attempt_id", sa.Uuid(), nullable=False),
+        sa.Column("scale_key", sa.Text(), nullable=False),
+        sa.Column("score", sa.Numeric(precision=10, scale=4), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["attempt_id"], ["attempts.id"], name=op.f("fk_scale_scores_attempt_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["institution_id"], ["institutions.id"], name=op.f("fk_scale_scores_institution_id")
+        ),
+        sa.PrimaryKeyConstraint("attempt_id", "scale_key", name=op.f("pk_scale_scores")),
+    )
