@@ -6,15 +6,11 @@ from collections.abc import Iterable, Sequence
 
 import charset_normalizer
 
-from pathloom.core.errors import InvalidInputError
+from pathloom.core.errors import UnreadableFileError
 
 DELIMITERS = (",", ";", "\t")
 FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r")
 HEADER_SEARCH_ROW_COUNT = 20
-
-
-class UnreadableFileError(InvalidInputError):
-    code = "unreadable_file"
 
 
 def decode_text_file(content: bytes) -> str:

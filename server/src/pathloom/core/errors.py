@@ -51,6 +51,10 @@ class InvalidInputError(DomainError):
     status_code = 422
 
 
+class UnreadableFileError(InvalidInputError):
+    code = "unreadable_file"
+
+
 class RateLimitedError(DomainError):
     code = "rate_limited"
     status_code = 429
