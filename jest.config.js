@@ -1,0 +1,14 @@
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-worklets/jest/resolver',
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  globalSetup: '<rootDir>/test/server/globalSetup.ts',
+  globalTeardown: '<rootDir>/test/server/globalTeardown.ts',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  moduleNameMapper: { '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src' },
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native|@react-navigation|@gorhom|@shopify|@notifee|standard-navigation|otpauth))',
+  ],
+  testTimeout: 120_000,
+};

@@ -1,0 +1,42 @@
+import { isAxiosError } from 'axios';
+
+import type { ErrorCode, Schemas } from './types';
+
+/** The server refused the request, so repeating it unchanged gives the same answer. */
+export class ApiError extends Error {
+  readonly status: number;
+  readonly code: ErrorCode;
+  readonly details: Record<string, unknown>;
+
+  constructor(status: number, body: Schemas['ErrorResponse']) {
+    super(body.message);
+    this.status = status;
+    this.code = body.code;
+    this.details = body.details;
+  }
+}
+
+/** No answer of the API arrived: the request may or may not have taken effect. */
+export class NetworkError extends Error {
+  /** Set when a proxy or a failing server answered. */
+  readonly status: number | undefined;
+
+  constructor(message: string, status?: number) {
+    super(message);
+    this.status = status;
+  }
+}
+
+export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): error is ApiError {
+  return error instanceof ApiError && codes.includes(error.code);
+}
+
+export function convertAxiosError(error: unknown): unknown {
+  if (!isAxiosError<Schemas['ErrorResponse'] | undefined>(error)) {
+    return error;
+  }
+  const { response } = error;
+  return response?.data?.code && response.status < 500
+    ? new ApiError(response.status, response.data)
+    : new NetworkError(error.message, response?.status);
+}

@@ -1,0 +1,49 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+import BlobUtil from 'react-native-blob-util';
+import { generatePDF } from 'react-native-html-to-pdf';
+import Share from 'react-native-share';
+
+import { createFileName } from '@/utils/fileNames';
+
+import type { Sharing } from '../types';
+
+const SHARE_DIRECTORY = `${BlobUtil.fs.dirs.CacheDir}/shared`;
+const MIME_TYPES = { csv: 'text/csv', json: 'application/json', pdf: 'application/pdf' };
+const A4_POINTS = { width: 595, height: 842 };
+
+async function deleteSharedFiles(): Promise<void> {
+  if (await BlobUtil.fs.exists(SHARE_DIRECTORY)) {
+    await BlobUtil.fs.unlink(SHARE_DIRECTORY);
+  }
+}
+
+async function shareFile(
+  baseName: string,
+  format: keyof typeof MIME_TYPES,
+  writeFile: (path: string) => Promise<unknown>,
+): Promise<void> {
+  await deleteSharedFiles();
+  await BlobUtil.fs.mkdir(SHARE_DIRECTORY);
+  const path = `${SHARE_DIRECTORY}/${createFileName(baseName, format)}`;
+  await writeFile(path);
+  await Share.open({
+    url: encodeURI(`file://${path}`),
+    type: MIME_TYPES[format],
+    failOnCancel: false,
+  });
+}
+
+export const sharing: Sharing = {
+  deleteSharedFiles,
+  copyText: text => Clipboard.setString(text),
+  async shareText(message) {
+    await Share.open({ message, failOnCancel: false });
+  },
+  shareTextFile: ({ baseName, format, content }) =>
+    shareFile(baseName, format, path => BlobUtil.fs.writeFile(path, content, 'utf8')),
+  sharePdf: ({ baseName, html }) =>
+    shareFile(baseName, 'pdf', async path => {
+      const { filePath } = await generatePDF({ html, ...A4_POINTS, shouldPrintBackgrounds: true });
+      await BlobUtil.fs.mv(filePath, path);
+    }),
+};

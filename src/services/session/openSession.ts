@@ -1,0 +1,105 @@
+import { persistQueryClient } from '@tanstack/react-query-persist-client';
+
+import { type ApiClient, createApiClient } from '@/api/client';
+import { CACHE_LIFETIME_MS, createQueryClient } from '@/api/queryClient';
+import type { Identity } from '@/api/types';
+import type { Session, SessionEndReason } from '@/store/sessionStore';
+
+import type { Clock } from '../types';
+import type { SessionRecord, SessionStorage } from './sessionStorage';
+import { createTokenManager, type Tokens } from './tokenManager';
+
+const ACTIVITY_REPORT_INTERVAL_MS = 60_000;
+const ACTIVITY_SAVE_INTERVAL_MS = 1_000;
+
+export interface OpenSession extends Session {
+  /** Ends the session if its idle timeout has passed, and returns whether it has. */
+  checkIdleTimeout(): boolean;
+  recordActivity(): void;
+  saveIdentity(identity: Identity): void;
+  close(): Promise<void>;
+}
+
+interface SessionOptions {
+  apiUrl: string;
+  publicApi: ApiClient;
+  clock: Clock;
+  sessionStorage: SessionStorage;
+  record: SessionRecord;
+  tokens: Tokens;
+  onEnd(reason: SessionEndReason): void;
+}
+
+export function hasTimedOut(record: SessionRecord, clock: Clock): boolean {
+  return clock.getCurrentTime() - record.lastActivityAt >= record.idleTimeoutMs;
+}
+
+export async function openSession(options: SessionOptions): Promise<OpenSession> {
+  const { clock, sessionStorage, onEnd } = options;
+  let { record } = options;
+  let lastReportAt = -Infinity;
+
+  const tokenManager = createTokenManager(
+    options.publicApi,
+    options.tokens,
+    sessionStorage.saveRefreshToken,
+  );
+  const credentials = { ...tokenManager, onUnauthorized: () => onEnd('unauthorized') };
+  const api = createApiClient(options.apiUrl, credentials);
+  const queryClient = createQueryClient();
+  const [stopPersisting, cacheRestoration] = persistQueryClient({
+    queryClient,
+    persister: sessionStorage.queryPersister,
+    buster: record.id,
+    maxAge: CACHE_LIFETIME_MS,
+    // The default leaves out a query whose last refetch failed, which is when its data is needed.
+    dehydrateOptions: { shouldDehydrateQuery: query => query.state.data !== undefined },
+  });
+  // An unreadable cache is discarded by the persister, and refills from the network.
+  await Promise.allSettled([cacheRestoration]);
+
+  function updateRecord(changes: Partial<SessionRecord>): void {
+    record = { ...record, ...changes };
+    void sessionStorage.saveRecord(record);
+  }
+
+  function checkIdleTimeout(): boolean {
+    const isTimedOut = hasTimedOut(record, clock);
+    if (isTimedOut) {
+      onEnd('idleTimeout');
+    }
+    return isTimedOut;
+  }
+
+  function recordActivity(): void {
+    if (checkIdleTimeout()) {
+      return;
+    }
+    if (Math.abs(clock.getCurrentTime() - record.lastActivityAt) >= ACTIVITY_SAVE_INTERVAL_MS) {
+      updateRecord({ lastActivityAt: clock.getCurrentTime() });
+    }
+    if (clock.getMonotonicTime() - lastReportAt >= ACTIVITY_REPORT_INTERVAL_MS) {
+      lastReportAt = clock.getMonotonicTime();
+      // A lost report is made up by the next one.
+      void Promise.allSettled([api.post('/auth/activity')]);
+    }
+  }
+
+  async function close(): Promise<void> {
+    stopPersisting();
+    // Not awaited: offline, the server's own idle timeout ends the login session.
+    void Promise.allSettled([tokenManager.revokeTokens()]);
+    await sessionStorage.eraseSession();
+  }
+
+  return {
+    id: record.id,
+    api,
+    credentials,
+    queryClient,
+    checkIdleTimeout,
+    recordActivity,
+    saveIdentity: identity => updateRecord({ identity }),
+    close,
+  };
+}

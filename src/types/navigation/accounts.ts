@@ -1,0 +1,5 @@
+export type AccountsParams = {
+  SignIn: undefined;
+  MfaVerify: { mfaToken: string };
+  Account: undefined;
+};

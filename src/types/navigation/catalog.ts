@@ -1,0 +1,3 @@
+export type CatalogParams = {
+  AssessmentEditor: { assessmentId?: string } | undefined;
+};

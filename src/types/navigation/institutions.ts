@@ -1,0 +1,6 @@
+export type InstitutionsParams = {
+  InstitutionWizard: undefined;
+  InstitutionSettings: undefined;
+  Branding: undefined;
+  Staff: undefined;
+};

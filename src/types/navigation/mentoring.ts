@@ -1,0 +1,3 @@
+export type MentoringParams = {
+  AssignMentor: { candidateIds: string[] };
+};

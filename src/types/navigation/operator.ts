@@ -1,0 +1,3 @@
+export type OperatorParams = {
+  InstitutionReview: { institutionId: string };
+};

@@ -1,0 +1,4 @@
+export type PlayerParams = {
+  AttemptIntro: { attemptId: string };
+  LateSubmissions: { assignmentId?: string } | undefined;
+};

@@ -1,0 +1,4 @@
+export type ReportsParams = {
+  IndividualReport: { attemptId: string };
+  GroupReport: { groupId: string; assessmentId?: string };
+};

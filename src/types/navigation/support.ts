@@ -1,0 +1,3 @@
+export type SupportParams = {
+  Support: undefined;
+};

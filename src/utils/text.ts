@@ -1,0 +1,48 @@
+const numberFormat = new Intl.NumberFormat();
+
+export function formatNumber(value: number): string {
+  return numberFormat.format(value);
+}
+
+/** "1 candidate", "2,400 candidates" */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+export function calculateRatio(part: number, total: number): number {
+  return total === 0 ? 0 : part / total;
+}
+
+/** Never rounds an unfinished `ratio` up to "100%". */
+export function formatPercent(ratio: number): string {
+  return `${ratio < 1 ? Math.min(Math.round(ratio * 100), 99) : 100}%`;
+}
+
+/** "A, B and C" */
+export function formatList(items: readonly string[]): string {
+  return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
+}
+
+export function getFirstName(fullName: string): string {
+  return fullName.split(/[\s,]+/)[0] ?? fullName;
+}
+
+export function getInitials(fullName: string): string {
+  const initials = fullName
+    .trim()
+    .split(/\s+/)
+    .map(([initial]) => initial);
+  return [initials[0], initials.slice(1).at(-1)].join('').toUpperCase();
+}
+
+/** Ignores case and accents, so "elodie" finds "Élodie". */
+export function matchesSearch(text: string, search: string): boolean {
+  return foldText(text).includes(foldText(search.trim()));
+}
+
+function foldText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
