@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '@/hooks/useTheme';
+import { applyOpacity } from '@/theme/colors';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
+
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { Row } from '../layout/Flex';
+
+export interface HeroStat {
+  value: string;
+  label: string;
+  onPress?: () => void;
+}
+
+/** Figures side by side on a BrandSurface. */
+export function HeroStats({ stats }: { stats: readonly HeroStat[] }): ReactElement {
+  const borderColor = applyOpacity(useTheme().colors.onPrimary, 0.3);
+  return (
+    <Row align="stretch">
+      {stats.map(({ value, label, onPress }, index) => {
+        const style = [styles.stat, index > 0 && styles.dividedStat, { borderColor }];
+        const content = (
+          <>
+            <Text variant="title" color="onPrimary" isTabular>
+              {value}
+            </Text>
+            <Text variant="small" weight="regular" color="onPrimary">
+              {label}
+            </Text>
+          </>
+        );
+        return onPress ? (
+          <Touchable key={label} aria-label={`${label}: ${value}`} onPress={onPress} style={style}>
+            {content}
+          </Touchable>
+        ) : (
+          <View key={label} accessible style={style}>
+            {content}
+          </View>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  stat: { flex: 1, minHeight: MIN_TOUCH_SIZE, paddingTop: 2 },
+  dividedStat: { borderLeftWidth: 1, paddingLeft: spacing.md },
+});

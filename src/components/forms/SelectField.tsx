@@ -1,0 +1,37 @@
+import { type ReactElement, useState } from 'react';
+
+import { type Option, OptionSheet } from './OptionSheet';
+import { PickerField, type PickerFieldProps } from './PickerField';
+
+interface SelectFieldProps<Value> extends Omit<PickerFieldProps, 'valueText' | 'onPress'> {
+  options: readonly Option<Value>[];
+  value: Value | undefined;
+  onChange(value: Value): void;
+}
+
+export function SelectField<Value>({
+  options,
+  value,
+  onChange,
+  ...fieldProps
+}: SelectFieldProps<Value>): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <PickerField
+        {...fieldProps}
+        valueText={options.find(option => option.value === value)?.label}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <OptionSheet
+          title={fieldProps.label}
+          options={options}
+          value={value}
+          onSelect={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

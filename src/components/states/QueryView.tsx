@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { hasErrorCode } from '@/api/errors';
+import type { Query } from '@/hooks/api/useApiQuery';
+
+import { QueryFallback } from './QueryFallback';
+import { DetailSkeleton } from './Skeleton';
+import { StaleDataBanner } from './StaleDataBanner';
+import { ScrollBody } from '../layout/ScrollBody';
+
+interface QueryViewProps<Data> {
+  query: Query<Data>;
+  skeleton?: ReactElement;
+  /** Shown instead of the content when the data is an empty array. */
+  empty?: ReactElement;
+  /** Set on every query but the main one of a screen, so the offline banner shows once. */
+  isSecondary?: boolean;
+  children(data: Data): ReactNode;
+}
+
+/** Renders a query's loading, empty, error and offline states, or its content. */
+export function QueryView<Data>({
+  query,
+  skeleton,
+  empty,
+  isSecondary,
+  children,
+}: QueryViewProps<Data>): ReactElement {
+  const { data } = query;
+  if (data === undefined || hasErrorCode(query.error, 'forbidden', 'not_found')) {
+    return <QueryFallback query={query} skeleton={skeleton} />;
+  }
+  return (
+    <>
+      {!isSecondary && <StaleDataBanner query={query} />}
+      {empty && Array.isArray(data) && data.length === 0 ? empty : children(data)}
+    </>
+  );
+}
+
+/** A QueryView as the whole scrolling body of a Screen, with pull to refresh. */
+export function QueryBody<Data>(props: QueryViewProps<Data>): ReactElement {
+  return (
+    <ScrollBody onRefresh={props.query.refetch}>
+      <QueryView skeleton={<DetailSkeleton />} {...props} />
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,5 @@
+import type { FeatureRoutes } from '../routeTypes';
+
+export const notificationsRoutes: FeatureRoutes = {
+  screens: [],
+};
