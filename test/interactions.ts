@@ -1,0 +1,34 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+type Name = string | RegExp;
+
+/** Waits for an enabled control, then presses it. A row matches by any of its texts. */
+export async function pressControl(
+  role: 'button' | 'radio' | 'checkbox',
+  name: Name,
+): Promise<void> {
+  await fireEventAsync.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export function pressButton(name: Name): Promise<void> {
+  return pressControl('button', name);
+}
+
+export async function fillField(label: Name, text: string): Promise<void> {
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function openTab(name: string): Promise<void> {
+  await fireEventAsync.press(await screen.findByLabelText(`${name} tab`));
+}
+
+export async function openDrawerItem(label: string): Promise<void> {
+  await pressButton('Open menu');
+  await pressButton(label);
+}
+
+/** Opens a SelectField and chooses one of its options. */
+export async function selectOption(fieldLabel: string, optionName: Name): Promise<void> {
+  await pressButton(new RegExp(`^${fieldLabel}:`));
+  await pressControl('radio', optionName);
+}
