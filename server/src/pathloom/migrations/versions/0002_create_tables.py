@@ -375,6 +375,42 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_assignments_closes_at"), "assignments", ["closes_at"], unique=False)
     op.create_table(
+        "connections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("institution_id", sa.Uuid(), nullable=False),
+        sa.Column("mentor_id", sa.Uuid(), nullable=False),
+        sa.Column("candidate_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "inactive",
+                "active",
+                "blocked",
+                name="connectionstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("status_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["candidate_id"], ["memberships.id"], name=op.f("fk_connections_candidate_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["institution_id"], ["institutions.id"], name=op.f("fk_connections_institution_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["mentor_id"], ["memberships.id"], name=op.f("fk_connections_mentor_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_connections")),
+        sa.UniqueConstraint(
+            "mentor_id", "candidate_id", name=op.f("uq_connections_mentor_id_candidate_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_connections_candidate_id"), "connections", ["candidate_id"], unique=False
+    )
+    op.create_table(
         "group_candidates",
         sa.Column("institution_id", sa.Uuid(), nullable=False),
         sa.Column("group_id", sa.Uuid(), nullable=False),
