@@ -30,6 +30,11 @@ class AuditAction(StrEnum):
     WITHDRAWAL_REJECTED = "withdrawal_rejected"
     RESULTS_EXPORTED = "results_exported"
     LEDGER_EXPORTED = "ledger_exported"
+    SETTINGS_CHANGED = "settings_changed"
+    BRANDING_CHANGED = "branding_changed"
+    INSTITUTION_APPROVED = "institution_approved"
+    INSTITUTION_SUSPENDED = "institution_suspended"
+    INSTITUTION_REINSTATED = "institution_reinstated"
 
 
 class AuditEntry(IdMixin, TenantMixin, Base):

@@ -21,3 +21,7 @@ class InstitutionSummary(Branding):
     country: str
     currency: Currency
     time_zone: str
+
+
+class PublicBranding(Branding):
+    allows_self_registration: bool

@@ -1,0 +1,54 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import delete
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pathloom.domain.access.principal import Principal
+from pathloom.domain.audit.models import AuditAction
+from pathloom.domain.audit.service import record_member_action
+from pathloom.domain.auth.models import LoginSession
+from pathloom.domain.codes.service import revoke_invitation_codes
+from pathloom.domain.member_access.guards import lock_managed_membership, refuse_last_admin_removal
+from pathloom.domain.member_access.invitations import send_invitations
+from pathloom.domain.memberships.models import MembershipStatus
+
+
+async def deactivate_membership(
+    db_session: AsyncSession, principal: Principal, membership_id: UUID, current_time: datetime
+) -> None:
+    """End a membership or revoke its invitation. Its results stay."""
+    membership = await lock_managed_membership(db_session, principal, membership_id)
+    if membership.status is MembershipStatus.DEACTIVATED:
+        return
+    await refuse_last_admin_removal(db_session, membership)
+    is_invited = membership.status is MembershipStatus.INVITED
+    membership.status = MembershipStatus.DEACTIVATED
+    await revoke_invitation_codes(db_session, membership_id)
+    # A later reactivation must not sign these devices back in.
+    await db_session.execute(
+        delete(LoginSession).where(LoginSession.membership_id == membership_id)
+    )
+    action = AuditAction.INVITATION_REVOKED if is_invited else AuditAction.MEMBER_DEACTIVATED
+    record_member_action(db_session, principal, action, current_time, subject_id=membership_id)
+
+
+async def reactivate_membership(
+    db_session: AsyncSession, principal: Principal, membership_id: UUID, current_time: datetime
+) -> None:
+    """Restore a membership. One that was never accepted is invited again."""
+    membership = await lock_managed_membership(db_session, principal, membership_id)
+    if membership.status is not MembershipStatus.DEACTIVATED:
+        return
+    if membership.user_id:
+        membership.status = MembershipStatus.ACTIVE
+    else:
+        membership.status = MembershipStatus.INVITED
+        await send_invitations(db_session, principal, [membership_id], current_time)
+    record_member_action(
+        db_session,
+        principal,
+        AuditAction.MEMBER_REACTIVATED,
+        current_time,
+        subject_id=membership_id,
+    )
