@@ -9,6 +9,8 @@ from typing_extensions import TypedDict
 
 from pathloom.core.models import SORTABLE_TEXT, Base, IdMixin
 
+DEFAULT_LIKERT_LABELS = ("Strongly disagree", "Disagree", "Not sure", "Agree", "Strongly agree")
+
 
 class AssessmentStatus(StrEnum):
     DRAFT = "draft"
@@ -41,6 +43,8 @@ class Assessment(IdMixin, Base):
     category: Mapped[str]
     item_prompt: Mapped[str] = mapped_column(default="")
     """Shown above every item, as in "How much would you enjoy this?"."""
+    likert_labels: Mapped[list[str]] = mapped_column(JSONB, default=DEFAULT_LIKERT_LABELS)
+    """The option labels of every `likert5` item that was defined without its own."""
     duration_min: Mapped[int]
     item_count: Mapped[int]
     is_timed: Mapped[bool]
@@ -50,6 +54,10 @@ class Assessment(IdMixin, Base):
     """None means that the `subscription` pricing model is not offered."""
     currency: Mapped[str] = mapped_column(String(3))
     status: Mapped[AssessmentStatus]
+    revision: Mapped[int] = mapped_column(default=1)
+    """Incremented by each edit, so that a stale editor cannot overwrite a newer draft."""
+    starter_key: Mapped[str | None] = mapped_column(unique=True)
+    """The name of the data file that `load_starter_catalog` created this row from."""
     created_at: Mapped[datetime]
 
 

@@ -16,6 +16,7 @@ def upgrade() -> None:
         sa.Column("description", sa.Text(), nullable=False),
         sa.Column("category", sa.Text(), nullable=False),
         sa.Column("item_prompt", sa.Text(), nullable=False),
+        sa.Column("likert_labels", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("duration_min", sa.Integer(), nullable=False),
         sa.Column("item_count", sa.Integer(), nullable=False),
         sa.Column("is_timed", sa.Boolean(), nullable=False),
@@ -30,8 +31,11 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("starter_key", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_assessments")),
+        sa.UniqueConstraint("starter_key", name=op.f("uq_assessments_starter_key")),
     )
     op.create_table(
         "currency_settings",

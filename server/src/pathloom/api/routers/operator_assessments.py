@@ -1,0 +1,87 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from pathloom.api.dependencies import CurrentTime, DbSession, PageQuery
+from pathloom.api.policies import Operator
+from pathloom.core.pagination import Page
+from pathloom.domain.catalog import service
+from pathloom.domain.catalog.models import AssessmentStatus
+from pathloom.domain.catalog.schemas import (
+    AssessmentDefinition,
+    AssessmentPrices,
+    DraftUpdate,
+    OperatorAssessment,
+    OperatorAssessmentSummary,
+)
+
+router = APIRouter(prefix="/operator/assessments")
+
+
+@router.get("")
+async def list_operator_assessments(
+    db_session: DbSession,
+    _operator: Operator,
+    page_request: PageQuery,
+    status: AssessmentStatus | None = None,
+) -> Page[OperatorAssessmentSummary]:
+    return await service.list_assessments(db_session, page_request, status=status)
+
+
+@router.post("", status_code=201)
+async def create_assessment_draft(
+    db_session: DbSession,
+    _operator: Operator,
+    body: AssessmentDefinition,
+    current_time: CurrentTime,
+) -> OperatorAssessment:
+    return await service.create_draft(db_session, body, current_time)
+
+
+@router.get("/{assessment_id}")
+async def get_operator_assessment(
+    db_session: DbSession, _operator: Operator, assessment_id: UUID
+) -> OperatorAssessment:
+    return await service.get_assessment(db_session, assessment_id)
+
+
+@router.put("/{assessment_id}")
+async def update_assessment_draft(
+    db_session: DbSession, _operator: Operator, assessment_id: UUID, body: DraftUpdate
+) -> OperatorAssessment:
+    return await service.update_draft(db_session, assessment_id, body)
+
+
+@router.delete("/{assessment_id}", status_code=204)
+async def delete_assessment_draft(
+    db_session: DbSession, _operator: Operator, assessment_id: UUID
+) -> None:
+    await service.delete_draft(db_session, assessment_id)
+
+
+@router.put("/{assessment_id}/prices")
+async def update_assessment_prices(
+    db_session: DbSession, _operator: Operator, assessment_id: UUID, body: AssessmentPrices
+) -> OperatorAssessment:
+    return await service.update_prices(db_session, assessment_id, body)
+
+
+@router.post("/{assessment_id}/publish")
+async def publish_assessment(
+    db_session: DbSession, _operator: Operator, assessment_id: UUID
+) -> OperatorAssessment:
+    return await service.publish_assessment(db_session, assessment_id)
+
+
+@router.post("/{assessment_id}/deactivate")
+async def deactivate_assessment(
+    db_session: DbSession, _operator: Operator, assessment_id: UUID
+) -> OperatorAssessment:
+    return await service.deactivate_assessment(db_session, assessment_id)
+
+
+@router.post("/{assessment_id}/duplicate", status_code=201)
+async def duplicate_assessment(
+    db_session: DbSession, _operator: Operator, assessment_id: UUID, current_time: CurrentTime
+) -> OperatorAssessment:
+    return await service.duplicate_assessment(db_session, assessment_id, current_time)
