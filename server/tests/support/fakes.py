@@ -19,6 +19,9 @@ class RecordingEventPublisher:
     def publish_event(self, event):
         self.events.append(event)
 
+    async def wait_until_drained(self):
+        pass
+
 
 class RecordingMailSender:
     """Keeps accepted messages. Set `error` to a MailDeliveryError to refuse them instead."""

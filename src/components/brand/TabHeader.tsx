@@ -6,6 +6,7 @@ import { spacing } from '@/theme/tokens';
 
 import { BrandHeader } from './BrandSurface';
 import { Logo } from './Logo';
+import { NotificationBell } from './NotificationBell';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
 import { Column, Row } from '../layout/Flex';
@@ -16,7 +17,7 @@ interface TabHeaderProps {
   children?: ReactNode;
 }
 
-/** The header of every tab: the brand, the title and the drawer's button. */
+/** The header of every tab: the brand, the title, the bell and the drawer's button. */
 export function TabHeader({ title, children }: TabHeaderProps): ReactElement {
   const branding = useBranding();
   const navigation = useNavigation();
@@ -33,6 +34,7 @@ export function TabHeader({ title, children }: TabHeaderProps): ReactElement {
           </Text>
         </Column>
         <Row style={{ gap: 0, marginHorizontal: -spacing.sm }}>
+          <NotificationBell />
           <IconButton
             icon="menu"
             label="Open menu"

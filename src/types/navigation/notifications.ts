@@ -1,3 +1,4 @@
 export type NotificationsParams = {
   Notifications: undefined;
+  FailedDeliveries: undefined;
 };

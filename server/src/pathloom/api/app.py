@@ -4,6 +4,9 @@ from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
 
 from pathloom.api.error_handlers import ErrorResponse, register_error_handlers
+from pathloom.api.middleware.body_limit import BodyLimitMiddleware
+from pathloom.api.middleware.request_log import RequestLogMiddleware
+from pathloom.api.rate_limit import SessionRateLimiter
 from pathloom.api.routing import create_root_router
 from pathloom.core.adapters import Adapters
 from pathloom.core.settings import Settings
@@ -27,6 +30,9 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app = create_api()
     app.state.settings = settings
     app.state.adapters = adapters
+    app.state.rate_limiter = SessionRateLimiter(settings.requests_per_minute)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=4)
     app.add_middleware(
         CORSMiddleware,

@@ -31,6 +31,7 @@ async def authenticate_request(
     login_session_id = decode_token(
         settings, TokenKind.ACCESS, credentials.credentials, current_time
     )
+    await request.app.state.rate_limiter.count_request(login_session_id)
     request.state.principal = await load_principal(db_session, login_session_id, current_time)
 
 

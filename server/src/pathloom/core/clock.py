@@ -23,5 +23,5 @@ def get_day_start(local_date: date, time_zone: str) -> datetime:
 
 
 def format_local_time(instant: datetime, time_zone: str) -> str:
-    """Format `instant` for notifications, as in "11 June 2027 at 17:00 (Los Angeles Time)"."""
-    return format_datetime(instant, "d MMMM y 'at' HH:mm (VVVV)", ZoneInfo(time_zone), "en")
+    """Format `instant` for notifications, as in "11 June 2027 at 17:00 (Los Angeles time)"."""
+    return format_datetime(instant, "d MMMM y 'at' HH:mm (VVV 'time')", ZoneInfo(time_zone), "en")

@@ -32,6 +32,9 @@ class EventPublisher(Protocol):
     def publish_event(self, event: LiveEvent) -> None:
         """Accept `event` for delivery without blocking or raising."""
 
+    async def wait_until_drained(self) -> None:
+        """Return once every accepted event has been handled."""
+
 
 def queue_event(db_session: AsyncSession, event: LiveEvent) -> None:
     """Publish `event` once the transaction of `db_session` has committed."""

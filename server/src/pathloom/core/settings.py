@@ -1,4 +1,5 @@
-from pydantic import Field, SecretStr
+from cryptography.fernet import Fernet
+from pydantic import Field, PositiveInt, SecretStr, field_validator
 from pydantic_settings import BaseSettings
 
 
@@ -12,11 +13,20 @@ class Settings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     """Signs tokens and keys the hashes of mailed codes."""
 
-    encryption_key: SecretStr = Field(min_length=44, max_length=44)
+    encryption_key: SecretStr
     """Fernet key for TOTP secrets and payout destinations."""
 
-    public_url: str
+    public_url: str = Field(pattern=r"^https?://[^/]+$")
     """Origin at which phones and mail clients reach the API."""
 
     browser_origins: list[str] = []
     """Origins that CORS admits. Phones need none."""
+
+    requests_per_minute: PositiveInt = 1200
+    """The limit of one login session, in each API process."""
+
+    @field_validator("encryption_key")
+    @classmethod
+    def check_fernet_key(cls, key: SecretStr) -> SecretStr:
+        Fernet(key.get_secret_value())
+        return key

@@ -1,3 +1,4 @@
+import logging
 from datetime import datetime, timedelta
 
 from sqlalchemy import select
@@ -12,6 +13,7 @@ from pathloom.domain.delivery.mail import build_mail_brand, render_mail
 from pathloom.domain.institutions.models import Institution
 from pathloom.domain.memberships.models import CURRENT_STATUSES, Membership, MembershipStatus
 from pathloom.domain.notifications.models import DeliveryStatus, Notification, NotificationKind
+from pathloom.domain.reminders.refresh import refresh_reminder
 from pathloom.domain.users.models import User
 
 FIRST_RETRY_DELAY = timedelta(seconds=15)
@@ -22,6 +24,8 @@ CODE_PURPOSES = {
     NotificationKind.EMAIL_CONFIRMATION: CodePurpose.EMAIL_CONFIRMATION,
     NotificationKind.PASSWORD_RESET: CodePurpose.PASSWORD_RESET,
 }
+
+logger = logging.getLogger(__name__)
 
 
 async def deliver_next_mail_across_tenants(
@@ -52,6 +56,9 @@ async def deliver_next_mail_across_tenants(
     notification, membership, user, institution = row
     if membership and membership.status not in CURRENT_STATUSES:
         notification.status = DeliveryStatus.DROPPED
+    elif notification.kind is NotificationKind.REMINDER:
+        await refresh_reminder(db_session, notification, current_time)
+    if notification.status is DeliveryStatus.DROPPED:
         return True
     try:
         # The savepoint discards the code of a mail that was not accepted.
@@ -68,6 +75,11 @@ async def deliver_next_mail_across_tenants(
             await mail_sender.send_mail(message)
     except MailDeliveryError as error:
         _record_failure(notification, error, current_time)
+    except ValueError as error:
+        # A message that cannot be encoded must not block the queue behind it.
+        logger.exception("failed to encode notification %s", notification.id)
+        encoding_error = MailDeliveryError(type(error).__name__, is_permanent=True)
+        _record_failure(notification, encoding_error, current_time)
     else:
         notification.status = DeliveryStatus.SENT
         notification.sent_at = current_time

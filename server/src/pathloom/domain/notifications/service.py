@@ -20,6 +20,9 @@ from pathloom.domain.notifications.models import (
 )
 from pathloom.domain.users.models import User
 
+# These answer a request that the user has just made, so they never count as unread.
+CODE_KINDS = (NotificationKind.EMAIL_CONFIRMATION, NotificationKind.PASSWORD_RESET)
+
 
 @dataclass(frozen=True)
 class NotificationContent:
@@ -90,6 +93,7 @@ def build_notification_values(
     return asdict(content) | {
         "status": DeliveryStatus.PENDING if is_mailed else DeliveryStatus.SENT,
         "deliver_after": current_time,
+        "read_at": current_time if content.kind in CODE_KINDS else None,
         "created_at": current_time,
     }
 

@@ -710,6 +710,30 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("attempt_id", "item_id", name=op.f("pk_answers")),
     )
     op.create_table(
+        "reminded_attempts",
+        sa.Column("institution_id", sa.Uuid(), nullable=False),
+        sa.Column("notification_id", sa.Uuid(), nullable=False),
+        sa.Column("attempt_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["attempt_id"],
+            ["attempts.id"],
+            name=op.f("fk_reminded_attempts_attempt_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["institution_id"],
+            ["institutions.id"],
+            name=op.f("fk_reminded_attempts_institution_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["notification_id"],
+            ["notifications.id"],
+            name=op.f("fk_reminded_attempts_notification_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("notification_id", "attempt_id", name=op.f("pk_reminded_attempts")),
+    )
+    op.create_table(
         "scale_scores",
         sa.Column("institution_id", sa.Uuid(), nullable=False),
         sa.Column("attempt_id", sa.Uuid(), nullable=False),

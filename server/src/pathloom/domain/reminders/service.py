@@ -1,0 +1,132 @@
+from collections import defaultdict
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pathloom.core.clock import get_local_date
+from pathloom.core.errors import NotFoundError
+from pathloom.core.events import MemberEvent, queue_event
+from pathloom.core.queries import match_any
+from pathloom.domain.access.principal import Principal, require_active_institution
+from pathloom.domain.assignments.models import Assignment
+from pathloom.domain.attempts.models import Attempt
+from pathloom.domain.groups import scope
+from pathloom.domain.notifications.models import Notification
+from pathloom.domain.notifications.service import build_notification_values
+from pathloom.domain.reminders.models import RemindedAttempt
+from pathloom.domain.reminders.open_attempts import find_open_attempts_across_tenants
+from pathloom.domain.reminders.rules import (
+    DAYS_BEFORE_CLOSING,
+    OpenAttempt,
+    build_reminder_content,
+    get_delivery_time,
+    get_reminder_dates,
+)
+from pathloom.domain.reminders.schemas import ReminderOutcome, ReminderRequest
+
+# Wide enough for any time of day and a change of daylight saving time.
+DUE_SEARCH_WINDOW = timedelta(days=max(DAYS_BEFORE_CLOSING) + 2)
+
+
+async def record_due_reminders_across_tenants(
+    db_session: AsyncSession, current_time: datetime
+) -> None:
+    attempts = await find_open_attempts_across_tenants(
+        db_session, current_time, Assignment.closes_at < current_time + DUE_SEARCH_WINDOW
+    )
+    due_attempts = [
+        attempt
+        for attempt in attempts
+        if get_local_date(current_time, attempt.time_zone) in get_reminder_dates(attempt)
+    ]
+    await _record_reminders(db_session, due_attempts, current_time, is_immediate=False)
+
+
+async def send_reminders(
+    db_session: AsyncSession, principal: Principal, request: ReminderRequest, current_time: datetime
+) -> ReminderOutcome:
+    require_active_institution(principal)
+    filters = await _build_request_filters(db_session, principal, request)
+    attempts = await find_open_attempts_across_tenants(db_session, current_time, *filters)
+    return await _record_reminders(db_session, attempts, current_time, is_immediate=True)
+
+
+async def _build_request_filters(
+    db_session: AsyncSession, principal: Principal, request: ReminderRequest
+) -> list[ColumnElement[bool]]:
+    filters = [
+        Attempt.institution_id == principal.institution_id,
+        scope.build_scope_filter(principal, Attempt.candidate_id),
+    ]
+    if request.assignment_id:
+        assignment = await db_session.get(Assignment, request.assignment_id)
+        if assignment is None or assignment.institution_id != principal.institution_id:
+            raise NotFoundError(f"assignment {request.assignment_id} does not exist")
+        filters.append(Attempt.assignment_id == request.assignment_id)
+    if request.group_id:
+        await scope.require_visible_groups(db_session, principal, [request.group_id])
+        group_ids = scope.select_subtree_ids([request.group_id])
+        filters.append(Attempt.candidate_id.in_(scope.select_candidate_ids(group_ids)))
+    if request.candidate_ids:
+        filters.append(match_any(Attempt.candidate_id, request.candidate_ids))
+    return filters
+
+
+async def _record_reminders(
+    db_session: AsyncSession,
+    attempts: list[OpenAttempt],
+    current_time: datetime,
+    *,
+    is_immediate: bool,
+) -> ReminderOutcome:
+    """Record one reminder per candidate. The unique key skips those who have one for today."""
+    if not attempts:
+        return ReminderOutcome(sent_count=0, already_reminded_count=0)
+    attempts_by_candidate: dict[UUID, list[OpenAttempt]] = defaultdict(list)
+    for attempt in attempts:
+        attempts_by_candidate[attempt.candidate_id].append(attempt)
+    result = await db_session.execute(
+        insert(Notification)
+        .on_conflict_do_nothing()
+        .returning(Notification.id, Notification.membership_id),
+        # Sorted, so that concurrent runs take the unique keys in one order and cannot deadlock.
+        [
+            _build_reminder_row(attempts_by_candidate[candidate_id], current_time, is_immediate)
+            for candidate_id in sorted(attempts_by_candidate)
+        ],
+    )
+    notification_ids = {row.membership_id: row.id for row in result}
+    if notification_ids:
+        await db_session.execute(
+            insert(RemindedAttempt),
+            [
+                {
+                    "notification_id": notification_id,
+                    "attempt_id": attempt.id,
+                    "institution_id": attempt.institution_id,
+                }
+                for candidate_id, notification_id in notification_ids.items()
+                for attempt in attempts_by_candidate[candidate_id]
+            ],
+        )
+        queue_event(db_session, MemberEvent("notification.created", tuple(notification_ids)))
+    return ReminderOutcome(
+        sent_count=len(notification_ids),
+        already_reminded_count=len(attempts_by_candidate) - len(notification_ids),
+    )
+
+
+def _build_reminder_row(
+    attempts: list[OpenAttempt], current_time: datetime, is_immediate: bool
+) -> dict[str, object]:
+    time_zone = attempts[0].time_zone
+    local_date = get_local_date(current_time, time_zone)
+    return build_notification_values(build_reminder_content(attempts), current_time) | {
+        "institution_id": attempts[0].institution_id,
+        "membership_id": attempts[0].candidate_id,
+        "reminder_date": local_date,
+        "deliver_after": current_time if is_immediate else get_delivery_time(local_date, time_zone),
+    }

@@ -1,0 +1,75 @@
+from pathloom.domain.attempts.models import AttemptState
+
+
+async def test_manual_reminder_skips_candidates_reminded_today(
+    admin_client,
+    candidate,
+    factory,
+    institution,
+    create_open_attempt,
+    set_june_time,
+    run_reminder_job,
+):
+    set_june_time(8, 9)
+    await run_reminder_job()
+    second_candidate = await factory.create_member(institution, "candidate")
+    await create_open_attempt(second_candidate)
+
+    response = await admin_client.post(
+        "/reminders", json={"candidateIds": [str(candidate.id), str(second_candidate.id)]}
+    )
+
+    assert response.json() == {"sentCount": 1, "alreadyRemindedCount": 1}
+
+
+async def test_manual_reminder_is_mailed_at_once(
+    admin_client, attempt, set_june_time, deliver_mails
+):
+    set_june_time(2, 6)
+
+    await admin_client.post("/reminders", json={"assignmentId": str(attempt.assignment_id)})
+
+    assert len(await deliver_mails()) == 1
+
+
+async def test_group_reminder_includes_descendants(
+    admin_client, factory, institution, create_open_attempt
+):
+    campus = await factory.create_group(institution)
+    school_class = await factory.create_group(institution, parent=campus)
+    await create_open_attempt(
+        await factory.create_member(institution, "candidate", groups=[school_class])
+    )
+
+    response = await admin_client.post("/reminders", json={"groupId": str(campus.id)})
+
+    assert response.json()["sentCount"] == 1
+
+
+async def test_manager_cannot_remind_outside_their_scope(
+    sign_in, factory, institution, attempt, deliver_mails
+):
+    manager_client = await sign_in(await factory.create_member(institution, "group_manager"))
+
+    await manager_client.post("/reminders", json={"assignmentId": str(attempt.assignment_id)})
+
+    assert await deliver_mails() == []
+
+
+async def test_reminder_without_a_selection_is_refused(admin_client):
+    assert (await admin_client.post("/reminders", json={})).status_code == 422
+
+
+async def test_local_schedule_holds_only_future_times(candidate_client, set_june_time):
+    set_june_time(9, 9)
+
+    reminders = (await candidate_client.get("/reminders")).json()
+
+    assert [reminder["displayAt"] for reminder in reminders] == ["2027-06-10T08:00:00-07:00"]
+
+
+async def test_local_schedule_omits_a_submitted_attempt(candidate_client, attempt, factory):
+    attempt.state = AttemptState.SCORED
+    await factory.save_rows(attempt)
+
+    assert (await candidate_client.get("/reminders")).json() == []
