@@ -36,6 +36,10 @@ export function convertAxiosError(error: unknown): unknown {
     return error;
   }
   const { response } = error;
+  if (response?.status === 413 && !response.data?.code) {
+    // The body size limit answers before any route does, without our error format.
+    return new ApiError(413, { code: 'payload_too_large', message: error.message, details: {} });
+  }
   return response?.data?.code && response.status < 500
     ? new ApiError(response.status, response.data)
     : new NetworkError(error.message, response?.status);

@@ -4,12 +4,13 @@ from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
 
 from pathloom.api.error_handlers import ErrorResponse, register_error_handlers
-from pathloom.api.middleware.body_limit import BodyLimitMiddleware
-from pathloom.api.middleware.request_log import RequestLogMiddleware
 from pathloom.api.rate_limit import SessionRateLimiter
+from pathloom.api.request_log import RequestLogMiddleware
 from pathloom.api.routing import create_root_router
 from pathloom.core.adapters import Adapters
 from pathloom.core.settings import Settings
+
+MAX_BODY_BYTES = 6 * 1024 * 1024
 
 
 def create_api() -> FastAPI:
@@ -18,6 +19,7 @@ def create_api() -> FastAPI:
         title="Pathloom",
         responses={"4XX": {"model": ErrorResponse, "description": "The request was refused"}},
         generate_unique_id_function=lambda route: to_camel(route.name),
+        max_body_size=MAX_BODY_BYTES,
         docs_url=None,
         redoc_url=None,
     )
@@ -31,7 +33,6 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.settings = settings
     app.state.adapters = adapters
     app.state.rate_limiter = SessionRateLimiter(settings.requests_per_minute)
-    app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLogMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=4)
     app.add_middleware(
