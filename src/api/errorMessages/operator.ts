@@ -1,3 +1,5 @@
 import type { ErrorMessages } from './types';
 
-export const operatorMessages = {} satisfies ErrorMessages;
+export const operatorMessages = {
+  admin_still_active: 'This institution has an administrator, who can invite others.',
+} satisfies ErrorMessages;

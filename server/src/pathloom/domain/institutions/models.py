@@ -1,10 +1,11 @@
 from datetime import datetime
 from enum import StrEnum
+from uuid import UUID
 
-from sqlalchemy import String
+from sqlalchemy import ForeignKey, String, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from pathloom.core.models import Base, IdMixin
+from pathloom.core.models import SORTABLE_TEXT, Base, IdMixin
 from pathloom.domain.access.roles import InstitutionStatus
 
 
@@ -19,8 +20,9 @@ class InstitutionType(StrEnum):
 
 class Institution(IdMixin, Base):
     __tablename__ = "institutions"
+    __table_args__ = (UniqueConstraint("founder_user_id", "idempotency_key"),)
 
-    name: Mapped[str]
+    name: Mapped[str] = mapped_column(SORTABLE_TEXT)
     type: Mapped[InstitutionType]
     country: Mapped[str] = mapped_column(String(2))
     currency: Mapped[str] = mapped_column(String(3))
@@ -32,6 +34,9 @@ class Institution(IdMixin, Base):
     code: Mapped[str] = mapped_column(unique=True)
     allows_self_registration: Mapped[bool] = mapped_column(default=False)
     status: Mapped[InstitutionStatus]
+    suspension_reason: Mapped[str | None]
+    founder_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    idempotency_key: Mapped[str | None]
     created_at: Mapped[datetime]
 
     @property

@@ -41,15 +41,16 @@ class RegionOptions(Schema):
 
 @cache
 def get_region_options() -> RegionOptions:
+    zones_by_country = get_global("territory_zones")
     countries = [
         CountryOption(
             code=code,
-            name=LOCALE.territories[code],
+            name=name,
             currency_codes=get_territory_currencies(code),
-            time_zone_ids=sorted(_get_time_zone_ids().intersection(zone_ids)),
+            time_zone_ids=sorted(_get_time_zone_ids().intersection(zones_by_country.get(code, []))),
         )
-        for code, zone_ids in get_global("territory_zones").items()
-        if code.isalpha() and get_territory_currencies(code)
+        for code, name in LOCALE.territories.items()
+        if code != "EU" and get_territory_currencies(code)
     ]
     currency_codes = {code for country in countries for code in country.currency_codes}
     return RegionOptions(

@@ -11,7 +11,7 @@ from pathloom.domain.auth.models import LoginSession
 from pathloom.domain.codes.service import revoke_invitation_codes
 from pathloom.domain.member_access.guards import lock_managed_membership, refuse_last_admin_removal
 from pathloom.domain.member_access.invitations import send_invitations
-from pathloom.domain.memberships.models import MembershipStatus
+from pathloom.domain.memberships.models import Membership, MembershipStatus
 
 
 async def deactivate_membership(
@@ -40,11 +40,8 @@ async def reactivate_membership(
     membership = await lock_managed_membership(db_session, principal, membership_id)
     if membership.status is not MembershipStatus.DEACTIVATED:
         return
-    if membership.user_id:
-        membership.status = MembershipStatus.ACTIVE
-    else:
-        membership.status = MembershipStatus.INVITED
-        await send_invitations(db_session, principal, [membership_id], current_time)
+    restore_membership_status(membership)
+    await send_invitations(db_session, principal, [membership_id], current_time)
     record_member_action(
         db_session,
         principal,
@@ -52,3 +49,7 @@ async def reactivate_membership(
         current_time,
         subject_id=membership_id,
     )
+
+
+def restore_membership_status(membership: Membership) -> None:
+    membership.status = MembershipStatus.ACTIVE if membership.user_id else MembershipStatus.INVITED

@@ -52,9 +52,34 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("currency", name=op.f("pk_currency_settings")),
     )
     op.create_table(
+        "job_runs",
+        sa.Column("job_name", sa.Text(), nullable=False),
+        sa.Column("interval_seconds", sa.Integer(), nullable=False),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_successful", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("job_name", name=op.f("pk_job_runs")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("full_name", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("is_operator", sa.Boolean(), nullable=False),
+        sa.Column("email_confirmed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("encrypted_totp_secret", sa.Text(), nullable=True),
+        sa.Column("mfa_enabled", sa.Boolean(), nullable=False),
+        sa.Column("deletion_requested_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("anonymized_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
         "institutions",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(collation="und-x-icu"), nullable=False),
         sa.Column(
             "type",
             sa.Enum(
@@ -91,34 +116,63 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("suspension_reason", sa.Text(), nullable=True),
+        sa.Column("founder_user_id", sa.Uuid(), nullable=True),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["founder_user_id"], ["users.id"], name=op.f("fk_institutions_founder_user_id")
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_institutions")),
         sa.UniqueConstraint("code", name=op.f("uq_institutions_code")),
+        sa.UniqueConstraint(
+            "founder_user_id",
+            "idempotency_key",
+            name=op.f("uq_institutions_founder_user_id_idempotency_key"),
+        ),
     )
     op.create_table(
-        "job_runs",
-        sa.Column("job_name", sa.Text(), nullable=False),
-        sa.Column("interval_seconds", sa.Integer(), nullable=False),
-        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("is_successful", sa.Boolean(), nullable=False),
-        sa.PrimaryKeyConstraint("job_name", name=op.f("pk_job_runs")),
-    )
-    op.create_table(
-        "users",
+        "items",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("email", sa.Text(), nullable=False),
-        sa.Column("full_name", sa.Text(), nullable=False),
-        sa.Column("phone", sa.Text(), nullable=True),
-        sa.Column("password_hash", sa.Text(), nullable=True),
-        sa.Column("is_operator", sa.Boolean(), nullable=False),
-        sa.Column("email_confirmed_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("encrypted_totp_secret", sa.Text(), nullable=True),
-        sa.Column("mfa_enabled", sa.Boolean(), nullable=False),
-        sa.Column("deletion_requested_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("anonymized_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
-        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+        sa.Column("assessment_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("likert5", "single", "multi", name="itemtype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("scale_key", sa.Text(), nullable=False),
+        sa.Column("is_reversed", sa.Boolean(), nullable=False),
+        sa.Column("options", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["assessment_id"],
+            ["assessments.id"],
+            name=op.f("fk_items_assessment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_items")),
+        sa.UniqueConstraint(
+            "assessment_id", "position", name=op.f("uq_items_assessment_id_position")
+        ),
+    )
+    op.create_table(
+        "scales",
+        sa.Column("assessment_id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("min_score", sa.Integer(), nullable=False),
+        sa.Column("max_score", sa.Integer(), nullable=False),
+        sa.Column("recommendations", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["assessment_id"],
+            ["assessments.id"],
+            name=op.f("fk_scales_assessment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("assessment_id", "key", name=op.f("pk_scales")),
     )
     op.create_table(
         "audit_entries",
@@ -207,31 +261,6 @@ def upgrade() -> None:
     op.create_index(op.f("ix_groups_institution_id"), "groups", ["institution_id"], unique=False)
     op.create_index(op.f("ix_groups_parent_id"), "groups", ["parent_id"], unique=False)
     op.create_table(
-        "items",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("assessment_id", sa.Uuid(), nullable=False),
-        sa.Column("position", sa.Integer(), nullable=False),
-        sa.Column("text", sa.Text(), nullable=False),
-        sa.Column(
-            "type",
-            sa.Enum("likert5", "single", "multi", name="itemtype", native_enum=False, length=40),
-            nullable=False,
-        ),
-        sa.Column("scale_key", sa.Text(), nullable=False),
-        sa.Column("is_reversed", sa.Boolean(), nullable=False),
-        sa.Column("options", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["assessment_id"],
-            ["assessments.id"],
-            name=op.f("fk_items_assessment_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_items")),
-        sa.UniqueConstraint(
-            "assessment_id", "position", name=op.f("uq_items_assessment_id_position")
-        ),
-    )
-    op.create_table(
         "memberships",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("institution_id", sa.Uuid(), nullable=False),
@@ -288,24 +317,6 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
-    op.create_table(
-        "scales",
-        sa.Column("assessment_id", sa.Uuid(), nullable=False),
-        sa.Column("key", sa.Text(), nullable=False),
-        sa.Column("position", sa.Integer(), nullable=False),
-        sa.Column("name", sa.Text(), nullable=False),
-        sa.Column("description", sa.Text(), nullable=False),
-        sa.Column("min_score", sa.Integer(), nullable=False),
-        sa.Column("max_score", sa.Integer(), nullable=False),
-        sa.Column("recommendations", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["assessment_id"],
-            ["assessments.id"],
-            name=op.f("fk_scales_assessment_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("assessment_id", "key", name=op.f("pk_scales")),
-    )
     op.create_table(
         "subscriptions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -612,6 +623,38 @@ def upgrade() -> None:
         postgresql_where=sa.text("reminder_date IS NOT NULL"),
     )
     op.create_table(
+        "support_tickets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("membership_id", sa.Uuid(), nullable=True),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("screenshot_jpeg", sa.LargeBinary(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open", "answered", "closed", name="ticketstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["membership_id"], ["memberships.id"], name=op.f("fk_support_tickets_membership_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_support_tickets_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_support_tickets")),
+        sa.UniqueConstraint(
+            "user_id", "idempotency_key", name=op.f("uq_support_tickets_user_id_idempotency_key")
+        ),
+    )
+    op.create_index(
+        op.f("ix_support_tickets_status_updated_at_id"),
+        "support_tickets",
+        ["status", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "assignment_groups",
         sa.Column("institution_id", sa.Uuid(), nullable=False),
         sa.Column("assignment_id", sa.Uuid(), nullable=False),
@@ -692,6 +735,25 @@ def upgrade() -> None:
         "attempts",
         ["institution_id", "state", "assessment_id"],
         unique=False,
+    )
+    op.create_table(
+        "ticket_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("ticket_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("is_from_operator", sa.Boolean(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["ticket_id"],
+            ["support_tickets.id"],
+            name=op.f("fk_ticket_messages_ticket_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ticket_messages")),
+        sa.UniqueConstraint(
+            "ticket_id", "position", name=op.f("uq_ticket_messages_ticket_id_position")
+        ),
     )
     op.create_table(
         "answers",

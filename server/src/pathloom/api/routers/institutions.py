@@ -1,0 +1,77 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Depends, File, UploadFile
+
+from pathloom.api.dependencies import CurrentTime, DbSession
+from pathloom.api.image_uploads import read_image_upload
+from pathloom.api.policies import AccessPolicy, Admin, AnyUser
+from pathloom.domain.access.principal import UserPrincipal
+from pathloom.domain.institutions import regions
+from pathloom.domain.onboarding import founding, settings
+from pathloom.domain.onboarding.schemas import (
+    BrandingChange,
+    FoundedInstitution,
+    InstitutionCreation,
+    InstitutionSettings,
+    InstitutionSettingsChange,
+)
+
+router = APIRouter()
+
+UnaffiliatedUser = Annotated[UserPrincipal, Depends(AccessPolicy((None,)))]
+
+
+class InstitutionForm(InstitutionCreation):
+    logo: UploadFile | None = None
+
+
+class BrandingForm(BrandingChange):
+    logo: UploadFile | None = None
+
+
+@router.get("/region-options")
+async def get_region_options(_principal: AnyUser) -> regions.RegionOptions:
+    return regions.get_region_options()
+
+
+@router.post("/institutions", status_code=201)
+async def found_institution(
+    db_session: DbSession,
+    principal: UnaffiliatedUser,
+    form: Annotated[InstitutionForm, File()],
+    current_time: CurrentTime,
+) -> FoundedInstitution:
+    """Save the institution, its logo and its first admin in one transaction."""
+    logo_upload = await read_image_upload(form.logo)
+    return await founding.found_institution(
+        db_session, principal.user_id, form, logo_upload=logo_upload, current_time=current_time
+    )
+
+
+@router.get("/institution")
+async def get_institution_settings(db_session: DbSession, principal: Admin) -> InstitutionSettings:
+    return await settings.get_settings(db_session, principal)
+
+
+@router.patch("/institution")
+async def change_institution_settings(
+    db_session: DbSession,
+    principal: Admin,
+    body: InstitutionSettingsChange,
+    current_time: CurrentTime,
+) -> InstitutionSettings:
+    return await settings.change_settings(db_session, principal, body, current_time)
+
+
+@router.put("/institution/branding")
+async def change_branding(
+    db_session: DbSession,
+    principal: Admin,
+    form: Annotated[BrandingForm, File()],
+    current_time: CurrentTime,
+) -> InstitutionSettings:
+    """Without `logo` or `removesLogo`, the current logo stays."""
+    logo_upload = await read_image_upload(form.logo)
+    return await settings.change_branding(
+        db_session, principal, form, logo_upload=logo_upload, current_time=current_time
+    )

@@ -1,0 +1,59 @@
+from datetime import datetime, timedelta
+
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pathloom.domain.institutions.models import Institution
+from pathloom.domain.job_runs.models import JobRun
+from pathloom.domain.memberships.models import Membership
+from pathloom.domain.notifications.models import Notification
+from pathloom.domain.operator_console.deliveries import IS_UNDELIVERED
+from pathloom.domain.operator_console.institution_queries import (
+    FILTER_CONDITIONS,
+    IS_CURRENT_CANDIDATE,
+)
+from pathloom.domain.operator_console.schemas import (
+    InstitutionFilter,
+    JobHealth,
+    JobStatus,
+    PlatformOverview,
+)
+from pathloom.domain.support.models import SupportTicket, TicketStatus
+
+OVERDUE_MARGIN = timedelta(minutes=15)
+
+OVERVIEW_COUNTS = {
+    "active_institution_count": (Institution, FILTER_CONDITIONS[InstitutionFilter.ACTIVE]),
+    "pending_institution_count": (Institution, FILTER_CONDITIONS[InstitutionFilter.PENDING]),
+    "without_admin_count": (Institution, FILTER_CONDITIONS[InstitutionFilter.WITHOUT_ADMIN]),
+    "candidate_count": (Membership, IS_CURRENT_CANDIDATE),
+    "open_ticket_count": (SupportTicket, SupportTicket.status == TicketStatus.OPEN),
+    "failed_delivery_count": (Notification, IS_UNDELIVERED),
+}
+
+
+async def get_overview_across_tenants(db_session: AsyncSession) -> PlatformOverview:
+    counts = [
+        select(func.count()).select_from(model).where(condition).label(field_name)
+        for field_name, (model, condition) in OVERVIEW_COUNTS.items()
+    ]
+    return PlatformOverview.model_validate((await db_session.execute(select(*counts))).one())
+
+
+async def list_job_statuses(db_session: AsyncSession, current_time: datetime) -> list[JobStatus]:
+    return [
+        JobStatus(
+            job_name=job_run.job_name,
+            interval_seconds=job_run.interval_seconds,
+            finished_at=job_run.finished_at,
+            health=_assess_job_health(job_run, current_time),
+        )
+        for job_run in await db_session.scalars(select(JobRun).order_by(JobRun.job_name))
+    ]
+
+
+def _assess_job_health(job_run: JobRun, current_time: datetime) -> JobHealth:
+    if not job_run.is_successful:
+        return JobHealth.FAILED
+    next_run_time = job_run.finished_at + timedelta(seconds=job_run.interval_seconds)
+    return JobHealth.OVERDUE if current_time > next_run_time + OVERDUE_MARGIN else JobHealth.HEALTHY

@@ -1,0 +1,5 @@
+from pathloom.core.errors import ConflictError
+
+
+class StaffAlreadyExistsError(ConflictError):
+    code = "staff_already_exists"
