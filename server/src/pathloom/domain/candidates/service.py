@@ -1,0 +1,115 @@
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ARRAY, Text, exists, func, literal, select, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.exc import IntegrityError
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pathloom.core.errors import ForbiddenError, NotFoundError
+from pathloom.core.phones import normalize_optional_phone
+from pathloom.domain.access.principal import Principal
+from pathloom.domain.access.roles import Role
+from pathloom.domain.candidates.errors import DuplicateCandidateError
+from pathloom.domain.candidates.grouping import add_to_groups
+from pathloom.domain.candidates.schemas import CandidateContact, CandidateCreation
+from pathloom.domain.codes.service import revoke_invitation_codes
+from pathloom.domain.groups.scope import get_visible_group
+from pathloom.domain.institutions.models import Institution
+from pathloom.domain.institutions.service import lock_institution
+from pathloom.domain.member_access.errors import InvitationNotOpenError
+from pathloom.domain.member_access.guards import lock_managed_membership
+from pathloom.domain.member_access.invitations import send_invitations
+from pathloom.domain.memberships.models import Membership, MembershipStatus
+from pathloom.domain.notifications.models import DeliveryStatus, Notification
+
+
+async def invite_candidates(
+    db_session: AsyncSession,
+    principal: Principal,
+    contacts: Sequence[CandidateContact],
+    current_time: datetime,
+) -> dict[str, UUID]:
+    """Invite the `contacts` that are not candidates yet. Return their membership IDs by email."""
+    values = {
+        "id": func.gen_random_uuid(),
+        "institution_id": literal(principal.institution_id),
+        "role": literal(Role.CANDIDATE.value),
+        "status": literal(MembershipStatus.INVITED.value),
+        "full_name": func.unnest(literal([contact.full_name for contact in contacts], ARRAY(Text))),
+        "email": func.unnest(literal([contact.email for contact in contacts], ARRAY(Text))),
+        "phone": func.unnest(literal([contact.phone for contact in contacts], ARRAY(Text))),
+        "created_at": literal(current_time),
+    }
+    rows = await db_session.execute(
+        insert(Membership)
+        .from_select(list(values), select(*values.values()))
+        .on_conflict_do_nothing()
+        .returning(Membership.id, Membership.email)
+    )
+    ids_by_email = {row.email: row.id for row in rows}
+    await send_invitations(db_session, principal, list(ids_by_email.values()), current_time)
+    return ids_by_email
+
+
+async def add_candidate(
+    db_session: AsyncSession,
+    principal: Principal,
+    creation: CandidateCreation,
+    current_time: datetime,
+) -> UUID:
+    institution = await lock_institution(db_session, principal.institution_id)
+    if creation.group_id:
+        await get_visible_group(db_session, principal, creation.group_id)
+    elif principal.role is not Role.ADMIN:
+        raise ForbiddenError("only an admin may omit group_id")
+    phone = normalize_optional_phone(creation.phone, institution.country)
+    contact = creation.model_copy(update={"phone": phone})
+    ids_by_email = await invite_candidates(db_session, principal, [contact], current_time)
+    if not ids_by_email:
+        raise DuplicateCandidateError("email belongs to a candidate of this institution")
+    candidate_id = ids_by_email[contact.email]
+    if creation.group_id:
+        await add_to_groups(db_session, institution.id, {candidate_id: creation.group_id})
+    return candidate_id
+
+
+async def correct_contact(
+    db_session: AsyncSession,
+    principal: Principal,
+    candidate_id: UUID,
+    contact: CandidateContact,
+    current_time: datetime,
+) -> None:
+    """Change an invited candidate's details. A new address gets a new invitation."""
+    membership = await lock_managed_membership(db_session, principal, candidate_id)
+    if membership.role is not Role.CANDIDATE:
+        raise NotFoundError(f"candidate {candidate_id} does not exist")
+    if membership.status is not MembershipStatus.INVITED:
+        raise InvitationNotOpenError(f"candidate {candidate_id} is {membership.status}")
+    institution = await db_session.get_one(Institution, principal.institution_id)
+    membership.full_name = contact.full_name
+    membership.phone = normalize_optional_phone(contact.phone, institution.country)
+    if contact.email == membership.email:
+        return
+    await _revoke_invitations(db_session, candidate_id)
+    membership.email = contact.email
+    try:
+        await db_session.flush()
+    except IntegrityError as error:
+        raise DuplicateCandidateError("email belongs to another candidate") from error
+    await send_invitations(db_session, principal, [candidate_id], current_time)
+
+
+async def _revoke_invitations(db_session: AsyncSession, candidate_id: UUID) -> None:
+    # This update waits for a mail that is being sent, so the code in that mail is revoked too.
+    await db_session.execute(
+        update(Notification)
+        .where(
+            Notification.membership_id == candidate_id,
+            Notification.status.in_([DeliveryStatus.PENDING, DeliveryStatus.FAILED]),
+        )
+        .values(status=DeliveryStatus.DROPPED)
+    )
+    await revoke_invitation_codes(db_session, candidate_id)
