@@ -87,7 +87,10 @@ async def _seed_groups(
         group = await create_group(demo.db_session, admin, creation)
         group_ids[name] = group.id
         ids_by_email = await invite_candidates(
-            demo.db_session, admin, list(islice(contacts, candidate_count)), demo.get_time(days=-120)
+            demo.db_session,
+            admin,
+            list(islice(contacts, candidate_count)),
+            demo.get_time(days=-120),
         )
         await add_to_groups(
             demo.db_session, admin.institution_id, dict.fromkeys(ids_by_email.values(), group.id)

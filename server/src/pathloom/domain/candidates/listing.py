@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.pagination import AnySelect, Page, PageRequest, fetch_page
@@ -19,6 +19,8 @@ from pathloom.domain.candidates.status import HAS_FAILED_DELIVERY, build_status_
 from pathloom.domain.groups.listing import IS_UNGROUPED, build_visible_candidate_filter
 from pathloom.domain.groups.scope import get_visible_group, select_candidate_ids, select_subtree_ids
 from pathloom.domain.memberships.models import CURRENT_STATUSES, Membership
+
+COMBINING_ACCENT_PATTERN = "[\u0300-\u036f]"
 
 
 def select_list_items(current_time: datetime) -> AnySelect:
@@ -110,5 +112,10 @@ async def _build_conditions(
 
 def _build_search_condition(term: str) -> ColumnElement[bool]:
     """Match `term` anywhere in the name or address, ignoring case and accents."""
-    searched_text = func.lower(func.unaccent(Membership.full_name + " " + Membership.email))
-    return func.strpos(searched_text, func.unaccent(term.lower())) > 0
+    searched_text = _fold_text(Membership.full_name + " " + Membership.email)
+    return func.strpos(searched_text, _fold_text(literal(term.lower()))) > 0
+
+
+def _fold_text(text: ColumnElement[str]) -> ColumnElement[str]:
+    decomposed_text = func.pg_catalog.normalize(func.lower(text), "NFD")
+    return decomposed_text.regexp_replace(COMBINING_ACCENT_PATTERN, "", flags="g")
