@@ -31,7 +31,16 @@ class Assignment(IdMixin, TenantMixin, Base):
     closes_at: Mapped[datetime] = mapped_column(index=True)
     payer: Mapped[Payer]
     mode: Mapped[EnrollmentMode]
+    join_code: Mapped[str | None] = mapped_column(unique=True)
+    """None when the mode is `manual` or the code is revoked."""
+    destination_group_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("groups.id", ondelete="SET NULL"), index=True
+    )
+    """Receives the people who join by code from outside the target groups."""
+    seat_limit: Mapped[int | None]
     idempotency_key: Mapped[str]
+    request_digest: Mapped[str] = mapped_column(default="")
+    """Distinguishes a retry from another request with the same `idempotency_key`."""
     created_at: Mapped[datetime]
 
 

@@ -372,13 +372,23 @@ def upgrade() -> None:
             sa.Enum("self_register", "manual", name="enrollmentmode", native_enum=False, length=40),
             nullable=False,
         ),
+        sa.Column("join_code", sa.Text(), nullable=True),
+        sa.Column("destination_group_id", sa.Uuid(), nullable=True),
+        sa.Column("seat_limit", sa.Integer(), nullable=True),
         sa.Column("idempotency_key", sa.Text(), nullable=False),
+        sa.Column("request_digest", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "opens_at < closes_at", name=op.f("ck_assignments_opens_before_closing")
         ),
         sa.ForeignKeyConstraint(
             ["assessment_id"], ["assessments.id"], name=op.f("fk_assignments_assessment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["destination_group_id"],
+            ["groups.id"],
+            name=op.f("fk_assignments_destination_group_id"),
+            ondelete="SET NULL",
         ),
         sa.ForeignKeyConstraint(
             ["institution_id"], ["institutions.id"], name=op.f("fk_assignments_institution_id")
@@ -392,8 +402,15 @@ def upgrade() -> None:
             "idempotency_key",
             name=op.f("uq_assignments_institution_id_idempotency_key"),
         ),
+        sa.UniqueConstraint("join_code", name=op.f("uq_assignments_join_code")),
     )
     op.create_index(op.f("ix_assignments_closes_at"), "assignments", ["closes_at"], unique=False)
+    op.create_index(
+        op.f("ix_assignments_destination_group_id"),
+        "assignments",
+        ["destination_group_id"],
+        unique=False,
+    )
     op.create_table(
         "connections",
         sa.Column("id", sa.Uuid(), nullable=False),

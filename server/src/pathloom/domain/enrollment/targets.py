@@ -1,0 +1,48 @@
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pathloom.core.errors import NotFoundError
+from pathloom.core.queries import match_any
+from pathloom.domain.access.principal import Principal
+from pathloom.domain.access.roles import Role
+from pathloom.domain.assignments.models import EnrollmentMode
+from pathloom.domain.enrollment.schemas import AssignmentDraft, AssignmentTargets
+from pathloom.domain.groups.scope import (
+    build_scope_filter,
+    require_visible_groups,
+    select_candidate_ids,
+    select_subtree_ids,
+)
+from pathloom.domain.memberships.models import CURRENT_STATUSES, Membership
+
+
+async def resolve_targets(
+    db_session: AsyncSession, principal: Principal, targets: AssignmentTargets
+) -> set[UUID]:
+    """Return the named candidates and those in the groups' subtrees, except the deactivated."""
+    await require_visible_groups(db_session, principal, targets.group_ids)
+    rows = await db_session.execute(
+        select(Membership.id, Membership.status).where(
+            Membership.institution_id == principal.institution_id,
+            Membership.role == Role.CANDIDATE,
+            build_scope_filter(principal, Membership.id),
+            or_(
+                match_any(Membership.id, targets.candidate_ids),
+                Membership.id.in_(select_candidate_ids(select_subtree_ids(targets.group_ids))),
+            ),
+        )
+    )
+    statuses = {row.id: row.status for row in rows}
+    if missing_ids := set(targets.candidate_ids).difference(statuses):
+        raise NotFoundError(f"candidate {min(missing_ids)} does not exist")
+    return {candidate_id for candidate_id, status in statuses.items() if status in CURRENT_STATUSES}
+
+
+def filter_initial_enrollees(draft: AssignmentDraft, target_ids: Collection[UUID]) -> set[UUID]:
+    """Return who gets an attempt at creation. With self-registration, only the named do."""
+    if draft.mode is EnrollmentMode.SELF_REGISTER:
+        return set(target_ids).intersection(draft.candidate_ids)
+    return set(target_ids)
