@@ -42,6 +42,7 @@ class Attempt(IdMixin, TenantMixin, Base):
     """Zero when a seat or a subscription has covered the wholesale cost."""
     holds_seat: Mapped[bool] = mapped_column(default=False)
     extra_time_min: Mapped[int] = mapped_column(default=0)
+    answered_count: Mapped[int] = mapped_column(default=0)
     is_synced_late: Mapped[bool] = mapped_column(default=False)
     has_identical_answers: Mapped[bool] = mapped_column(default=False)
     total_score: Mapped[Decimal | None] = mapped_column(Numeric(10, 4))
@@ -49,6 +50,7 @@ class Attempt(IdMixin, TenantMixin, Base):
     created_at: Mapped[datetime]
     paid_at: Mapped[datetime | None]
     started_at: Mapped[datetime | None]
+    last_answered_at: Mapped[datetime | None]
     submitted_at: Mapped[datetime | None]
 
 
@@ -58,7 +60,10 @@ class Answer(TenantMixin, Base):
     attempt_id: Mapped[UUID] = mapped_column(ForeignKey("attempts.id"), primary_key=True)
     item_id: Mapped[UUID] = mapped_column(ForeignKey("items.id"), primary_key=True)
     option_indexes: Mapped[list[int]] = mapped_column(ARRAY(SmallInteger))
+    """Empty for a cleared answer, whose revision must still beat a replayed older write."""
     revision: Mapped[int] = mapped_column(BigInteger)
+    was_answered: Mapped[bool] = mapped_column(default=False)
+    """Whether the previous revision chose an option. It keeps `answered_count` exact in a race."""
 
 
 class ScaleScore(TenantMixin, Base):

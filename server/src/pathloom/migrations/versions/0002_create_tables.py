@@ -175,6 +175,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("assessment_id", "key", name=op.f("pk_scales")),
     )
     op.create_table(
+        "score_counts",
+        sa.Column("assessment_id", sa.Uuid(), nullable=False),
+        sa.Column("scale_key", sa.Text(), nullable=False),
+        sa.Column("score", sa.Numeric(precision=10, scale=4), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["assessment_id"], ["assessments.id"], name=op.f("fk_score_counts_assessment_id")
+        ),
+        sa.PrimaryKeyConstraint(
+            "assessment_id", "scale_key", "score", name=op.f("pk_score_counts")
+        ),
+    )
+    op.create_table(
         "audit_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("institution_id", sa.Uuid(), nullable=False),
@@ -722,12 +735,14 @@ def upgrade() -> None:
         sa.Column("wholesale_owed", sa.BigInteger(), nullable=False),
         sa.Column("holds_seat", sa.Boolean(), nullable=False),
         sa.Column("extra_time_min", sa.Integer(), nullable=False),
+        sa.Column("answered_count", sa.Integer(), nullable=False),
         sa.Column("is_synced_late", sa.Boolean(), nullable=False),
         sa.Column("has_identical_answers", sa.Boolean(), nullable=False),
         sa.Column("total_score", sa.Numeric(precision=10, scale=4), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_answered_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["assessment_id"], ["assessments.id"], name=op.f("fk_attempts_assessment_id")
@@ -779,6 +794,7 @@ def upgrade() -> None:
         sa.Column("item_id", sa.Uuid(), nullable=False),
         sa.Column("option_indexes", postgresql.ARRAY(sa.SmallInteger()), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("was_answered", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["attempt_id"], ["attempts.id"], name=op.f("fk_answers_attempt_id")
         ),

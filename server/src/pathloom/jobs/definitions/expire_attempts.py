@@ -1,0 +1,8 @@
+from datetime import timedelta
+
+from pathloom.domain.attempts.service import expire_attempts_across_tenants
+from pathloom.jobs.job import Job, wrap_in_transaction
+
+JOB = Job(
+    "expire_attempts", timedelta(minutes=1), wrap_in_transaction(expire_attempts_across_tenants)
+)

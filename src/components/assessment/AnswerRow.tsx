@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '@/hooks/useTheme';
+import { createTint } from '@/theme/colors';
+import { radius, spacing } from '@/theme/tokens';
+
+import { Icon, type IconName } from '../common/Icon';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { layout } from '../layout/styles';
+
+const ICON_SIZE = 24;
+
+interface AnswerRowProps {
+  label: string;
+  icon: IconName;
+  role: 'radio' | 'checkbox';
+  isChecked: boolean;
+  /** For an `icon` that does not itself show the selection. */
+  hasCheckMark: boolean;
+  onPress(): void;
+}
+
+export function AnswerRow({
+  label,
+  icon,
+  role,
+  isChecked,
+  hasCheckMark,
+  onPress,
+}: AnswerRowProps): ReactElement {
+  const { colors } = useTheme();
+  const colorStyle = isChecked
+    ? { backgroundColor: createTint(colors.brand), borderColor: colors.brand }
+    : { backgroundColor: colors.surface, borderColor: colors.border };
+  return (
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={isChecked}
+      onPress={onPress}
+      style={[styles.row, colorStyle]}
+    >
+      <Icon name={icon} size={ICON_SIZE} color={isChecked ? 'brand' : 'muted'} />
+      <Text weight="medium" style={layout.fill}>
+        {label}
+      </Text>
+      {hasCheckMark && (
+        <View style={styles.checkMark}>
+          {isChecked && <Icon name="check-circle" size={ICON_SIZE} color="brand" />}
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    flexDirection: 'row',
+    gap: spacing.md,
+    minHeight: 56,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+  checkMark: { width: ICON_SIZE },
+});

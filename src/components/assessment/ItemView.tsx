@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import type { Schemas } from '@/api/types';
+import { typography } from '@/theme/tokens';
+
+import { AnswerRow } from './AnswerRow';
+import type { IconName } from '../common/Icon';
+import { Text } from '../common/Text';
+import { Column } from '../layout/Flex';
+
+const LIKERT_ICONS: readonly IconName[] = [
+  'emoticon-frown-outline',
+  'emoticon-sad-outline',
+  'emoticon-neutral-outline',
+  'emoticon-happy-outline',
+  'emoticon-excited-outline',
+];
+
+// Room for the prompt and three lines keeps the answer rows in one position from item to item.
+const QUESTION_HEIGHT = typography.heading.lineHeight * 4;
+
+interface ItemViewProps {
+  item: Omit<Schemas['PlayerItem'], 'id'>;
+  /** The assessment's `itemPrompt`. */
+  prompt: string;
+  optionIndexes: readonly number[];
+  onChange(optionIndexes: number[]): void;
+}
+
+/** One item with its answer rows, as a candidate sees it. */
+export function ItemView({ item, prompt, optionIndexes, onChange }: ItemViewProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const isMulti = item.type === 'multi';
+  const instruction = isMulti ? 'Choose all that apply.' : prompt || 'Choose one answer.';
+
+  function selectOption(index: number): void {
+    if (!isMulti) {
+      onChange([index]);
+    } else if (optionIndexes.includes(index)) {
+      onChange(optionIndexes.filter(optionIndex => optionIndex !== index));
+    } else {
+      onChange([...optionIndexes, index]);
+    }
+  }
+
+  return (
+    <Column gap="md">
+      <Column gap="xs" style={{ minHeight: QUESTION_HEIGHT * fontScale }}>
+        <Text color="muted">{instruction}</Text>
+        <Text role="heading" variant="heading">
+          {item.text}
+        </Text>
+      </Column>
+      <Column gap="sm" role={isMulti ? 'group' : 'radiogroup'}>
+        {item.options.map(({ label }, index) => (
+          <AnswerRow
+            key={index}
+            label={label}
+            icon={getOptionIcon(item.type, index, optionIndexes.includes(index))}
+            role={isMulti ? 'checkbox' : 'radio'}
+            isChecked={optionIndexes.includes(index)}
+            hasCheckMark={item.type === 'likert5'}
+            onPress={() => selectOption(index)}
+          />
+        ))}
+      </Column>
+    </Column>
+  );
+}
+
+function getOptionIcon(type: Schemas['ItemType'], index: number, isChecked: boolean): IconName {
+  if (type === 'multi') {
+    return isChecked ? 'checkbox-marked' : 'checkbox-blank-outline';
+  }
+  const likertIcon = type === 'likert5' ? LIKERT_ICONS[index] : undefined;
+  return likertIcon ?? (isChecked ? 'radiobox-marked' : 'radiobox-blank');
+}
