@@ -15,13 +15,16 @@ export type ApiPath<Method extends HttpMethod> = {
   [Path in keyof paths]: paths[Path][Method] extends object ? Path : never;
 }[keyof paths];
 
-type BodyOf<Operation> = Operation extends {
-  requestBody: { content: { 'application/json': infer Body } };
-}
+type JsonContent<Body> = { content: { 'application/json': Body } };
+type FormContent<Form> = { content: { 'multipart/form-data': Form } };
+
+type BodyOf<Operation> = Operation extends { requestBody: JsonContent<infer Body> }
   ? { body: Body }
-  : Operation extends { requestBody: { content: { 'multipart/form-data': infer Form } } }
+  : Operation extends { requestBody: FormContent<infer Form> }
     ? { form: Form }
-    : unknown;
+    : Operation extends { requestBody?: JsonContent<infer Body> }
+      ? { body?: Body }
+      : unknown;
 
 type ParametersOf<Operation> = Operation extends { parameters: infer Parameters }
   ? Omit<Parameters, 'header' | 'cookie'>
