@@ -1,0 +1,84 @@
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pathloom.core.pagination import AnySelect, Page, PageRequest, fetch_page
+from pathloom.domain.access.principal import Principal
+from pathloom.domain.attempts.models import Attempt, AttemptState
+from pathloom.domain.enrollment.cancellation import IS_CANCELLABLE
+from pathloom.domain.enrollment.scope import build_visible_attempt_filter, get_visible_assignment
+from pathloom.domain.groups.models import Group, GroupCandidate
+from pathloom.domain.groups.scope import (
+    get_visible_group,
+    select_candidate_ids,
+    select_visible_group_ids,
+)
+from pathloom.domain.memberships.models import Membership, MembershipStatus
+from pathloom.domain.progress.counts import STAGE, STATES_BY_STAGE
+from pathloom.domain.progress.schemas import Participant, ParticipantFilter
+
+IS_PAYMENT_DUE = (Attempt.state == AttemptState.INVITED) & Attempt.retail_price.is_not(None)
+
+
+async def list_participants(
+    db_session: AsyncSession,
+    principal: Principal,
+    assignment_id: UUID,
+    participant_filter: ParticipantFilter,
+    page_request: PageRequest,
+) -> Page[Participant]:
+    await get_visible_assignment(db_session, principal, assignment_id)
+    statement = select_participants(principal, assignment_id)
+    if participant_filter.stage:
+        statement = statement.where(Attempt.state.in_(STATES_BY_STAGE[participant_filter.stage]))
+    if participant_filter.group_id:
+        group = await get_visible_group(db_session, principal, participant_filter.group_id)
+        statement = statement.where(Attempt.candidate_id.in_(select_candidate_ids([group.id])))
+    if participant_filter.search:
+        statement = statement.where(
+            Membership.full_name.icontains(participant_filter.search, autoescape=True)
+        )
+    return await fetch_page(
+        db_session,
+        statement,
+        page_request,
+        sort_columns=[Membership.full_name, Membership.id],
+        build_item=Participant.model_validate,
+    )
+
+
+def select_participants(principal: Principal, assignment_id: UUID) -> AnySelect:
+    """Select the fields of Participant for the people in the caller's scope."""
+    group_name = (
+        select(func.min(Group.name))
+        .join(GroupCandidate, GroupCandidate.group_id == Group.id)
+        .where(
+            GroupCandidate.candidate_id == Attempt.candidate_id,
+            Group.id.in_(select_visible_group_ids(principal)),
+        )
+        .scalar_subquery()
+    )
+    return (
+        select(
+            Attempt.id.label("attempt_id"),
+            Attempt.candidate_id,
+            Membership.full_name,
+            group_name.label("group_name"),
+            Attempt.state,
+            STAGE.label("stage"),
+            Attempt.answered_count,
+            Attempt.extra_time_min,
+            IS_PAYMENT_DUE.label("is_payment_due"),
+            Attempt.is_synced_late,
+            IS_CANCELLABLE.label("is_cancellable"),
+            Attempt.started_at,
+            Attempt.submitted_at,
+        )
+        .join(Membership, Membership.id == Attempt.candidate_id)
+        .where(
+            Attempt.assignment_id == assignment_id,
+            Membership.status != MembershipStatus.ANONYMIZED,
+            build_visible_attempt_filter(principal),
+        )
+    )
