@@ -1,14 +1,14 @@
 from fastapi import APIRouter
 
 from pathloom.api.dependencies import AppSettings, CurrentTime, DbSession
+from pathloom.api.ip_address import IpAddress
 from pathloom.api.policies import AnyUser
 from pathloom.api.results import unwrap_result
-from pathloom.domain.auth import login, login_sessions, mfa
+from pathloom.domain.auth import login, login_sessions
 from pathloom.domain.auth.schemas import (
-    CompletedLogin,
     LoginRequest,
-    MfaChallenge,
-    MfaVerification,
+    LoginResult,
+    MembershipSwitch,
     RefreshRequest,
     TokenPair,
 )
@@ -19,17 +19,13 @@ public_router = APIRouter(prefix="/auth")
 
 @public_router.post("/login")
 async def log_in(
-    db_session: DbSession, settings: AppSettings, body: LoginRequest, current_time: CurrentTime
-) -> CompletedLogin | MfaChallenge:
-    result = await login.log_in(db_session, settings, body, current_time)
-    return await unwrap_result(db_session, result)
-
-
-@public_router.post("/mfa/verify")
-async def verify_mfa(
-    db_session: DbSession, settings: AppSettings, body: MfaVerification, current_time: CurrentTime
-) -> CompletedLogin:
-    result = await mfa.verify_mfa(db_session, settings, body, current_time)
+    db_session: DbSession,
+    settings: AppSettings,
+    body: LoginRequest,
+    ip_address: IpAddress,
+    current_time: CurrentTime,
+) -> LoginResult:
+    result = await login.log_in(db_session, settings, body, ip_address, current_time)
     return await unwrap_result(db_session, result)
 
 
@@ -45,7 +41,7 @@ async def refresh_tokens(
 
 @public_router.post("/logout", status_code=204)
 async def log_out(db_session: DbSession, settings: AppSettings, body: RefreshRequest) -> None:
-    await login_sessions.end_login_session(db_session, settings, body.refresh_token)
+    await login_sessions.log_out(db_session, settings, body.refresh_token)
 
 
 @router.post("/activity", status_code=204)
@@ -54,3 +50,16 @@ async def record_activity(
 ) -> None:
     """Report a touch or typing. No other request postpones the idle timeout."""
     await login_sessions.record_activity(db_session, principal, current_time)
+
+
+@router.post("/switch")
+async def switch_membership(
+    db_session: DbSession,
+    settings: AppSettings,
+    principal: AnyUser,
+    body: MembershipSwitch,
+    current_time: CurrentTime,
+) -> LoginResult:
+    return await login.switch_membership(
+        db_session, settings, principal, body.membership_id, current_time
+    )

@@ -1,4 +1,4 @@
-from pathloom.core.errors import InvalidInputError
+from pathloom.core.errors import DomainError, InvalidInputError, NotFoundError
 
 
 class InvalidCredentialsError(InvalidInputError):
@@ -7,3 +7,16 @@ class InvalidCredentialsError(InvalidInputError):
 
 class InvalidCodeError(InvalidInputError):
     code = "invalid_code"
+
+
+class CodeAlreadyUsedError(InvalidInputError):
+    code = "code_already_used"
+
+
+class AccountLockedError(DomainError):
+    code = "account_locked"
+    status_code = 423
+
+
+class MfaAccountNotFoundError(NotFoundError):
+    code = "mfa_account_not_found"

@@ -1,4 +1,5 @@
 from datetime import datetime, timedelta
+from uuid import UUID
 
 from sqlalchemy import delete, update
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -30,6 +31,13 @@ def get_idle_timeout(role: Role | None) -> timedelta:
 
 def calculate_idle_expiry(role: Role | None, current_time: datetime) -> datetime:
     return current_time + get_idle_timeout(role) + ACTIVITY_REPORT_INTERVAL
+
+
+async def get_login_session(db_session: AsyncSession, login_session_id: UUID) -> LoginSession:
+    login_session = await db_session.get(LoginSession, login_session_id, populate_existing=True)
+    if login_session is None:
+        raise UnauthenticatedError(f"login session {login_session_id} has ended")
+    return login_session
 
 
 async def complete_login(
@@ -76,13 +84,14 @@ async def record_activity(
     await db_session.execute(
         update(LoginSession)
         .where(LoginSession.id == principal.login_session_id)
-        .values(idle_expires_at=calculate_idle_expiry(principal.role, current_time))
+        .values(
+            idle_expires_at=calculate_idle_expiry(principal.role, current_time),
+            last_active_at=current_time,
+        )
     )
 
 
-async def end_login_session(
-    db_session: AsyncSession, settings: Settings, refresh_token: str
-) -> None:
+async def log_out(db_session: AsyncSession, settings: Settings, refresh_token: str) -> None:
     login_session_id, _generation = decode_refresh_token(settings, refresh_token)
     await db_session.execute(delete(LoginSession).where(LoginSession.id == login_session_id))
 

@@ -11,7 +11,6 @@ from pathloom.core.errors import UnauthenticatedError
 from pathloom.core.settings import Settings
 
 ALGORITHM = "HS256"
-TOKEN_LIFETIME = timedelta(minutes=15)
 REFRESH_AUDIENCE = "refresh"
 
 
@@ -20,10 +19,15 @@ class TokenKind(StrEnum):
     MFA = "mfa"
 
 
+# An MFA token outlasts a challenge followed by a lockout. Its login session expires sooner.
+TOKEN_LIFETIMES = {TokenKind.ACCESS: timedelta(minutes=15), TokenKind.MFA: timedelta(hours=1)}
+
+
 def encode_token(
     settings: Settings, kind: TokenKind, login_session_id: UUID, current_time: datetime
 ) -> str:
-    claims = {"sub": str(login_session_id), "aud": kind, "exp": current_time + TOKEN_LIFETIME}
+    expires_at = current_time + TOKEN_LIFETIMES[kind]
+    claims = {"sub": str(login_session_id), "aud": kind, "exp": expires_at}
     return jwt.encode(claims, _load_key(settings), ALGORITHM)
 
 
