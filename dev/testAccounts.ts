@@ -41,7 +41,7 @@ export async function logInAs(
 ): Promise<Schemas['CompletedLogin']> {
   const { email, password, institutionCode, totpSecret } = account;
   const result = await publicApi.post('/auth/login', {
-    body: { email, password, institutionCode },
+    body: { email, password, institutionCode, deviceName: 'Test login' },
   });
   if (result.status === 'authenticated') {
     return result;
@@ -57,7 +57,7 @@ export async function logInAs(
     return await verifyCodeAt(currentTime);
   } catch (error) {
     // A code is accepted once, so a second sign-in within its period needs the next one.
-    if (hasErrorCode(error, 'invalid_code')) {
+    if (hasErrorCode(error, 'code_already_used')) {
       return verifyCodeAt(currentTime + TOTP_PERIOD_MS);
     }
     throw error;

@@ -16,6 +16,9 @@ export function createLinking(
   );
   return {
     prefixes: [APP_LINK_PREFIX],
+    // PendingLinkOpener opens links. The default would reopen the launch URL in every session.
+    getInitialURL: () => null,
+    subscribe: () => undefined,
     config: {
       initialRouteName,
       screens: { Main: { screens: { Tabs: { screens: tabPaths } } }, ...screenPaths },

@@ -19,6 +19,8 @@ export interface SessionState {
   session: Session | null;
   identity: Identity | null;
   endReason: SessionEndReason | null;
+  /** A link that no navigator has opened yet, without its scheme. */
+  pendingLinkPath: string | null;
   isSocketConnected: boolean;
 }
 
@@ -30,6 +32,7 @@ export function createSessionStore(): SessionStore {
     session: null,
     identity: null,
     endReason: null,
+    pendingLinkPath: null,
     isSocketConnected: false,
   }));
 }

@@ -1,3 +1,5 @@
+import { Linking } from 'react-native';
+
 import type { ApiClient } from '@/api/client';
 import type { Identity, Schemas } from '@/api/types';
 import type { AppConfig } from '@/config/appConfig';
@@ -7,14 +9,15 @@ import { createIdempotencyKey } from '@/utils/identifiers';
 
 import type { Services } from '../types';
 import { hasTimedOut, type OpenSession, openSession } from './openSession';
+import { queueLink } from './pendingLink';
 import { createSessionStorage, type SessionRecord, type SessionStorage } from './sessionStorage';
 import type { Tokens } from './tokenManager';
 
 export interface SessionManager {
   /** Resumes the stored session, without the network, unless it has timed out. */
   restoreSession(): Promise<void>;
-  /** Replaces the current session, if any. */
-  startSession(login: Schemas['CompletedLogin']): Promise<void>;
+  /** Replaces the current session, if any. The new one opens `linkPath`. */
+  startSession(login: Schemas['CompletedLogin'], linkPath?: string): Promise<void>;
   endSession(reason: SessionEndReason): Promise<void>;
   updateIdentity(identity: Identity): void;
   /** Call for touches and typing only. */
@@ -47,6 +50,7 @@ export function createSessionManager(dependencies: Dependencies): SessionManager
     sessionStorage: SessionStorage,
     record: SessionRecord,
     tokens: Tokens,
+    linkPath?: string,
   ): Promise<void> {
     currentSession = await openSession({
       apiUrl: config.apiUrl,
@@ -63,7 +67,7 @@ export function createSessionManager(dependencies: Dependencies): SessionManager
       },
     });
     rememberBranding(record.identity);
-    sessionStore.setState({ session: currentSession, identity: record.identity, endReason: null });
+    sessionStore.setState(state => ({ session: currentSession, identity: record.identity, endReason: null, pendingLinkPath: linkPath ?? state.pendingLinkPath }));
   }
 
   async function closeCurrentSession(): Promise<void> {
@@ -90,9 +94,10 @@ export function createSessionManager(dependencies: Dependencies): SessionManager
       sessionStore.setState({ endReason: stored && 'idleTimeout' });
     }
     sessionStore.setState({ isRestored: true });
+    queueLink(sessionStore, await Linking.getInitialURL());
   }
 
-  async function startSession(login: Schemas['CompletedLogin']): Promise<void> {
+  async function startSession(login: Schemas['CompletedLogin'], linkPath?: string): Promise<void> {
     await closeCurrentSession();
     const sessionStorage = createSessionStorage(services);
     const record = {
@@ -103,7 +108,7 @@ export function createSessionManager(dependencies: Dependencies): SessionManager
     };
     await sessionStorage.saveRefreshToken(login.refreshToken);
     await sessionStorage.saveRecord(record);
-    await activateSession(sessionStorage, record, login);
+    await activateSession(sessionStorage, record, login, linkPath);
   }
 
   return {

@@ -1,59 +1,36 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
-import {
-  Button,
-  CODE_LENGTH,
-  CodeInput,
-  Column,
-  ErrorBanner,
-  IconCircle,
-  Screen,
-  ScreenHeader,
-  ScrollBody,
-  Text,
-} from '@/components';
-import { useVerifyMfa } from '@/hooks/api/useAuth';
+import { Column, TextLink } from '@/components';
+import { useVerifyMfa } from '@/hooks/api/useMfa';
+import { useContinueLogin } from '@/hooks/useContinueLogin';
 import { useRouteParams } from '@/hooks/useRouteParams';
-import { useRuntime } from '@/hooks/useRuntime';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
+
+import { SixDigitCodeStep } from '../components/SixDigitCodeStep';
+import { StepIntro } from '../components/StepIntro';
 
 export function MfaVerifyScreen(): ReactElement {
-  const { mfaToken } = useRouteParams<'MfaVerify'>();
-  const { sessionManager } = useRuntime();
+  const { mfaToken, nextLinkPath } = useRouteParams<'MfaVerify'>();
+  const navigation = useStackNavigation();
+  const continueLogin = useContinueLogin();
   const verifyMfa = useVerifyMfa();
-  const [code, setCode] = useState('');
-
-  function submitCode(enteredCode: string): void {
-    verifyMfa.mutate(
-      { mfaToken, code: enteredCode },
-      { onSuccess: sessionManager.startSession, onError: () => setCode('') },
-    );
-  }
 
   return (
-    <Screen
-      header={<ScreenHeader title="Two-step verification" />}
-      footer={
-        <Button
-          label="Verify"
-          isBusy={verifyMfa.isPending}
-          isDisabled={code.length < CODE_LENGTH}
-          onPress={() => submitCode(code)}
-        />
+    <SixDigitCodeStep
+      title="Two-step verification"
+      submitLabel="Verify"
+      submission={verifyMfa}
+      autoFocus
+      alternative={
+        <Column align="center">
+          <TextLink label="Use a recovery code" onPress={() => navigation.navigate('MfaRecovery', { mfaToken, nextLinkPath })} />
+        </Column>
+      }
+      onSubmit={(code, onError) =>
+        verifyMfa.mutate({ mfaToken, code }, { onError, onSuccess: login => continueLogin(login, nextLinkPath) })
       }
     >
-      <ScrollBody>
-        <Column gap="sm" align="center">
-          <IconCircle icon="shield-key-outline" size={56} />
-          <Text role="heading" variant="heading">
-            Enter your code
-          </Text>
-          <Text color="muted" align="center">
-            Open your authenticator app and enter the 6 digits it shows.
-          </Text>
-        </Column>
-        <CodeInput autoFocus value={code} onChange={setCode} onComplete={submitCode} />
-        <ErrorBanner error={verifyMfa.error} />
-      </ScrollBody>
-    </Screen>
+      <StepIntro icon="shield-key-outline" title="Enter your code" message="Open your authenticator app and enter the 6 digits it shows." />
+    </SixDigitCodeStep>
   );
 }

@@ -1,9 +1,14 @@
 from datetime import datetime
 from uuid import UUID
 
-from pathloom.core.schemas import Schema
+from pathloom.core.schemas import Name, OptionalLine, Schema
 from pathloom.domain.access.roles import Role
 from pathloom.domain.institutions.schemas import InstitutionSummary
+
+
+class ProfileUpdate(Schema):
+    full_name: Name
+    phone: OptionalLine | None
 
 
 class UserProfile(Schema):
@@ -12,6 +17,8 @@ class UserProfile(Schema):
     full_name: str
     phone: str | None
     mfa_enabled: bool
+    is_operator: bool
+    is_founder: bool
     deletion_requested_at: datetime | None
 
 

@@ -1,0 +1,65 @@
+import { type ReactElement, useContext, useEffect, useEffectEvent } from 'react';
+
+import { BrandThemeProvider } from '@/components';
+import { type CodeMatch, useLookUpCode } from '@/hooks/api/useCodes';
+import { useRouteParams } from '@/hooks/useRouteParams';
+import { useRuntime } from '@/hooks/useRuntime';
+import { SessionContext } from '@/hooks/useSession';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
+
+import { TextCodeStep } from '../components/TextCodeStep';
+import { SignedInJoinStep } from '../components/joining/SignedInJoinStep';
+import { SignedOutJoinStep } from '../components/joining/SignedOutJoinStep';
+
+/** Takes the code of an invitation, an institution or an assignment, typed or from a link. */
+export function EnterCodeScreen(): ReactElement {
+  const linkedCode = useRouteParams<'EnterCode'>()?.code;
+  const isSignedIn = useContext(SessionContext) !== null;
+  const { preferencesStore } = useRuntime();
+  const navigation = useStackNavigation();
+  const lookup = useLookUpCode();
+
+  function handleMatch(match: CodeMatch): void {
+    if (!isSignedIn) {
+      preferencesStore.setState({ branding: match.institution });
+    } else if (match.kind === 'assignment') {
+      navigation.replace('JoinAssignment', { joinCode: match.joinCode });
+    }
+  }
+
+  function lookUpCode(code: string): void {
+    lookup.mutate(code, { onSuccess: handleMatch });
+  }
+
+  const lookUpLinkedCode = useEffectEvent(lookUpCode);
+  useEffect(() => {
+    if (linkedCode) {
+      lookUpLinkedCode(linkedCode);
+    }
+  }, [linkedCode]);
+
+  if (lookup.isSuccess && !isSignedIn) {
+    return <SignedOutJoinStep code={lookup.variables} match={lookup.data} />;
+  }
+  if (lookup.isSuccess && lookup.data.kind !== 'assignment') {
+    return (
+      <BrandThemeProvider colors={lookup.data.institution}>
+        <SignedInJoinStep match={lookup.data} />
+      </BrandThemeProvider>
+    );
+  }
+  return (
+    <TextCodeStep
+      title="Join with a code"
+      intro={{
+        icon: 'ticket-confirmation-outline',
+        title: 'Have a code?',
+        message: 'Enter the code from your invitation mail, or one that your institution gave you.',
+      }}
+      fieldLabel="Code"
+      initialCode={linkedCode}
+      submission={lookup}
+      onSubmit={lookUpCode}
+    />
+  );
+}

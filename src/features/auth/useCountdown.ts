@@ -1,0 +1,17 @@
+import { useState } from 'react';
+
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+
+const SECOND_MS = 1000;
+
+/** The seconds left of `durationSeconds`, counted from the mount of the calling component. */
+export function useCountdown(durationSeconds: number): number {
+  const currentTime = useCurrentTime(SECOND_MS);
+  const [startedAt] = useState(currentTime);
+  return Math.max(0, durationSeconds - Math.round((currentTime - startedAt) / SECOND_MS));
+}
+
+/** "14:59" */
+export function formatCountdown(seconds: number): string {
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
