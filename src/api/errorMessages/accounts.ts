@@ -8,7 +8,8 @@ export const accountsMessages = {
     typeof remainingTryCount === 'number'
       ? `That code is not right. You have ${formatCount(remainingTryCount, 'try', 'tries')} left.`
       : 'That code is not right. Check it and try again.',
-  code_already_used: 'That code was already used. Wait for your authenticator to show the next one.',
+  code_already_used:
+    'That code was already used. Wait for your authenticator to show the next one.',
   account_locked: ({ retryAfterSeconds }) =>
     `Too many wrong codes. Try again in ${formatCount(Math.ceil(Number(retryAfterSeconds) / 60), 'minute')}.`,
   invalid_mailed_code: 'That code is not right or has expired. Check it, or ask for a new one.',

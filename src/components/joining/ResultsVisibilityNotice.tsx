@@ -6,7 +6,11 @@ import { Text } from '../common/Text';
 import { Column, Row } from '../layout/Flex';
 
 /** Shown before anyone becomes a candidate. */
-export function ResultsVisibilityNotice({ institutionName }: { institutionName: string }): ReactElement {
+export function ResultsVisibilityNotice({
+  institutionName,
+}: {
+  institutionName: string;
+}): ReactElement {
   return (
     <Card>
       <Row align="flex-start">

@@ -21,7 +21,9 @@ export function PasswordField<Values extends FieldValues>({
     <FormTextField
       label="Password"
       icon="lock-outline"
-      hint={isNew ? `At least ${MIN_PASSWORD_LENGTH} characters. A few words work well.` : undefined}
+      hint={
+        isNew ? `At least ${MIN_PASSWORD_LENGTH} characters. A few words work well.` : undefined
+      }
       secureTextEntry
       autoComplete={isNew ? 'new-password' : 'current-password'}
       autoCapitalize="none"

@@ -34,12 +34,15 @@ export function useLogIn(nextLinkPath?: string): Mutation<Schemas['LoginRequest'
 export function useStartRegistration(): Mutation<Schemas['RegistrationRequest']> {
   const { institutionCode } = useLoginContext();
   return useApiMutation(
-    (api, { email, fullName }) => api.post('/auth/register', { body: { email, fullName, institutionCode } }),
+    (api, { email, fullName }) =>
+      api.post('/auth/register', { body: { email, fullName, institutionCode } }),
     { hasInlineError: true },
   );
 }
 
-export function useConfirmRegistration(nextLinkPath?: string): Mutation<Schemas['RegistrationConfirmation']> {
+export function useConfirmRegistration(
+  nextLinkPath?: string,
+): Mutation<Schemas['RegistrationConfirmation']> {
   const { deviceName } = useLoginContext();
   return useLoginMutation(
     (api, values) => api.post('/auth/register/confirm', { body: { ...values, deviceName } }),
@@ -67,6 +70,8 @@ export function useResetPassword(nextLinkPath?: string): Mutation<Schemas['Passw
   const context = useLoginContext();
   return useLoginMutation(async (api, body) => {
     await api.post('/auth/password/reset', { body });
-    return api.post('/auth/login', { body: { email: body.email, password: body.newPassword, ...context } });
+    return api.post('/auth/login', {
+      body: { email: body.email, password: body.newPassword, ...context },
+    });
   }, nextLinkPath);
 }

@@ -4,9 +4,7 @@ import { useRuntime } from '../useRuntime';
 import { type Mutation, useApiMutation } from './useApiMutation';
 
 export type CodeMatch =
-  | Schemas['InvitationCodeMatch']
-  | Schemas['InstitutionCodeMatch']
-  | Schemas['AssignmentCodeMatch'];
+  Schemas['InvitationCodeMatch'] | Schemas['InstitutionCodeMatch'] | Schemas['AssignmentCodeMatch'];
 
 export function useLookUpCode(): Mutation<string, CodeMatch> {
   return useApiMutation((api, code) => api.post('/codes/lookup', { body: { code } }), {
@@ -20,7 +18,9 @@ export function useApplyInstitutionCode(): Mutation<string> {
   const { preferencesStore } = useRuntime();
   return useApiMutation(
     async (api, code) => {
-      preferencesStore.setState({ branding: await api.get('/branding/{code}', { path: { code } }) });
+      preferencesStore.setState({
+        branding: await api.get('/branding/{code}', { path: { code } }),
+      });
     },
     { hasInlineError: true, isReadOnly: true },
   );

@@ -12,7 +12,9 @@ export function useOwnMemberships(): PagedQuery<OwnMembership> {
 }
 
 /** Replaces the app's session, after MFA if the role needs it, and then opens `linkPath`. */
-export function useSwitchMembership(): Mutation<Schemas['MembershipSwitch'] & { linkPath?: string }> {
+export function useSwitchMembership(): Mutation<
+  Schemas['MembershipSwitch'] & { linkPath?: string }
+> {
   const continueLogin = useContinueLogin();
   return useApiMutation(
     async (api, { membershipId, linkPath }) =>

@@ -10,17 +10,26 @@ const CHALLENGE_OPTIONS = { hasInlineError: true, isReadOnly: true };
 /** A mutation, because the query cache would write the secret to storage. */
 export function useStartMfaSetup(): Mutation<Schemas['MfaSetupRequest'], Schemas['MfaSetup']> {
   const { publicApi } = useRuntime();
-  return useApiMutation((_api, body) => publicApi.post('/auth/mfa/setup', { body }), CHALLENGE_OPTIONS);
+  return useApiMutation(
+    (_api, body) => publicApi.post('/auth/mfa/setup', { body }),
+    CHALLENGE_OPTIONS,
+  );
 }
 
 export function useVerifyMfa(): Mutation<Schemas['MfaVerification'], Schemas['VerifiedLogin']> {
   const { publicApi } = useRuntime();
-  return useApiMutation((_api, body) => publicApi.post('/auth/mfa/verify', { body }), CHALLENGE_OPTIONS);
+  return useApiMutation(
+    (_api, body) => publicApi.post('/auth/mfa/verify', { body }),
+    CHALLENGE_OPTIONS,
+  );
 }
 
 export function useRecoverMfa(): Mutation<Schemas['MfaVerification'], Schemas['MfaChallenge']> {
   const { publicApi } = useRuntime();
-  return useApiMutation((_api, body) => publicApi.post('/auth/mfa/recover', { body }), CHALLENGE_OPTIONS);
+  return useApiMutation(
+    (_api, body) => publicApi.post('/auth/mfa/recover', { body }),
+    CHALLENGE_OPTIONS,
+  );
 }
 
 export function useResetMfa(): Mutation<Schemas['MfaResetRequest']> {

@@ -31,9 +31,24 @@ export const accountsRoutes: FeatureRoutes = {
     { name: 'MfaSetup', component: MfaSetupScreen, audiences: EVERYONE },
     { name: 'MfaVerify', component: MfaVerifyScreen, audiences: EVERYONE },
     { name: 'MfaRecovery', component: MfaRecoveryScreen, audiences: EVERYONE },
-    { name: 'EnterCode', component: EnterCodeScreen, audiences: EVERYONE, linkPath: 'invite/:code' },
-    { name: 'InstitutionLink', component: EnterCodeScreen, audiences: EVERYONE, linkPath: 'institution/:code' },
-    { name: 'AssignmentLink', component: EnterCodeScreen, audiences: SIGNED_OUT, linkPath: 'join/:code' },
+    {
+      name: 'EnterCode',
+      component: EnterCodeScreen,
+      audiences: EVERYONE,
+      linkPath: 'invite/:code',
+    },
+    {
+      name: 'InstitutionLink',
+      component: EnterCodeScreen,
+      audiences: EVERYONE,
+      linkPath: 'institution/:code',
+    },
+    {
+      name: 'AssignmentLink',
+      component: EnterCodeScreen,
+      audiences: SIGNED_OUT,
+      linkPath: 'join/:code',
+    },
     { name: 'Welcome', component: WelcomeScreen, audiences: ['unaffiliated'], isInitial: true },
     {
       name: 'Account',
@@ -54,7 +69,12 @@ export const accountsRoutes: FeatureRoutes = {
       drawerItem: { label: 'Reset two-step', icon: 'lock-reset', order: 45 },
     },
     { name: 'EditProfile', component: EditProfileScreen, audiences: SIGNED_IN, isModal: true },
-    { name: 'ChangePassword', component: ChangePasswordScreen, audiences: SIGNED_IN, isModal: true },
+    {
+      name: 'ChangePassword',
+      component: ChangePasswordScreen,
+      audiences: SIGNED_IN,
+      isModal: true,
+    },
     { name: 'Devices', component: DevicesScreen, audiences: SIGNED_IN },
   ],
   backgroundTasks: [

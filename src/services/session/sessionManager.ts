@@ -67,7 +67,12 @@ export function createSessionManager(dependencies: Dependencies): SessionManager
       },
     });
     rememberBranding(record.identity);
-    sessionStore.setState(state => ({ session: currentSession, identity: record.identity, endReason: null, pendingLinkPath: linkPath ?? state.pendingLinkPath }));
+    sessionStore.setState(state => ({
+      session: currentSession,
+      identity: record.identity,
+      endReason: null,
+      pendingLinkPath: linkPath ?? state.pendingLinkPath,
+    }));
   }
 
   async function closeCurrentSession(): Promise<void> {

@@ -28,7 +28,13 @@ export function AuthErrorBanner({ error, onRetry }: AuthErrorBannerProps): React
     );
   }
   if (error instanceof NetworkError && onRetry) {
-    return <Banner tone="danger" message={describeError(error)} action={{ label: 'Try again', onPress: onRetry }} />;
+    return (
+      <Banner
+        tone="danger"
+        message={describeError(error)}
+        action={{ label: 'Try again', onPress: onRetry }}
+      />
+    );
   }
   return <ErrorBanner error={error} />;
 }
@@ -44,7 +50,9 @@ function LockoutCountdown({ error }: { error: ApiError }): ReactElement {
         <IconCircle icon="lock-clock" tone="danger" />
         <Column isFilling>
           <Text aria-live="polite" variant="subtitle" color="danger">
-            {error.code === 'account_locked' ? 'Locked after too many wrong codes' : 'Too many tries'}
+            {error.code === 'account_locked'
+              ? 'Locked after too many wrong codes'
+              : 'Too many tries'}
           </Text>
           <Text color="muted" isTabular>
             Try again in {formatCountdown(remainingSeconds)}

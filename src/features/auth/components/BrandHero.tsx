@@ -18,12 +18,22 @@ export function BrandHero({ branding, canGoBack }: BrandHeroProps): ReactElement
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   return (
     <BrandHeader>
-      <TitleBar title={isKeyboardVisible ? branding.name : ''} backKind={canGoBack ? 'back' : 'none'} color="onPrimary" />
+      <TitleBar
+        title={isKeyboardVisible ? branding.name : ''}
+        backKind={canGoBack ? 'back' : 'none'}
+        color="onPrimary"
+      />
       {!isKeyboardVisible && (
         <Column gap="md" align="center" style={styles.identity}>
           <InstitutionLogo branding={branding} size={72} />
           <Column>
-            <Text variant="heading" color="onPrimary" align="center" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+            <Text
+              variant="heading"
+              color="onPrimary"
+              align="center"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.3}
+            >
               {branding.name}
             </Text>
             <Text color="onPrimary" align="center" maxFontSizeMultiplier={1.3}>

@@ -7,7 +7,13 @@ import { useBranding } from '@/hooks/useBranding';
 import { useRuntime } from '@/hooks/useRuntime';
 
 /** The logo of any institution, not only of the current one. Show its name beside it. */
-export function InstitutionLogo({ branding, size }: { branding: Branding; size: number }): ReactElement {
+export function InstitutionLogo({
+  branding,
+  size,
+}: {
+  branding: Branding;
+  size: number;
+}): ReactElement {
   const { apiUrl } = useRuntime().config;
   if (useBranding().code === branding.code) {
     return <Logo size={size} />;

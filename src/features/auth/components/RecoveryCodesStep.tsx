@@ -2,7 +2,17 @@ import { usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Banner, Button, Card, Chip, Row, Screen, ScreenHeader, ScrollBody, Text } from '@/components';
+import {
+  Banner,
+  Button,
+  Card,
+  Chip,
+  Row,
+  Screen,
+  ScreenHeader,
+  ScrollBody,
+  Text,
+} from '@/components';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useServices } from '@/hooks/useRuntime';
 import { useToast } from '@/hooks/useToast';
@@ -30,7 +40,13 @@ export function RecoveryCodesStep({ codes, onDone }: RecoveryCodesStepProps): Re
   return (
     <Screen
       header={<ScreenHeader title="Two-step verification" backKind="none" />}
-      footer={<Button label="I have saved my codes" isBusy={finishSetup.isPending} onPress={() => finishSetup.mutate()} />}
+      footer={
+        <Button
+          label="I have saved my codes"
+          isBusy={finishSetup.isPending}
+          onPress={() => finishSetup.mutate()}
+        />
+      }
     >
       <ScrollBody>
         <StepIntro
@@ -41,7 +57,14 @@ export function RecoveryCodesStep({ codes, onDone }: RecoveryCodesStepProps): Re
         <Card>
           <Row isWrapping>
             {codes.map(code => (
-              <Text key={code} selectable variant="subtitle" align="center" isTabular style={styles.code}>
+              <Text
+                key={code}
+                selectable
+                variant="subtitle"
+                align="center"
+                isTabular
+                style={styles.code}
+              >
                 {code}
               </Text>
             ))}
@@ -51,7 +74,10 @@ export function RecoveryCodesStep({ codes, onDone }: RecoveryCodesStepProps): Re
           <Chip label="Copy codes" icon="content-copy" onPress={copyCodes} />
           <Chip label="Share" icon="share-variant-outline" onPress={() => shareCodes.mutate()} />
         </Row>
-        <Banner tone="warning" message="They are shown only now. Keep them somewhere other than this phone." />
+        <Banner
+          tone="warning"
+          message="They are shown only now. Keep them somewhere other than this phone."
+        />
       </ScrollBody>
     </Screen>
   );

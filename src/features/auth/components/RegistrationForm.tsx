@@ -3,7 +3,15 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { boolean, type InferType, object } from 'yup';
 
-import { Button, ChoiceTiles, EMAIL_FIELD_PROPS, FormTextField, Screen, ScreenHeader, ScrollBody } from '@/components';
+import {
+  Button,
+  ChoiceTiles,
+  EMAIL_FIELD_PROPS,
+  FormTextField,
+  Screen,
+  ScreenHeader,
+  ScrollBody,
+} from '@/components';
 import { PasswordField } from '@/components/passwords/PasswordField';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { newPasswordSchema } from '@/utils/passwords';
@@ -33,7 +41,12 @@ interface RegistrationFormProps {
   onSubmit(registration: Registration): void;
 }
 
-export function RegistrationForm({ defaultValues, canFound, submission, onSubmit }: RegistrationFormProps): ReactElement {
+export function RegistrationForm({
+  defaultValues,
+  canFound,
+  submission,
+  onSubmit,
+}: RegistrationFormProps): ReactElement {
   const { control, formState, handleSubmit, setFocus } = useForm({
     resolver: yupResolver(registrationSchema),
     defaultValues,
@@ -48,9 +61,18 @@ export function RegistrationForm({ defaultValues, canFound, submission, onSubmit
       footer={<Button label="Continue" isBusy={submission.isPending} onPress={submitForm} />}
     >
       <ScrollBody>
-        <StepIntro icon="account-plus-outline" title="Tell us who you are" message="We will mail you a code to confirm your address." />
+        <StepIntro
+          icon="account-plus-outline"
+          title="Tell us who you are"
+          message="We will mail you a code to confirm your address."
+        />
         {canFound && (
-          <ChoiceTiles label="I am here to" options={PURPOSE_OPTIONS} value={purpose.value} onChange={purpose.onChange} />
+          <ChoiceTiles
+            label="I am here to"
+            options={PURPOSE_OPTIONS}
+            value={purpose.value}
+            onChange={purpose.onChange}
+          />
         )}
         <FormTextField
           control={control}
@@ -62,7 +84,13 @@ export function RegistrationForm({ defaultValues, canFound, submission, onSubmit
           enterKeyHint="next"
           onSubmitEditing={() => setFocus('email')}
         />
-        <FormTextField control={control} name="email" {...EMAIL_FIELD_PROPS} enterKeyHint="next" onSubmitEditing={() => setFocus('password')} />
+        <FormTextField
+          control={control}
+          name="email"
+          {...EMAIL_FIELD_PROPS}
+          enterKeyHint="next"
+          onSubmitEditing={() => setFocus('password')}
+        />
         <PasswordField control={control} name="password" isNew onSubmitEditing={submitForm} />
         <AuthErrorBanner error={submission.error} onRetry={submitForm} />
       </ScrollBody>

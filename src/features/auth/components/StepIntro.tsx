@@ -11,7 +11,11 @@ export interface StepIntroProps {
 
 export function StepIntro({ icon, title, message }: StepIntroProps): ReactElement {
   return (
-    <Column gap="md" align="center" style={{ paddingHorizontal: spacing.sm, paddingTop: spacing.sm }}>
+    <Column
+      gap="md"
+      align="center"
+      style={{ paddingHorizontal: spacing.sm, paddingTop: spacing.sm }}
+    >
       <IconCircle icon={icon} size={56} />
       <Column gap="xs">
         <Text role="heading" variant="heading" align="center">

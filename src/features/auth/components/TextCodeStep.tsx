@@ -26,7 +26,16 @@ interface TextCodeStepProps {
 
 /** A screen that asks for one code of letters and digits. */
 export function TextCodeStep(props: TextCodeStepProps): ReactElement {
-  const { title, intro, fieldLabel, fieldError, initialCode = '', submission, children, onSubmit } = props;
+  const {
+    title,
+    intro,
+    fieldLabel,
+    fieldError,
+    initialCode = '',
+    submission,
+    children,
+    onSubmit,
+  } = props;
   const { control, handleSubmit } = useForm({
     resolver: yupResolver(codeSchema),
     values: { code: initialCode },
@@ -51,7 +60,13 @@ export function TextCodeStep(props: TextCodeStepProps): ReactElement {
           autoCorrect={false}
           enterKeyHint="go"
           onSubmitEditing={submitForm}
-          style={{ fontFamily: fonts.bold, fontSize: 20, letterSpacing: 2, minHeight: 54, textAlign: 'center' }}
+          style={{
+            fontFamily: fonts.bold,
+            fontSize: 20,
+            letterSpacing: 2,
+            minHeight: 54,
+            textAlign: 'center',
+          }}
         />
         {!fieldError && <AuthErrorBanner error={submission.error} onRetry={submitForm} />}
         {children}

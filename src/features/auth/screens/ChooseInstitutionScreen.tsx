@@ -26,10 +26,13 @@ export function ChooseInstitutionScreen(): ReactElement {
       intro={{
         icon: 'office-building-outline',
         title: 'Find your career center',
-        message: 'Enter the code that your school or employer gave you. This phone will remember it.',
+        message:
+          'Enter the code that your school or employer gave you. This phone will remember it.',
       }}
       fieldLabel="Institution code"
-      fieldError={hasErrorCode(applyCode.error, 'not_found') ? 'No institution has this code' : undefined}
+      fieldError={
+        hasErrorCode(applyCode.error, 'not_found') ? 'No institution has this code' : undefined
+      }
       submission={applyCode}
       onSubmit={code => applyCode.mutate(code, { onSuccess: () => navigation.goBack() })}
     >

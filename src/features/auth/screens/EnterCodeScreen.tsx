@@ -1,7 +1,7 @@
-import { type ReactElement, useContext, useEffect, useEffectEvent } from 'react';
+import { type ReactElement, useCallback, useContext, useEffect } from 'react';
 
 import { BrandThemeProvider } from '@/components';
-import { type CodeMatch, useLookUpCode } from '@/hooks/api/useCodes';
+import { useLookUpCode } from '@/hooks/api/useCodes';
 import { useRouteParams } from '@/hooks/useRouteParams';
 import { useRuntime } from '@/hooks/useRuntime';
 import { SessionContext } from '@/hooks/useSession';
@@ -18,25 +18,27 @@ export function EnterCodeScreen(): ReactElement {
   const { preferencesStore } = useRuntime();
   const navigation = useStackNavigation();
   const lookup = useLookUpCode();
+  const { mutate: sendLookup } = lookup;
 
-  function handleMatch(match: CodeMatch): void {
-    if (!isSignedIn) {
-      preferencesStore.setState({ branding: match.institution });
-    } else if (match.kind === 'assignment') {
-      navigation.replace('JoinAssignment', { joinCode: match.joinCode });
-    }
-  }
+  const lookUpCode = useCallback(
+    (code: string) =>
+      sendLookup(code, {
+        onSuccess(match) {
+          if (!isSignedIn) {
+            preferencesStore.setState({ branding: match.institution });
+          } else if (match.kind === 'assignment') {
+            navigation.replace('JoinAssignment', { joinCode: match.joinCode });
+          }
+        },
+      }),
+    [isSignedIn, navigation, preferencesStore, sendLookup],
+  );
 
-  function lookUpCode(code: string): void {
-    lookup.mutate(code, { onSuccess: handleMatch });
-  }
-
-  const lookUpLinkedCode = useEffectEvent(lookUpCode);
   useEffect(() => {
     if (linkedCode) {
-      lookUpLinkedCode(linkedCode);
+      lookUpCode(linkedCode);
     }
-  }, [linkedCode]);
+  }, [linkedCode, lookUpCode]);
 
   if (lookup.isSuccess && !isSignedIn) {
     return <SignedOutJoinStep code={lookup.variables} match={lookup.data} />;

@@ -3,7 +3,14 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { type InferType, object } from 'yup';
 
-import { Button, EMAIL_FIELD_PROPS, FormTextField, Screen, ScreenHeader, ScrollBody } from '@/components';
+import {
+  Button,
+  EMAIL_FIELD_PROPS,
+  FormTextField,
+  Screen,
+  ScreenHeader,
+  ScrollBody,
+} from '@/components';
 import { PasswordField } from '@/components/passwords/PasswordField';
 import { useRequestPasswordReset, useResetPassword } from '@/hooks/api/useAuth';
 import { useRouteParams } from '@/hooks/useRouteParams';
@@ -67,8 +74,20 @@ export function ForgotPasswordScreen(): ReactElement {
           title="Choose a new password"
           message="We will mail you a code to confirm it is you, then sign out your other devices."
         />
-        <FormTextField control={control} name="email" {...EMAIL_FIELD_PROPS} enterKeyHint="next" onSubmitEditing={() => setFocus('newPassword')} />
-        <PasswordField control={control} name="newPassword" label="New password" isNew onSubmitEditing={sendCode} />
+        <FormTextField
+          control={control}
+          name="email"
+          {...EMAIL_FIELD_PROPS}
+          enterKeyHint="next"
+          onSubmitEditing={() => setFocus('newPassword')}
+        />
+        <PasswordField
+          control={control}
+          name="newPassword"
+          label="New password"
+          isNew
+          onSubmitEditing={sendCode}
+        />
         <AuthErrorBanner error={requestReset.error} onRetry={sendCode} />
       </ScrollBody>
     </Screen>

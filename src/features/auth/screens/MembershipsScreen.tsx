@@ -24,13 +24,28 @@ export function MembershipsScreen(): ReactElement {
               onPress={() => switchMembership.mutate({ membershipId: null })}
             />
           )}
-          <Button label="Join with a code" icon="ticket-confirmation-outline" variant="secondary" onPress={() => navigation.navigate('EnterCode')} />
+          <Button
+            label="Join with a code"
+            icon="ticket-confirmation-outline"
+            variant="secondary"
+            onPress={() => navigation.navigate('EnterCode')}
+          />
         </>
       }
     >
       <MembershipList
-        header={<Text color="muted">The roles and invitations of {user.email}. An institution sees only what you do there.</Text>}
-        empty={<EmptyState icon="office-building-outline" title="No institutions" message="When one invites you, it appears here." />}
+        header={
+          <Text color="muted">
+            The roles and invitations of {user.email}. An institution sees only what you do there.
+          </Text>
+        }
+        empty={
+          <EmptyState
+            icon="office-building-outline"
+            title="No institutions"
+            message="When one invites you, it appears here."
+          />
+        }
       />
     </Screen>
   );

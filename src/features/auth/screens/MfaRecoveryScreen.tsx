@@ -18,15 +18,22 @@ export function MfaRecoveryScreen(): ReactElement {
       intro={{
         icon: 'lifebuoy',
         title: 'Lost your authenticator?',
-        message: 'Enter one of the recovery codes you saved. You will set up a new authenticator, and your other devices will be signed out.',
+        message:
+          'Enter one of the recovery codes you saved. You will set up a new authenticator, and your other devices will be signed out.',
       }}
       fieldLabel="Recovery code"
       submission={recoverMfa}
       onSubmit={code =>
-        recoverMfa.mutate({ mfaToken, code }, { onSuccess: challenge => continueLogin(challenge, nextLinkPath) })
+        recoverMfa.mutate(
+          { mfaToken, code },
+          { onSuccess: challenge => continueLogin(challenge, nextLinkPath) },
+        )
       }
     >
-      <Banner tone="muted" message="No recovery code? A colleague can ask support to reset your two-step verification." />
+      <Banner
+        tone="muted"
+        message="No recovery code? A colleague can ask support to reset your two-step verification."
+      />
     </TextCodeStep>
   );
 }

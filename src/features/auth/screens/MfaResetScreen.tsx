@@ -3,7 +3,16 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 
-import { Banner, Button, EMAIL_FIELD_PROPS, ErrorBanner, FormTextField, Screen, ScreenHeader, ScrollBody } from '@/components';
+import {
+  Banner,
+  Button,
+  EMAIL_FIELD_PROPS,
+  ErrorBanner,
+  FormTextField,
+  Screen,
+  ScreenHeader,
+  ScrollBody,
+} from '@/components';
 import { useResetMfa } from '@/hooks/api/useMfa';
 import { useConfirm } from '@/hooks/useConfirm';
 import { emailSchema } from '@/utils/validation';
@@ -35,7 +44,14 @@ export function MfaResetScreen(): ReactElement {
   return (
     <Screen
       header={<ScreenHeader title="Reset two-step" />}
-      footer={<Button label="Reset two-step verification" variant="danger" isBusy={resetMfa.isPending} onPress={submitForm} />}
+      footer={
+        <Button
+          label="Reset two-step verification"
+          variant="danger"
+          isBusy={resetMfa.isPending}
+          onPress={submitForm}
+        />
+      }
     >
       <ScrollBody>
         <StepIntro
@@ -43,7 +59,14 @@ export function MfaResetScreen(): ReactElement {
           title="Help someone back in"
           message="For staff who lost their authenticator and their recovery codes. They set it up again at their next sign-in."
         />
-        <FormTextField control={control} name="email" {...EMAIL_FIELD_PROPS} label="Their email" autoComplete="off" onSubmitEditing={submitForm} />
+        <FormTextField
+          control={control}
+          name="email"
+          {...EMAIL_FIELD_PROPS}
+          label="Their email"
+          autoComplete="off"
+          onSubmitEditing={submitForm}
+        />
         <ErrorBanner error={resetMfa.error} />
         <Banner
           tone="warning"

@@ -16,7 +16,12 @@ export function MfaSetupScreen(): ReactElement {
   const login = verifyMfa.data;
 
   if (login) {
-    return <RecoveryCodesStep codes={login.recoveryCodes} onDone={() => continueLogin(login, nextLinkPath)} />;
+    return (
+      <RecoveryCodesStep
+        codes={login.recoveryCodes}
+        onDone={() => continueLogin(login, nextLinkPath)}
+      />
+    );
   }
   return (
     <SixDigitCodeStep

@@ -23,14 +23,24 @@ export function MfaVerifyScreen(): ReactElement {
       autoFocus
       alternative={
         <Column align="center">
-          <TextLink label="Use a recovery code" onPress={() => navigation.navigate('MfaRecovery', { mfaToken, nextLinkPath })} />
+          <TextLink
+            label="Use a recovery code"
+            onPress={() => navigation.navigate('MfaRecovery', { mfaToken, nextLinkPath })}
+          />
         </Column>
       }
       onSubmit={(code, onError) =>
-        verifyMfa.mutate({ mfaToken, code }, { onError, onSuccess: login => continueLogin(login, nextLinkPath) })
+        verifyMfa.mutate(
+          { mfaToken, code },
+          { onError, onSuccess: login => continueLogin(login, nextLinkPath) },
+        )
       }
     >
-      <StepIntro icon="shield-key-outline" title="Enter your code" message="Open your authenticator app and enter the 6 digits it shows." />
+      <StepIntro
+        icon="shield-key-outline"
+        title="Enter your code"
+        message="Open your authenticator app and enter the 6 digits it shows."
+      />
     </SixDigitCodeStep>
   );
 }

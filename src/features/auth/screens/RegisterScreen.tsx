@@ -34,7 +34,14 @@ export function RegisterScreen(): ReactElement {
   }
 
   if (!isCodeSent) {
-    return <RegistrationForm defaultValues={registration} canFound={canFound} submission={startRegistration} onSubmit={sendCode} />;
+    return (
+      <RegistrationForm
+        defaultValues={registration}
+        canFound={canFound}
+        submission={startRegistration}
+        onSubmit={sendCode}
+      />
+    );
   }
   return (
     <SixDigitCodeStep
@@ -42,8 +49,12 @@ export function RegisterScreen(): ReactElement {
       submitLabel="Confirm"
       submission={confirmRegistration}
       autoFocus
-      alternative={<ResendCode request={startRegistration} onResend={() => sendCode(registration)} />}
-      onSubmit={(code, onError) => confirmRegistration.mutate({ ...registration, code }, { onError })}
+      alternative={
+        <ResendCode request={startRegistration} onResend={() => sendCode(registration)} />
+      }
+      onSubmit={(code, onError) =>
+        confirmRegistration.mutate({ ...registration, code }, { onError })
+      }
     >
       <StepIntro
         icon="email-check-outline"

@@ -4,7 +4,18 @@ import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 import { useStore } from 'zustand';
 
-import { Banner, Button, Column, EMAIL_FIELD_PROPS, FormTextField, Row, Screen, ScrollBody, Text, TextLink } from '@/components';
+import {
+  Banner,
+  Button,
+  Column,
+  EMAIL_FIELD_PROPS,
+  FormTextField,
+  Row,
+  Screen,
+  ScrollBody,
+  Text,
+  TextLink,
+} from '@/components';
 import { PasswordField } from '@/components/passwords/PasswordField';
 import { useLogIn } from '@/hooks/api/useAuth';
 import { PLATFORM_BRANDING, useBranding } from '@/hooks/useBranding';
@@ -39,7 +50,9 @@ export function SignInScreen(): ReactElement {
     defaultValues: { email: '', password: '' },
   });
   // The screen stays below the MFA step, where going back must not reveal the password.
-  const submitForm = handleSubmit(values => logIn.mutate(values, { onSuccess: () => resetField('password') }));
+  const submitForm = handleSubmit(values =>
+    logIn.mutate(values, { onSuccess: () => resetField('password') }),
+  );
 
   return (
     <Screen header={<BrandHero branding={branding} />}>
@@ -48,12 +61,20 @@ export function SignInScreen(): ReactElement {
           Welcome back
         </Text>
         {endMessage && logIn.isIdle ? <Banner icon="clock-outline" message={endMessage} /> : null}
-        <FormTextField control={control} name="email" {...EMAIL_FIELD_PROPS} enterKeyHint="next" onSubmitEditing={() => setFocus('password')} />
+        <FormTextField
+          control={control}
+          name="email"
+          {...EMAIL_FIELD_PROPS}
+          enterKeyHint="next"
+          onSubmitEditing={() => setFocus('password')}
+        />
         <PasswordField control={control} name="password" onSubmitEditing={submitForm} />
         <Column align="flex-end">
           <TextLink
             label="Forgot password?"
-            onPress={() => navigation.navigate('ForgotPassword', { email: getValues('email'), nextLinkPath })}
+            onPress={() =>
+              navigation.navigate('ForgotPassword', { email: getValues('email'), nextLinkPath })
+            }
           />
         </Column>
         <AuthErrorBanner error={logIn.error} onRetry={submitForm} />
@@ -75,12 +96,20 @@ function NewcomerLinks({ nextLinkPath }: LoginContinuation): ReactElement {
   const isUnbranded = useBranding() === PLATFORM_BRANDING;
   const hasBuiltInCode = useRuntime().config.institutionCode !== null;
   return (
-    <Column gap="xl" align="center" justify="flex-end" style={{ flexGrow: 1, paddingVertical: spacing.sm }}>
+    <Column
+      gap="xl"
+      align="center"
+      justify="flex-end"
+      style={{ flexGrow: 1, paddingVertical: spacing.sm }}
+    >
       <Row gap="xs" justify="center" isWrapping>
         <Text variant="caption" color="muted">
           New here?
         </Text>
-        <TextLink label="Create an account" onPress={() => navigation.navigate('Register', { nextLinkPath })} />
+        <TextLink
+          label="Create an account"
+          onPress={() => navigation.navigate('Register', { nextLinkPath })}
+        />
       </Row>
       {!hasBuiltInCode && (
         <TextLink

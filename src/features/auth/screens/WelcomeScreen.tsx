@@ -1,6 +1,20 @@
 import { type ReactElement, useEffect } from 'react';
 
-import { BrandHeader, Button, Column, EmptyState, IconButton, IconCircle, ListCard, ListRow, Logo, Row, Screen, Section, Text } from '@/components';
+import {
+  BrandHeader,
+  Button,
+  Column,
+  EmptyState,
+  IconButton,
+  IconCircle,
+  ListCard,
+  ListRow,
+  Logo,
+  Row,
+  Screen,
+  Section,
+  Text,
+} from '@/components';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useIdentity } from '@/hooks/useSession';
 import { useSignOut } from '@/hooks/useSignOut';
@@ -35,7 +49,12 @@ export function WelcomeScreen(): ReactElement {
                 Welcome, {getFirstName(user.fullName)}
               </Text>
             </Column>
-            <IconButton icon="account-circle-outline" label="Profile" color="onPrimary" onPress={() => navigation.navigate('Account')} />
+            <IconButton
+              icon="account-circle-outline"
+              label="Profile"
+              color="onPrimary"
+              onPress={() => navigation.navigate('Account')}
+            />
           </Row>
         </BrandHeader>
       }

@@ -1,7 +1,22 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { Avatar, Badge, Button, Card, ChoiceTiles, Column, IconCircle, ListCard, ListRow, ROLE_LABELS, Row, ScrollBody, Section, Text } from '@/components';
+import {
+  Avatar,
+  Badge,
+  Button,
+  Card,
+  ChoiceTiles,
+  Column,
+  IconCircle,
+  ListCard,
+  ListRow,
+  ROLE_LABELS,
+  Row,
+  ScrollBody,
+  Section,
+  Text,
+} from '@/components';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useIdentity } from '@/hooks/useSession';
 import { useSignOut } from '@/hooks/useSignOut';
@@ -11,7 +26,12 @@ const ACCOUNT_ROWS = [
   { screen: 'EditProfile', title: 'Edit details', icon: 'account-edit-outline', tone: 'brand' },
   { screen: 'ChangePassword', title: 'Change password', icon: 'lock-outline', tone: 'warning' },
   { screen: 'Devices', title: 'Signed-in devices', icon: 'cellphone-check', tone: 'accent' },
-  { screen: 'Privacy', title: 'Privacy and your data', icon: 'shield-account-outline', tone: 'success' },
+  {
+    screen: 'Privacy',
+    title: 'Privacy and your data',
+    icon: 'shield-account-outline',
+    tone: 'success',
+  },
 ] as const;
 
 const COLOR_SCHEME_OPTIONS = [
@@ -74,7 +94,9 @@ function IdentityCard(): ReactElement {
           </Column>
           <Row gap="xs" isWrapping>
             {role && <Badge label={ROLE_LABELS[role]} tone="brand" />}
-            {user.mfaEnabled && <Badge label="Two-step on" tone="success" icon="shield-check-outline" />}
+            {user.mfaEnabled && (
+              <Badge label="Two-step on" tone="success" icon="shield-check-outline" />
+            )}
           </Row>
         </Column>
       </Row>

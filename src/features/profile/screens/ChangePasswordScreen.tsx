@@ -22,13 +22,17 @@ export function ChangePasswordScreen(): ReactElement {
     defaultValues: { currentPassword: '', newPassword: '' },
   });
   const leaveScreen = useDiscardGuard(formState.isDirty);
-  const submitForm = handleSubmit(values => changePassword.mutate(values, { onSuccess: () => leaveScreen() }));
+  const submitForm = handleSubmit(values =>
+    changePassword.mutate(values, { onSuccess: () => leaveScreen() }),
+  );
   const isPasswordWrong = hasErrorCode(changePassword.error, 'invalid_credentials');
 
   return (
     <Screen
       header={<ScreenHeader title="Change password" backKind="close" />}
-      footer={<Button label="Save password" isBusy={changePassword.isPending} onPress={submitForm} />}
+      footer={
+        <Button label="Save password" isBusy={changePassword.isPending} onPress={submitForm} />
+      }
     >
       <ScrollBody>
         <PasswordField
@@ -39,9 +43,18 @@ export function ChangePasswordScreen(): ReactElement {
           enterKeyHint="next"
           onSubmitEditing={() => setFocus('newPassword')}
         />
-        <PasswordField control={control} name="newPassword" label="New password" isNew onSubmitEditing={submitForm} />
+        <PasswordField
+          control={control}
+          name="newPassword"
+          label="New password"
+          isNew
+          onSubmitEditing={submitForm}
+        />
         {!isPasswordWrong && <ErrorBanner error={changePassword.error} />}
-        <Banner tone="muted" message="You stay signed in here. Your other devices are signed out." />
+        <Banner
+          tone="muted"
+          message="You stay signed in here. Your other devices are signed out."
+        />
       </ScrollBody>
     </Screen>
   );

@@ -1,7 +1,19 @@
 import type { ReactElement } from 'react';
 
 import type { Schemas } from '@/api/types';
-import { Badge, Button, EmptyState, IconButton, IconCircle, ListRow, PagedList, ROLE_LABELS, Screen, ScreenHeader, Text } from '@/components';
+import {
+  Badge,
+  Button,
+  EmptyState,
+  IconButton,
+  IconCircle,
+  ListRow,
+  PagedList,
+  ROLE_LABELS,
+  Screen,
+  ScreenHeader,
+  Text,
+} from '@/components';
 import { useDevices, useSignOutDevice, useSignOutOtherDevices } from '@/hooks/api/useProfile';
 import { useConfirm } from '@/hooks/useConfirm';
 import { formatTime } from '@/utils/dates';
@@ -28,7 +40,12 @@ export function DevicesScreen(): ReactElement {
       header={<ScreenHeader title="Signed-in devices" />}
       footer={
         devices.data?.some(device => !device.isCurrent) && (
-          <Button label="Sign out all other devices" variant="dangerOutline" isBusy={signOutOtherDevices.isPending} onPress={confirmSignOut} />
+          <Button
+            label="Sign out all other devices"
+            variant="dangerOutline"
+            isBusy={signOutOtherDevices.isPending}
+            onPress={confirmSignOut}
+          />
         )
       }
     >
@@ -37,8 +54,14 @@ export function DevicesScreen(): ReactElement {
         items={devices.data}
         getKey={device => device.id}
         renderRow={device => <DeviceRow device={device} />}
-        header={<Text color="muted">If you do not know a device, sign it out and change your password.</Text>}
-        empty={<EmptyState icon="cellphone-off" title="No devices" message="Pull down to refresh." />}
+        header={
+          <Text color="muted">
+            If you do not know a device, sign it out and change your password.
+          </Text>
+        }
+        empty={
+          <EmptyState icon="cellphone-off" title="No devices" message="Pull down to refresh." />
+        }
       />
     </Screen>
   );
@@ -64,7 +87,13 @@ function DeviceRow({ device }: { device: Schemas['SignedInDevice'] }): ReactElem
       trailing={device.isCurrent && <Badge label="This one" tone="success" />}
       accessory={
         !device.isCurrent && (
-          <IconButton icon="logout" label={`Sign out ${name}`} color="danger" isDisabled={signOutDevice.isPending} onPress={confirmSignOut} />
+          <IconButton
+            icon="logout"
+            label={`Sign out ${name}`}
+            color="danger"
+            isDisabled={signOutDevice.isPending}
+            onPress={confirmSignOut}
+          />
         )
       }
     />

@@ -5,7 +5,15 @@ import { object, string } from 'yup';
 
 import { describeError } from '@/api/describeError';
 import { hasErrorCode } from '@/api/errors';
-import { Banner, Button, ErrorBanner, FormTextField, Screen, ScreenHeader, ScrollBody } from '@/components';
+import {
+  Banner,
+  Button,
+  ErrorBanner,
+  FormTextField,
+  Screen,
+  ScreenHeader,
+  ScrollBody,
+} from '@/components';
 import { useUpdateProfile } from '@/hooks/api/useProfile';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useIdentity } from '@/hooks/useSession';
@@ -26,7 +34,9 @@ export function EditProfileScreen(): ReactElement {
     defaultValues: { fullName: user.fullName, phone: user.phone ?? '' },
   });
   const leaveScreen = useDiscardGuard(formState.isDirty);
-  const submitForm = handleSubmit(values => updateProfile.mutate(values, { onSuccess: () => leaveScreen() }));
+  const submitForm = handleSubmit(values =>
+    updateProfile.mutate(values, { onSuccess: () => leaveScreen() }),
+  );
   const isPhoneRefused = hasErrorCode(updateProfile.error, 'invalid_phone');
 
   return (
@@ -59,7 +69,11 @@ export function EditProfileScreen(): ReactElement {
           onSubmitEditing={submitForm}
         />
         {!isPhoneRefused && <ErrorBanner error={updateProfile.error} />}
-        <Banner tone="muted" icon="email-outline" message={`You sign in as ${user.email}. This cannot be changed.`} />
+        <Banner
+          tone="muted"
+          icon="email-outline"
+          message={`You sign in as ${user.email}. This cannot be changed.`}
+        />
       </ScrollBody>
     </Screen>
   );

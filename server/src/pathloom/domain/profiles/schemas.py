@@ -1,14 +1,15 @@
 from datetime import datetime
 from uuid import UUID
 
-from pathloom.core.schemas import Name, OptionalLine, Schema
+from pathloom.core.phones import PhoneText
+from pathloom.core.schemas import Name, Schema
 from pathloom.domain.access.roles import Role
 from pathloom.domain.institutions.schemas import InstitutionSummary
 
 
 class ProfileUpdate(Schema):
     full_name: Name
-    phone: OptionalLine | None
+    phone: PhoneText | None
 
 
 class UserProfile(Schema):

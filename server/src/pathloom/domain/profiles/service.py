@@ -1,9 +1,12 @@
+from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pathloom.core.phones import normalize_optional_phone
 from pathloom.domain.access.principal import Principal, UserPrincipal
 from pathloom.domain.institutions.models import Institution
 from pathloom.domain.institutions.schemas import InstitutionSummary
-from pathloom.domain.profiles.schemas import Identity, UserProfile
+from pathloom.domain.memberships.models import Membership
+from pathloom.domain.profiles.schemas import Identity, ProfileUpdate, UserProfile
 from pathloom.domain.users.models import User
 
 
@@ -18,3 +21,17 @@ async def get_identity(db_session: AsyncSession, principal: UserPrincipal) -> Id
         membership_id=principal.membership_id,
         institution=InstitutionSummary.model_validate(institution),
     )
+
+
+async def update_profile(
+    db_session: AsyncSession, principal: UserPrincipal, request: ProfileUpdate
+) -> Identity:
+    """Change the name and phone of the user and of their memberships in every institution."""
+    institution = (await get_identity(db_session, principal)).institution
+    phone = normalize_optional_phone(request.phone, institution.country if institution else None)
+    values = {"full_name": request.full_name, "phone": phone}
+    await db_session.execute(update(User).where(User.id == principal.user_id).values(values))
+    await db_session.execute(
+        update(Membership).where(Membership.user_id == principal.user_id).values(values)
+    )
+    return await get_identity(db_session, principal)

@@ -60,6 +60,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("job_name", name=op.f("pk_job_runs")),
     )
     op.create_table(
+        "throttles",
+        sa.Column("key_hash", sa.Text(), nullable=False),
+        sa.Column("hit_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_throttles")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -67,9 +74,13 @@ def upgrade() -> None:
         sa.Column("phone", sa.Text(), nullable=True),
         sa.Column("password_hash", sa.Text(), nullable=True),
         sa.Column("is_operator", sa.Boolean(), nullable=False),
+        sa.Column("is_founder", sa.Boolean(), nullable=False),
         sa.Column("email_confirmed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("encrypted_totp_secret", sa.Text(), nullable=True),
         sa.Column("mfa_enabled", sa.Boolean(), nullable=False),
+        sa.Column("used_totp_timecodes", sa.ARRAY(sa.BigInteger()), nullable=False),
+        sa.Column("mfa_failure_count", sa.Integer(), nullable=False),
+        sa.Column("locked_until", sa.DateTime(timezone=True), nullable=True),
         sa.Column("deletion_requested_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("anonymized_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -155,6 +166,13 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "assessment_id", "position", name=op.f("uq_items_assessment_id_position")
         ),
+    )
+    op.create_table(
+        "recovery_codes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_recovery_codes_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "code_hash", name=op.f("pk_recovery_codes")),
     )
     op.create_table(
         "scales",
@@ -506,9 +524,13 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("membership_id", sa.Uuid(), nullable=True),
+        sa.Column("device_name", sa.Text(), nullable=True),
+        sa.Column("is_awaiting_mfa", sa.Boolean(), nullable=False),
         sa.Column("is_mfa_verified", sa.Boolean(), nullable=False),
+        sa.Column("encrypted_setup_secret", sa.Text(), nullable=True),
         sa.Column("refresh_generation", sa.Integer(), nullable=False),
         sa.Column("idle_expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_active_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["membership_id"], ["memberships.id"], name=op.f("fk_login_sessions_membership_id")

@@ -40,7 +40,11 @@ export function InvitationForm({ code, invitation }: InvitationFormProps): React
     <JoinLayout
       institution={institution}
       title="You are invited"
-      message={hasAccount ? `Enter the password of ${email} to join.` : `Choose a password. You will sign in as ${email}.`}
+      message={
+        hasAccount
+          ? `Enter the password of ${email} to join.`
+          : `Choose a password. You will sign in as ${email}.`
+      }
       footer={<Button label="Join" isBusy={redeemInvitation.isPending} onPress={submitForm} />}
     >
       <RoleNotice role={role} institution={institution} />
@@ -55,12 +59,22 @@ export function InvitationForm({ code, invitation }: InvitationFormProps): React
           onSubmitEditing={() => setFocus('password')}
         />
       )}
-      <PasswordField control={control} name="password" isNew={!hasAccount} onSubmitEditing={submitForm} />
+      <PasswordField
+        control={control}
+        name="password"
+        isNew={!hasAccount}
+        onSubmitEditing={submitForm}
+      />
       {hasAccount && (
         <Column align="flex-end">
           <TextLink
             label="Forgot password?"
-            onPress={() => navigation.navigate('ForgotPassword', { email, nextLinkPath: `invite/${encodeURIComponent(code)}` })}
+            onPress={() =>
+              navigation.navigate('ForgotPassword', {
+                email,
+                nextLinkPath: `invite/${encodeURIComponent(code)}`,
+              })
+            }
           />
         </Column>
       )}

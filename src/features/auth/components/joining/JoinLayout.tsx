@@ -13,7 +13,13 @@ interface JoinLayoutProps {
   children?: ReactNode;
 }
 
-export function JoinLayout({ institution, title, message, footer, children }: JoinLayoutProps): ReactElement {
+export function JoinLayout({
+  institution,
+  title,
+  message,
+  footer,
+  children,
+}: JoinLayoutProps): ReactElement {
   return (
     <Screen header={<BrandHero branding={institution} canGoBack />} footer={footer}>
       <ScrollBody>

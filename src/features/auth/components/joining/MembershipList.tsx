@@ -1,7 +1,22 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 
-import { Badge, BrandSurface, BrandThemeProvider, Button, ErrorBanner, ListRow, PagedList, ROLE_LABELS, Sheet } from '@/components';
-import { type OwnMembership, useAcceptInvitation, useOwnMemberships, useSwitchMembership } from '@/hooks/api/useMemberships';
+import {
+  Badge,
+  BrandSurface,
+  BrandThemeProvider,
+  Button,
+  ErrorBanner,
+  ListRow,
+  PagedList,
+  ROLE_LABELS,
+  Sheet,
+} from '@/components';
+import {
+  type OwnMembership,
+  useAcceptInvitation,
+  useOwnMemberships,
+  useSwitchMembership,
+} from '@/hooks/api/useMemberships';
 import { useIdentity } from '@/hooks/useSession';
 import { radius } from '@/theme/tokens';
 
@@ -62,12 +77,20 @@ export function MembershipList({ header, empty }: MembershipListProps): ReactEle
           />
         )}
       />
-      {invitation && <InvitationSheet invitation={invitation} onClose={() => setInvitation(null)} />}
+      {invitation && (
+        <InvitationSheet invitation={invitation} onClose={() => setInvitation(null)} />
+      )}
     </>
   );
 }
 
-function InvitationSheet({ invitation, onClose }: { invitation: OwnMembership; onClose(): void }): ReactElement {
+function InvitationSheet({
+  invitation,
+  onClose,
+}: {
+  invitation: OwnMembership;
+  onClose(): void;
+}): ReactElement {
   const acceptInvitation = useAcceptInvitation();
   return (
     <Sheet title={`Join ${invitation.institution.name}?`} onClose={onClose}>

@@ -5,7 +5,13 @@ import { IconCircle, ListCard, ListRow, ROLE_LABELS } from '@/components';
 import { ResultsVisibilityNotice } from '@/components/joining/ResultsVisibilityNotice';
 
 /** What to know before accepting an invitation to `role`. */
-export function RoleNotice({ role, institution }: { role: Role; institution: Branding }): ReactElement {
+export function RoleNotice({
+  role,
+  institution,
+}: {
+  role: Role;
+  institution: Branding;
+}): ReactElement {
   if (role === 'candidate') {
     return <ResultsVisibilityNotice institutionName={institution.name} />;
   }

@@ -15,11 +15,24 @@ import { RoleNotice } from './RoleNotice';
 type InvitationMatch = Schemas['InvitationCodeMatch'];
 type InstitutionMatch = Schemas['InstitutionCodeMatch'];
 
-export function SignedInJoinStep({ match }: { match: InvitationMatch | InstitutionMatch }): ReactElement {
-  return match.kind === 'invitation' ? <InvitationOffer {...match} /> : <SelfRegistrationOffer {...match} />;
+export function SignedInJoinStep({
+  match,
+}: {
+  match: InvitationMatch | InstitutionMatch;
+}): ReactElement {
+  return match.kind === 'invitation' ? (
+    <InvitationOffer {...match} />
+  ) : (
+    <SelfRegistrationOffer {...match} />
+  );
 }
 
-function InvitationOffer({ email, institution, membershipId, role }: InvitationMatch): ReactElement {
+function InvitationOffer({
+  email,
+  institution,
+  membershipId,
+  role,
+}: InvitationMatch): ReactElement {
   const { user } = useIdentity();
   const acceptInvitation = useAcceptInvitation();
   const signOut = useSignOut();
@@ -39,7 +52,13 @@ function InvitationOffer({ email, institution, membershipId, role }: InvitationM
       institution={institution}
       title="You are invited"
       message={`You will join as ${user.fullName}.`}
-      footer={<Button label="Join" isBusy={acceptInvitation.isPending} onPress={() => acceptInvitation.mutate(membershipId)} />}
+      footer={
+        <Button
+          label="Join"
+          isBusy={acceptInvitation.isPending}
+          onPress={() => acceptInvitation.mutate(membershipId)}
+        />
+      }
     >
       <RoleNotice role={role} institution={institution} />
       <AuthErrorBanner error={acceptInvitation.error} />
@@ -47,7 +66,10 @@ function InvitationOffer({ email, institution, membershipId, role }: InvitationM
   );
 }
 
-function SelfRegistrationOffer({ allowsSelfRegistration, institution }: InstitutionMatch): ReactElement {
+function SelfRegistrationOffer({
+  allowsSelfRegistration,
+  institution,
+}: InstitutionMatch): ReactElement {
   const identity = useIdentity();
   const navigation = useStackNavigation();
   const joinInstitution = useJoinInstitution();
@@ -58,7 +80,11 @@ function SelfRegistrationOffer({ allowsSelfRegistration, institution }: Institut
       <JoinLayout
         institution={institution}
         title={isMember ? 'You are already a member' : 'You need an invitation'}
-        message={isMember ? 'There is nothing more to do with this code.' : `Ask its staff to invite ${identity.user.email}.`}
+        message={
+          isMember
+            ? 'There is nothing more to do with this code.'
+            : `Ask its staff to invite ${identity.user.email}.`
+        }
         footer={<Button label="Done" onPress={() => navigation.goBack()} />}
       />
     );
@@ -68,7 +94,13 @@ function SelfRegistrationOffer({ allowsSelfRegistration, institution }: Institut
       institution={institution}
       title="Join as a candidate"
       message={`You will join as ${identity.user.fullName}.`}
-      footer={<Button label="Join" isBusy={joinInstitution.isPending} onPress={() => joinInstitution.mutate(institution.code)} />}
+      footer={
+        <Button
+          label="Join"
+          isBusy={joinInstitution.isPending}
+          onPress={() => joinInstitution.mutate(institution.code)}
+        />
+      }
     >
       <ResultsVisibilityNotice institutionName={institution.name} />
       <AuthErrorBanner error={joinInstitution.error} />

@@ -8,7 +8,13 @@ import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { InvitationForm } from './InvitationForm';
 import { JoinLayout } from './JoinLayout';
 
-export function SignedOutJoinStep({ code, match }: { code: string; match: CodeMatch }): ReactElement {
+export function SignedOutJoinStep({
+  code,
+  match,
+}: {
+  code: string;
+  match: CodeMatch;
+}): ReactElement {
   const navigation = useStackNavigation();
   if (match.kind === 'invitation') {
     return <InvitationForm code={code} invitation={match} />;
@@ -21,8 +27,15 @@ export function SignedOutJoinStep({ code, match }: { code: string; match: CodeMa
       message={message}
       footer={
         <>
-          <Button label="Create an account" onPress={() => navigation.navigate('Register', { nextLinkPath })} />
-          <Button label="I already have an account" variant="secondary" onPress={() => navigation.popTo('SignIn', { nextLinkPath })} />
+          <Button
+            label="Create an account"
+            onPress={() => navigation.navigate('Register', { nextLinkPath })}
+          />
+          <Button
+            label="I already have an account"
+            variant="secondary"
+            onPress={() => navigation.popTo('SignIn', { nextLinkPath })}
+          />
         </>
       }
     >
@@ -31,7 +44,11 @@ export function SignedOutJoinStep({ code, match }: { code: string; match: CodeMa
   );
 }
 
-function describeMatch(match: Exclude<CodeMatch, { kind: 'invitation' }>): { title: string; message: string; nextLinkPath?: string } {
+function describeMatch(match: Exclude<CodeMatch, { kind: 'invitation' }>): {
+  title: string;
+  message: string;
+  nextLinkPath?: string;
+} {
   if (match.kind === 'assignment') {
     return {
       title: 'Your assessment is waiting',
