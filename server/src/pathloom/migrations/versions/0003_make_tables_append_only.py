@@ -5,7 +5,7 @@ from alembic import op
 revision = "0003"
 down_revision = "0002"
 
-APPEND_ONLY_TABLES = ("audit_entries",)
+APPEND_ONLY_TABLES = ("audit_entries", "ledger_entries")
 
 
 def upgrade() -> None:

@@ -1,0 +1,37 @@
+from pathloom.core.errors import ConflictError, InvalidInputError
+
+
+class PaymentNotDueError(ConflictError):
+    code = "payment_not_due"
+
+
+class PaymentMethodUnavailableError(ConflictError):
+    code = "payment_method_unavailable"
+
+
+class PurchasePendingError(ConflictError):
+    code = "purchase_pending"
+
+
+class PaymentNotPendingError(ConflictError):
+    code = "payment_not_pending"
+
+
+class TransactionAlreadyUsedError(ConflictError):
+    code = "transaction_already_used"
+
+
+class PaymentNotRefundableError(ConflictError):
+    code = "payment_not_refundable"
+
+
+class PurchaseAlreadyUsedError(ConflictError):
+    code = "purchase_already_used"
+
+
+class StatementColumnsMissingError(InvalidInputError):
+    code = "statement_columns_missing"
+
+
+class StatementTooLongError(InvalidInputError):
+    code = "statement_too_long"
