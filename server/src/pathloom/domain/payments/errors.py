@@ -27,11 +27,3 @@ class PaymentNotRefundableError(ConflictError):
 
 class PurchaseAlreadyUsedError(ConflictError):
     code = "purchase_already_used"
-
-
-class StatementColumnsMissingError(InvalidInputError):
-    code = "statement_columns_missing"
-
-
-class StatementTooLongError(InvalidInputError):
-    code = "statement_too_long"

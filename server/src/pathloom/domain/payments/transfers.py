@@ -30,9 +30,9 @@ class Transfer:
     amount: int
     currency: str
 
-    @property
-    def transaction_key(self) -> str:
-        return "".join(self.external_ref.upper().split())
+
+def build_transaction_key(external_ref: str) -> str:
+    return "".join(external_ref.upper().split())
 
 
 def find_return_reason(
@@ -93,12 +93,13 @@ async def _insert_transfer(
     current_time: datetime,
 ) -> bool:
     """Return False if `transfer` is already recorded for `payment`."""
+    transaction_key = build_transaction_key(transfer.external_ref)
     inserted_id = await db_session.scalar(
         insert(IncomingTransfer)
         .values(
             institution_id=payment.institution_id,
             payment_id=payment.id,
-            transaction_key=transfer.transaction_key,
+            transaction_key=transaction_key,
             amount=transfer.amount,
             currency=transfer.currency,
             status=TransferStatus.TO_RETURN if return_reason else TransferStatus.APPLIED,
@@ -112,7 +113,7 @@ async def _insert_transfer(
         return True
     recorded_payment_id = await db_session.scalar(
         select(IncomingTransfer.payment_id).where(
-            IncomingTransfer.transaction_key == transfer.transaction_key
+            IncomingTransfer.transaction_key == transaction_key
         )
     )
     if recorded_payment_id != payment.id:

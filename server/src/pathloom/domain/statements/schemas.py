@@ -1,0 +1,31 @@
+from enum import StrEnum
+
+from pathloom.core.money import Currency
+from pathloom.core.schemas import Schema
+from pathloom.domain.payments.models import ReturnReason
+from pathloom.domain.payments.schemas import TransferOutcome
+
+
+class StatementProblem(StrEnum):
+    """Why a row of incoming money is left for the operator to handle."""
+
+    NO_REFERENCE = "no_reference"
+    UNKNOWN_REFERENCE = "unknown_reference"
+    SEVERAL_REFERENCES = "several_references"
+    UNREADABLE_AMOUNT = "unreadable_amount"
+    TRANSACTION_REUSED = "transaction_reused"
+    INSTITUTION_SUSPENDED = "institution_suspended"
+
+
+class StatementRowResult(Schema):
+    row_number: int
+    references: list[str]
+    amount: int | None
+    currency: Currency
+    outcome: TransferOutcome | StatementProblem
+    return_reason: ReturnReason | None
+
+
+class StatementImport(Schema):
+    rows: list[StatementRowResult]
+    """Incoming money only: debits, failed transactions and blank rows are left out."""
