@@ -10,8 +10,8 @@ from pathloom.core.money import MAX_AMOUNT_MINOR, get_currency_exponent
 CURRENCY_CODES = list_currencies()
 AMOUNT_PATTERN = re.compile(
     r"""
-    (?:[^\d.,]+\.?)?                                 # a currency symbol or code
-    (?P<whole>\d{1,13} | [1-9]\d{0,2}(?P<separator>[.,])(?:\d{2,3}(?P=separator)){0,4}\d{3})
+    [^\d.,]*
+    (?P<whole>\d{0,13} | [1-9]\d{0,2}(?P<separator>[.,])(?:\d{2,3}(?P=separator)){0,4}\d{3})
     (?:(?!(?P=separator))[.,](?P<fraction>\d{1,4}))?
     \D*
     """,
@@ -36,11 +36,12 @@ def parse_statement_amount(text: str, currency: str) -> int | None:
     The one separator of "1,250" or "1.250" is a decimal mark only in a three-decimal currency.
     """
     exponent = get_currency_exponent(currency)
-    compact_text = re.sub(r"[\s'’]", "", text)
+    # The period of an abbreviation such as "Ksh." is not a decimal mark.
+    compact_text = re.sub(r"[\s'’]|(?<=[A-Za-z])\.", "", text)
     if exponent < 3:
         compact_text = THOUSANDS_PATTERN.sub(r"\1\2", compact_text)
     match = AMOUNT_PATTERN.fullmatch(compact_text)
-    if match is None:
+    if match is None or not (match["whole"] or match["fraction"]):
         return None
     whole = re.sub(r"\D", "", match["whole"])
     amount_minor = Decimal(f"{whole}.{match['fraction'] or 0}").scaleb(exponent)

@@ -1,0 +1,78 @@
+import asyncio
+
+import pytest
+
+
+@pytest.fixture
+def import_rows(operator_client):
+    """Import rows of "transaction ID,details,amount", and return their outcomes."""
+
+    async def post_statement(*rows, is_dry_run=False):
+        content = "\n".join(["Transaction ID,Details,Amount", *rows])
+        response = await operator_client.post(
+            "/operator/statement-imports",
+            params={"currency": "USD", "dryRun": is_dry_run},
+            files={"file": ("statement.csv", content.encode())},
+        )
+        return [row["outcome"] for row in response.json()["rows"]]
+
+    return post_statement
+
+
+async def test_exact_match_confirms_the_payment(seller, import_rows):
+    payment = await seller.start_sale()
+
+    await import_rows(f"T1,School fees {payment.reference.lower()},20.00")
+
+    assert await payment.fetch_status() == "succeeded"
+
+
+async def test_preview_changes_nothing(seller, import_rows):
+    payment = await seller.start_sale()
+
+    assert await import_rows(f"T1,{payment.reference},20.00", is_dry_run=True) == ["confirmed"]
+    assert await payment.fetch_status() == "pending"
+
+
+@pytest.mark.parametrize("is_dry_run", [True, False])
+async def test_preview_and_import_give_each_row_the_same_outcome(seller, import_rows, is_dry_run):
+    first, second = (await seller.start_sale()).reference, (await seller.start_sale()).reference
+    expected_outcomes = {
+        f"T1,{first},19.99": "to_return",
+        f"T2,{first},20.00": "confirmed",
+        f"T3,{first},20.00": "to_return",
+        f"T2,{second},20.00": "transaction_reused",
+        f"T4,{first} {second},40.00": "several_references",
+        f"T5,{second},twenty": "unreadable_amount",
+        "T6,PL22222222,20.00": "unknown_reference",
+        "T7,Interest,0.12": "no_reference",
+    }
+
+    outcomes = await import_rows(*expected_outcomes, is_dry_run=is_dry_run)
+
+    assert outcomes == list(expected_outcomes.values())
+
+
+@pytest.mark.parametrize("transaction_id", ["T1", ""])
+async def test_same_statement_again_is_already_recorded(seller, import_rows, transaction_id):
+    row = f"{transaction_id},{(await seller.start_sale()).reference},20.00"
+    await import_rows(row)
+
+    assert await import_rows(row) == ["already_recorded"]
+
+
+async def test_simultaneous_imports_in_opposite_order_confirm_once(create_seller, import_rows):
+    sellers = [await create_seller(), await create_seller()]
+    rows = [f",{(await seller.start_sale()).reference},20.00" for seller in sellers]
+
+    await asyncio.gather(import_rows(*rows), import_rows(*reversed(rows)))
+
+    assert [await seller.fetch_balance() for seller in sellers] == [1300, 1300]
+
+
+async def test_suspended_institution_does_not_block_other_rows(create_seller, import_rows):
+    sellers = [await create_seller(), await create_seller()]
+    rows = [f",{(await seller.start_sale()).reference},20.00" for seller in sellers]
+    await sellers[0].update_row(sellers[0].institution, status="suspended")
+
+    assert await import_rows(*rows) == ["institution_suspended", "confirmed"]
