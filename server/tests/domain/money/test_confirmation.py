@@ -120,6 +120,8 @@ async def test_money_is_marked_returned_once(seller, fetch_returns):
     [item] = await fetch_returns()
     path, body = f"/operator/returns/{item['id']}/complete", {"transferReference": "OUT1"}
 
-    responses = await asyncio.gather(*(seller.operator_client.post(path, json=body) for _ in range(2)))
+    responses = await asyncio.gather(
+        *(seller.operator_client.post(path, json=body) for _ in range(2))
+    )
 
     assert sorted(response.status_code for response in responses) == [204, 409]

@@ -34,6 +34,8 @@ async def test_saving_again_replaces_the_setting(operator_client):
     ],
 )
 async def test_invalid_setting_is_refused(operator_client, currency, overrides):
-    response = await operator_client.put(f"/operator/currencies/{currency}", json=SETTING | overrides)
+    response = await operator_client.put(
+        f"/operator/currencies/{currency}", json=SETTING | overrides
+    )
 
     assert response.status_code == 422

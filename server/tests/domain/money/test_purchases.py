@@ -98,4 +98,7 @@ async def test_year_expires_after_its_last_day(create_seller, clock, day_count, 
     clock.advance_time(days=day_count)
 
     subscription = await seller.fetch_subscription()
-    assert (subscription["subscriptionEnd"], subscription["status"]) == ("2028-02-29", expected_status)
+    assert (subscription["subscriptionEnd"], subscription["status"]) == (
+        "2028-02-29",
+        expected_status,
+    )

@@ -69,7 +69,12 @@ def test_european_export_with_a_title_is_read():
 
     [row] = parse_text(text, "cp1252")
 
-    assert (row.row_number, row.references, row.amount, row.currency) == (4, ["PL7K2M9QXD"], 125_050, "EUR")
+    assert (row.row_number, row.references, row.amount, row.currency) == (
+        4,
+        ["PL7K2M9QXD"],
+        125_050,
+        "EUR",
+    )
 
 
 def test_currency_in_the_heading_overrides_the_accounts():

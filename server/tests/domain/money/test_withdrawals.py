@@ -41,7 +41,9 @@ async def test_whole_balance_can_be_withdrawn(seller):
 
 
 async def test_two_simultaneous_requests_debit_once(seller):
-    responses = await asyncio.gather(seller.request_withdrawal(4000), seller.request_withdrawal(4000))
+    responses = await asyncio.gather(
+        seller.request_withdrawal(4000), seller.request_withdrawal(4000)
+    )
 
     assert [response.is_success for response in responses].count(True) == 1
     assert await seller.fetch_balance() == 1000

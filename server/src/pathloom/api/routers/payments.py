@@ -86,7 +86,12 @@ async def verify_payment(
 ) -> PaymentView:
     """Have the server check the receipt that the app's billing service returned."""
     await service.verify_payment(
-        db_session, adapters.payment_verifier, principal, payment_id, body.external_ref, current_time
+        db_session,
+        adapters.payment_verifier,
+        principal,
+        payment_id,
+        body.external_ref,
+        current_time,
     )
     return await queries.get_payment(db_session, principal, payment_id, current_time)
 

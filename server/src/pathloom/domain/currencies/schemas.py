@@ -1,8 +1,7 @@
 from decimal import Decimal
 from typing import Annotated, Self
 
-from babel.numbers import get_currency_name
-from pydantic import AnyUrl, Field, UrlConstraints, computed_field, model_validator
+from pydantic import AnyUrl, Field, UrlConstraints, model_validator
 
 from pathloom.core.schemas import MULTILINE_PATTERN, Schema, constrain_text
 

@@ -21,8 +21,16 @@ from pathloom.domain.payments.models import Payment
 from pathloom.domain.withdrawals.models import Withdrawal
 
 EXPORT_HEADER = (
-    "Entry", "Time", "Type", "Assessment", "Reference", "Currency",
-    "Amount", "Balance", "Retail price", "Wholesale cost",
+    "Entry",
+    "Time",
+    "Type",
+    "Assessment",
+    "Reference",
+    "Currency",
+    "Amount",
+    "Balance",
+    "Retail price",
+    "Wholesale cost",
 )
 
 

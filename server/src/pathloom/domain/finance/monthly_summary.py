@@ -4,23 +4,29 @@ Cash and income come from payments and withdrawals, and what institutions are ow
 ledger. No figure is derived from the others, so a fault in either shows as a difference.
 """
 
-from collections import defaultdict
-from dataclasses import dataclass
+from collections import Counter, defaultdict
 from datetime import date, datetime
 
-from sqlalchemy import ColumnElement, Date, SQLColumnExpression, cast, func, select
+from sqlalchemy import (
+    Date,
+    SQLColumnExpression,
+    Subquery,
+    cast,
+    func,
+    literal,
+    select,
+    union_all,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from pathloom.core.money import Currency
+from pathloom.core.pagination import AnySelect
 from pathloom.domain.finance.schemas import MonthlySummary
 from pathloom.domain.institutions.models import Institution
 from pathloom.domain.ledger.models import LedgerEntry
 from pathloom.domain.payments.models import IncomingTransfer, Payment, TransferStatus
 from pathloom.domain.withdrawals.models import Withdrawal, WithdrawalStatus
-from pathloom.core.pagination import AnySelect
-from sqlalchemy import Subquery, literal, union_all
-from collections import Counter
 
 
 async def summarize_month_across_tenants(

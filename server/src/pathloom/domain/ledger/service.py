@@ -4,7 +4,6 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pathloom.domain.institutions.models import Institution
 from pathloom.domain.ledger.models import LedgerEntry, LedgerEntryType
 
 

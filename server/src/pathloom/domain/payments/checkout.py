@@ -1,6 +1,6 @@
 """What a payer reads before paying."""
 
-from datetime import datetime, timedelta
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -10,6 +10,7 @@ from pathloom.core.money import Currency
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.assignments.models import Assignment
 from pathloom.domain.attempts.models import Attempt
+from pathloom.domain.attempts.rules import get_shortened_duration_min
 from pathloom.domain.catalog.models import Assessment
 from pathloom.domain.currencies.models import CurrencySetting
 from pathloom.domain.payments.entitlements import calculate_next_period
@@ -48,20 +49,19 @@ async def get_attempt_checkout(
     assignment = await db_session.get_one(Assignment, attempt.assignment_id)
     assessment = await db_session.get_one(Assessment, attempt.assessment_id)
     open_payment = await find_open_payment(db_session, order)
-    duration_min = assessment.duration_min + attempt.extra_time_min
-    minutes_left = max(0, (assignment.closes_at - current_time) // timedelta(minutes=1))
-    is_shortened = assessment.is_timed and minutes_left < duration_min
     return AttemptCheckout(
         options=await list_payment_options(db_session, principal.currency),
         open_payment_id=open_payment.id if open_payment else None,
         assessment_title=assessment.title,
         category=assessment.category,
         item_count=assessment.item_count,
-        duration_min=duration_min,
+        duration_min=assessment.duration_min,
         amount=order.amount,
         currency=Currency.model_validate(principal.currency),
         closes_at=assignment.closes_at,
-        shortened_duration_min=minutes_left if is_shortened else None,
+        shortened_duration_min=get_shortened_duration_min(
+            attempt, assignment, assessment, current_time
+        ),
     )
 
 

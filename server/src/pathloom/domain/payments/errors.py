@@ -1,4 +1,4 @@
-from pathloom.core.errors import ConflictError, InvalidInputError
+from pathloom.core.errors import ConflictError
 
 
 class PaymentNotDueError(ConflictError):

@@ -1,9 +1,9 @@
 from datetime import date, datetime
 from enum import StrEnum
-from typing import Annotated, Literal, Self
+from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field, model_validator
+from pydantic import Field
 
 from pathloom.core.money import AmountMinor, Currency, CurrencyCode
 from pathloom.core.schemas import Name, OptionalLine, Schema
@@ -95,7 +95,7 @@ class AttemptCheckout(Checkout):
     currency: Currency
     closes_at: datetime
     shortened_duration_min: int | None
-    """Set when `closes_at` leaves less than a timed test's full duration."""
+    """Set when `closes_at` leaves less than the full duration."""
 
 
 class PurchaseCheckout(Checkout):

@@ -11,12 +11,10 @@ from pathloom.core.errors import InvalidInputError, NotFoundError
 from pathloom.core.payment_verification import PaymentClaim, PaymentVerifier
 from pathloom.domain.access.principal import Principal, require_active_institution
 from pathloom.domain.access.roles import Role
-from pathloom.domain.attempts.models import Attempt, AttemptState
 from pathloom.domain.institutions.service import lock_institution
 from pathloom.domain.payments.checkout import list_payment_options
 from pathloom.domain.payments.errors import (
     PaymentMethodUnavailableError,
-    PaymentNotDueError,
     PaymentNotPendingError,
     PurchasePendingError,
 )

@@ -86,7 +86,9 @@ async def load_matcher_across_tenants(
     )
     transaction_keys = {build_transaction_key(row.external_ref) for row in rows}
     transfers = await db_session.scalars(
-        select(IncomingTransfer).where(match_any(IncomingTransfer.transaction_key, transaction_keys))
+        select(IncomingTransfer).where(
+            match_any(IncomingTransfer.transaction_key, transaction_keys)
+        )
     )
     return StatementMatcher(
         {row.Payment.reference: PaymentState(*row) for row in payment_rows},

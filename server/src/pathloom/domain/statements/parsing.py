@@ -14,8 +14,16 @@ from pathloom.domain.statements.errors import StatementTooLongError
 MAX_ROW_COUNT = 2000
 DEBIT_DIRECTIONS = {"d", "dr", "debit", "dbit", "s", "soll", "out", "withdrawal", "refund"}
 UNSETTLED_STATUSES = {
-    "pending", "processing", "failed", "declined", "rejected", "cancelled", "canceled", "expired",
-    "reversed", "refunded",
+    "pending",
+    "processing",
+    "failed",
+    "declined",
+    "rejected",
+    "cancelled",
+    "canceled",
+    "expired",
+    "reversed",
+    "refunded",
 }
 # "2.33244E+11" is not an ID: a spreadsheet has dropped its last digits.
 TRANSACTION_ID_PATTERN = re.compile(r"\w[\w ./:#-]{0,119}")

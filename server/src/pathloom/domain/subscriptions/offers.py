@@ -174,7 +174,4 @@ async def _list_sample_questions(
         .order_by(Item.position)
         .limit(SAMPLE_QUESTION_COUNT)
     )
-    return [
-        SampleQuestion(text=item.text, option_labels=[option["label"] for option in item.options])
-        for item in items
-    ]
+    return [SampleQuestion.model_validate(item) for item in items]

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pathloom.core.money import AmountMinor, Currency
 from pathloom.core.schemas import OptionalLine, Schema
+from pathloom.domain.catalog.models import ItemType
 from pathloom.domain.subscriptions.models import PricingModel
 
 SubscriptionStatus = Literal["active", "expired", "unpaid"]
@@ -71,9 +72,14 @@ class OfferScale(Schema):
     description: str
 
 
+class SampleOption(Schema):
+    label: str
+
+
 class SampleQuestion(Schema):
     text: str
-    option_labels: list[str]
+    type: ItemType
+    options: list[SampleOption]
 
 
 class OfferDetail(Offer):

@@ -6,11 +6,11 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.errors import ConflictError, NotFoundError
-from pathloom.domain.institutions.service import lock_institution
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.audit.models import AuditAction, AuditDetails
 from pathloom.domain.audit.service import record_audit_entry
 from pathloom.domain.catalog.models import Assessment, AssessmentStatus
+from pathloom.domain.institutions.service import lock_institution
 from pathloom.domain.subscriptions.errors import (
     AlreadySubscribedError,
     AssessmentNotOnSaleError,
@@ -45,7 +45,9 @@ async def create_subscription(
     )
     if subscription is None:
         raise AlreadySubscribedError(f"assessment {offer.id} already has a subscription")
-    _audit_price(db_session, principal, subscription, {"amount": request.retail_price}, current_time)
+    _audit_price(
+        db_session, principal, subscription, {"amount": request.retail_price}, current_time
+    )
     return subscription
 
 
@@ -61,7 +63,10 @@ async def update_subscription(
     offer = await get_offer(db_session, principal, subscription.assessment_id, current_time)
     pricing_model = request.pricing_model or subscription.pricing_model
     _validate_terms(offer, pricing_model, request.retail_price)
-    prices: AuditDetails = {"old_price": subscription.retail_price, "new_price": request.retail_price}
+    prices: AuditDetails = {
+        "old_price": subscription.retail_price,
+        "new_price": request.retail_price,
+    }
     subscription.pricing_model = pricing_model
     subscription.retail_price = request.retail_price
     _audit_price(db_session, principal, subscription, prices, current_time)

@@ -13,8 +13,8 @@ from pathloom.domain.access.errors import InstitutionSuspendedError
 from pathloom.domain.access.principal import UserPrincipal
 from pathloom.domain.access.roles import InstitutionStatus
 from pathloom.domain.institutions.models import Institution
-from pathloom.domain.ledger.models import LedgerEntryType
 from pathloom.domain.institutions.service import lock_institution
+from pathloom.domain.ledger.models import LedgerEntryType
 from pathloom.domain.ledger.service import post_entry
 from pathloom.domain.withdrawals.announcements import announce_status
 from pathloom.domain.withdrawals.destinations import decrypt_destination

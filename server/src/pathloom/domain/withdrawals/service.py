@@ -10,8 +10,8 @@ from pathloom.core.pagination import Page, PageRequest, fetch_page
 from pathloom.core.settings import Settings
 from pathloom.domain.access.principal import Principal, require_active_institution
 from pathloom.domain.auth.mfa import check_totp_code
-from pathloom.domain.ledger.models import LedgerEntryType
 from pathloom.domain.institutions.service import lock_institution
+from pathloom.domain.ledger.models import LedgerEntryType
 from pathloom.domain.ledger.service import get_balance, post_entry
 from pathloom.domain.withdrawals.announcements import announce_status
 from pathloom.domain.withdrawals.destinations import (

@@ -386,6 +386,70 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "withdrawals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("institution_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("currency", sa.String(length=3), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum(
+                "mobile_money",
+                "bank_transfer",
+                "card",
+                name="payoutmethod",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("encrypted_destination", sa.Text(), nullable=False),
+        sa.Column("destination_last_four", sa.String(length=4), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "requested",
+                "approved",
+                "paid",
+                "rejected",
+                name="withdrawalstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("transfer_reference", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(status = 'paid') = (transfer_reference IS NOT NULL)",
+            name=op.f("ck_withdrawals_paid_has_reference"),
+        ),
+        sa.CheckConstraint(
+            "(status = 'rejected') = (reason IS NOT NULL)",
+            name=op.f("ck_withdrawals_rejected_has_reason"),
+        ),
+        sa.CheckConstraint("amount > 0", name=op.f("ck_withdrawals_amount_is_positive")),
+        sa.ForeignKeyConstraint(
+            ["institution_id"], ["institutions.id"], name=op.f("fk_withdrawals_institution_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_withdrawals")),
+    )
+    op.create_index(
+        op.f("ix_withdrawals_institution_id_created_at_id"),
+        "withdrawals",
+        ["institution_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_withdrawals_pending",
+        "withdrawals",
+        ["institution_id"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('requested', 'approved')"),
+    )
+    op.create_table(
         "assignments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("institution_id", sa.Uuid(), nullable=False),
@@ -827,6 +891,114 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("attempt_id", "item_id", name=op.f("pk_answers")),
     )
     op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("institution_id", sa.Uuid(), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "attempt", "seats", "year", name="paymentpurpose", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("subscription_id", sa.Uuid(), nullable=False),
+        sa.Column("assessment_id", sa.Uuid(), nullable=False),
+        sa.Column("attempt_id", sa.Uuid(), nullable=True),
+        sa.Column("payer_id", sa.Uuid(), nullable=True),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("wholesale_amount", sa.BigInteger(), nullable=False),
+        sa.Column("platform_fee", sa.BigInteger(), nullable=False),
+        sa.Column("currency", sa.String(length=3), nullable=False),
+        sa.Column("seat_count", sa.Integer(), nullable=False),
+        sa.Column("period_start", sa.Date(), nullable=True),
+        sa.Column("period_end", sa.Date(), nullable=True),
+        sa.Column(
+            "method",
+            sa.Enum(
+                "mobile_money",
+                "card",
+                "bank_transfer",
+                "store",
+                name="paymentmethod",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "succeeded",
+                "failed",
+                "refunded",
+                name="paymentstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("external_ref", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("refunded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(status IN ('succeeded', 'refunded')) = (paid_at IS NOT NULL)",
+            name=op.f("ck_payments_paid_has_time"),
+        ),
+        sa.CheckConstraint("amount >= 0", name=op.f("ck_payments_amount_not_negative")),
+        sa.ForeignKeyConstraint(
+            ["assessment_id"], ["assessments.id"], name=op.f("fk_payments_assessment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["attempt_id"],
+            ["attempts.id"],
+            name=op.f("fk_payments_attempt_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["institution_id"], ["institutions.id"], name=op.f("fk_payments_institution_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["payer_id"], ["memberships.id"], name=op.f("fk_payments_payer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["subscription_id"], ["subscriptions.id"], name=op.f("fk_payments_subscription_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+        sa.UniqueConstraint("reference", name=op.f("uq_payments_reference")),
+    )
+    op.create_index(op.f("ix_payments_attempt_id"), "payments", ["attempt_id"], unique=False)
+    op.create_index(
+        op.f("ix_payments_institution_id_created_at_id"),
+        "payments",
+        ["institution_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_payments_paid_at"), "payments", ["paid_at"], unique=False)
+    op.create_index(op.f("ix_payments_payer_id"), "payments", ["payer_id"], unique=False)
+    op.create_index(
+        op.f("ix_payments_status_created_at_id"),
+        "payments",
+        ["status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_payments_open_per_attempt",
+        "payments",
+        ["attempt_id"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('pending', 'succeeded')"),
+    )
+    op.create_index(
+        "uq_payments_pending_purchase",
+        "payments",
+        ["subscription_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'pending' AND purpose <> 'attempt'"),
+    )
+    op.create_table(
         "reminded_attempts",
         sa.Column("institution_id", sa.Uuid(), nullable=False),
         sa.Column("notification_id", sa.Uuid(), nullable=False),
@@ -863,4 +1035,118 @@ def upgrade() -> None:
             ["institution_id"], ["institutions.id"], name=op.f("fk_scale_scores_institution_id")
         ),
         sa.PrimaryKeyConstraint("attempt_id", "scale_key", name=op.f("pk_scale_scores")),
+    )
+    op.create_table(
+        "incoming_transfers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("institution_id", sa.Uuid(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column("transaction_key", sa.Text(), nullable=False),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("currency", sa.String(length=3), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "applied",
+                "to_return",
+                "returned",
+                "dismissed",
+                name="transferstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "return_reason",
+            sa.Enum(
+                "paid_twice",
+                "wrong_amount",
+                "not_payable",
+                name="returnreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("return_reference", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(status = 'applied') = (return_reason IS NULL)",
+            name=op.f("ck_incoming_transfers_return_has_reason"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["institution_id"],
+            ["institutions.id"],
+            name=op.f("fk_incoming_transfers_institution_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_incoming_transfers_payment_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_incoming_transfers")),
+        sa.UniqueConstraint("transaction_key", name=op.f("uq_incoming_transfers_transaction_key")),
+    )
+    op.create_index(
+        op.f("ix_incoming_transfers_status_created_at_id"),
+        "incoming_transfers",
+        ["status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_incoming_transfers_applied",
+        "incoming_transfers",
+        ["payment_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'applied'"),
+    )
+    op.create_table(
+        "ledger_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("institution_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "sale",
+                "platform_fee",
+                "withdrawal",
+                "refund",
+                name="ledgerentrytype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("balance_after", sa.BigInteger(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=True),
+        sa.Column("withdrawal_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "num_nonnulls(payment_id, withdrawal_id) = 1",
+            name=op.f("ck_ledger_entries_has_one_cause"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["institution_id"], ["institutions.id"], name=op.f("fk_ledger_entries_institution_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_ledger_entries_payment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["withdrawal_id"], ["withdrawals.id"], name=op.f("fk_ledger_entries_withdrawal_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ledger_entries")),
+        sa.UniqueConstraint(
+            "institution_id",
+            "sequence_number",
+            name=op.f("uq_ledger_entries_institution_id_sequence_number"),
+        ),
+        sa.UniqueConstraint("payment_id", "type", name=op.f("uq_ledger_entries_payment_id_type")),
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_institution_id_created_at"),
+        "ledger_entries",
+        ["institution_id", "created_at"],
+        unique=False,
     )
