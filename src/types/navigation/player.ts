@@ -1,4 +1,6 @@
 export type PlayerParams = {
   AttemptIntro: { attemptId: string };
+  /** Starts the attempt. Open AttemptIntro first, unless it is already started. */
+  AttemptPlayer: { attemptId: string };
   LateSubmissions: { assignmentId?: string } | undefined;
 };

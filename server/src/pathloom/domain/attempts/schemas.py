@@ -54,8 +54,10 @@ class StartedAttempt(Schema):
     id: UUID
     state: AttemptState
     title: str
+    category: str
     item_prompt: str
     started_at: datetime
+    closes_at: datetime
     deadline: datetime | None
     server_time: datetime
     items: list[PlayerItem]

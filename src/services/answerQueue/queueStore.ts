@@ -1,0 +1,88 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Schemas } from '@/api/types';
+
+import type { Clock } from '../types';
+import { EMPTY_ATTEMPT, type LocalAttempt } from './localAttempt';
+import type { QueueSnapshot, QueueStorage } from './queueStorage';
+import { createServerClock, type ServerClock } from './serverClock';
+
+export interface QueueState extends Omit<QueueSnapshot, 'clockReading'> {
+  serverClock: ServerClock;
+  /** The submissions that arrived since the app started, by attempt ID. */
+  receipts: Record<string, Schemas['SubmissionReceipt']>;
+  /** Consecutive flushes that ended in a failure worth retrying. */
+  failureCount: number;
+}
+
+/** Each change shows in the state at once, and resolves when it is in the phone's storage. */
+export interface QueueStore extends StoreApi<QueueState> {
+  /** Reads the storage once. Nothing may be changed before it resolves. */
+  restoreState(): Promise<void>;
+  updateAttempt(
+    attemptId: string,
+    getChanges: (attempt: LocalAttempt) => Partial<LocalAttempt>,
+  ): Promise<void>;
+  removeAttempt(attemptId: string): Promise<void>;
+  saveTimeSpent(attemptId: string, timeSpentMs: number): Promise<void>;
+}
+
+export function createQueueStore(
+  queueStorage: QueueStorage,
+  clock: Clock,
+  isSessionOpen: () => boolean,
+): QueueStore {
+  const store = createStore<QueueState>(() => ({
+    attempts: {},
+    timeSpentMs: {},
+    serverClock: createServerClock(clock),
+    receipts: {},
+    failureCount: 0,
+  }));
+  let isRestored = false;
+
+  async function saveChanges(changes: Partial<QueueState>): Promise<void> {
+    // A late response to an ended session must not overwrite what its successor has stored.
+    if (isSessionOpen()) {
+      store.setState(changes);
+      const { attempts, timeSpentMs, serverClock } = store.getState();
+      await queueStorage.saveSnapshot({
+        attempts,
+        timeSpentMs,
+        clockReading: serverClock.takeReading(),
+      });
+    }
+  }
+
+  return {
+    ...store,
+    async restoreState() {
+      const snapshot = isRestored ? null : await queueStorage.loadSnapshot();
+      if (snapshot && !isRestored) {
+        const { clockReading, ...state } = snapshot;
+        isRestored = true;
+        store.setState({ ...state, serverClock: createServerClock(clock, clockReading) });
+      }
+    },
+    updateAttempt(attemptId, getChanges) {
+      const { attempts } = store.getState();
+      const attempt = attempts[attemptId] ?? EMPTY_ATTEMPT;
+      return saveChanges({
+        attempts: { ...attempts, [attemptId]: { ...attempt, ...getChanges(attempt) } },
+      });
+    },
+    removeAttempt(attemptId) {
+      const { attempts, timeSpentMs } = store.getState();
+      return saveChanges({
+        attempts: omitKey(attempts, attemptId),
+        timeSpentMs: omitKey(timeSpentMs, attemptId),
+      });
+    },
+    saveTimeSpent: (attemptId, timeSpentMs) =>
+      saveChanges({ timeSpentMs: { ...store.getState().timeSpentMs, [attemptId]: timeSpentMs } }),
+  };
+}
+
+function omitKey<Value>(record: Record<string, Value>, omittedKey: string): Record<string, Value> {
+  return Object.fromEntries(Object.entries(record).filter(([key]) => key !== omittedKey));
+}
