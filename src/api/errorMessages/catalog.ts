@@ -13,4 +13,6 @@ export const catalogMessages = {
     rowNumber
       ? `Nothing was imported. Check “${column}” in row ${rowNumber}.`
       : 'No questions were found. The file needs the columns “text” and “scale”, and a row for each question.',
+  too_many_items: ({ maxItemCount }) =>
+    `Nothing was imported. An assessment can have at most ${maxItemCount} questions.`,
 } satisfies ErrorMessages;

@@ -1,3 +1,5 @@
+import { formatNumber } from '@/utils/text';
+
 import type { ErrorMessages } from './types';
 
 export const groupsMessages = {
@@ -15,4 +17,12 @@ export const groupsMessages = {
   selection_too_large: ({ maxCount }) =>
     `You can select up to ${maxCount} candidates at once. Choose a filter or a smaller group.`,
   invalid_phone: 'Check the phone number. For another country, start with + and its code.',
+  roster_header_missing:
+    'We found addresses, but no column titled “Email”. Put the titles Name, Email and Phone in a row above your candidates.',
+  roster_emails_missing:
+    'This file has no email addresses. Add a column titled “Email” with one address for each candidate.',
+  roster_names_missing:
+    'This file has no name column. Add one titled “Name”, or two titled “First name” and “Last name”.',
+  roster_too_long: ({ rowCount, maxRowCount }) =>
+    `This file has ${formatNumber(Number(rowCount))} rows, and the limit is ${formatNumber(Number(maxRowCount))}. Split it and import each part.`,
 } satisfies ErrorMessages;

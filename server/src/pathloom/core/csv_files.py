@@ -2,6 +2,7 @@
 
 import csv
 import io
+import unicodedata
 from collections.abc import Iterable, Sequence
 
 import charset_normalizer
@@ -14,12 +15,12 @@ HEADER_SEARCH_ROW_COUNT = 20
 
 
 def decode_text_file(content: bytes) -> str:
-    match = charset_normalizer.from_bytes(
-        content, cp_isolation=["utf_8", "utf_16", "cp1252"]
-    ).best()
-    if match is None or "\x00" in str(match):
-        raise UnreadableFileError("file is not UTF-8, UTF-16 or Windows-1252 text")
-    return str(match)
+    return str(_match_encoding(content))
+
+
+def has_legacy_encoding(content: bytes) -> bool:
+    """Return whether `content` is read as Windows-1252, which other code pages can pass for."""
+    return _match_encoding(content).encoding == "cp1252"
 
 
 def read_csv_rows(content: bytes) -> list[list[str]]:
@@ -40,11 +41,25 @@ def read_csv_rows(content: bytes) -> list[list[str]]:
         ) from error
 
 
+def normalize_header(header: str) -> str:
+    """Keep the lowercase letters and digits of `header`, without accents: "E-mail" is "email"."""
+    return "".join(filter(str.isalnum, unicodedata.normalize("NFKD", header).casefold()))
+
+
 def write_csv_rows(rows: Iterable[Sequence[object]]) -> str:
     """Return CSV text with the byte-order mark that Excel needs. Pass numbers as numbers."""
     output = io.StringIO()
     csv.writer(output).writerows([_escape_formula(cell) for cell in row] for row in rows)
     return "\ufeff" + output.getvalue()
+
+
+def _match_encoding(content: bytes) -> charset_normalizer.CharsetMatch:
+    match = charset_normalizer.from_bytes(
+        content, cp_isolation=["utf_8", "utf_16", "cp1252"]
+    ).best()
+    if match is None or "\x00" in str(match):
+        raise UnreadableFileError("file is not UTF-8, UTF-16 or Windows-1252 text")
+    return match
 
 
 def _escape_formula(cell: object) -> object:

@@ -1,11 +1,12 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, UploadFile
 
 from pathloom.api.dependencies import CurrentTime, DbSession, PageQuery
 from pathloom.api.policies import Operator
+from pathloom.api.uploads import read_upload
 from pathloom.core.pagination import Page
-from pathloom.domain.catalog import service
+from pathloom.domain.catalog import file_imports, service
 from pathloom.domain.catalog.models import AssessmentStatus
 from pathloom.domain.catalog.schemas import (
     AssessmentDefinition,
@@ -36,6 +37,14 @@ async def create_assessment_draft(
     current_time: CurrentTime,
 ) -> OperatorAssessment:
     return await service.create_draft(db_session, body, current_time)
+
+
+@router.post("/imports", status_code=201)
+async def import_assessment(
+    db_session: DbSession, _operator: Operator, file: UploadFile, current_time: CurrentTime
+) -> OperatorAssessment:
+    content = await read_upload(file, file_imports.MAX_CATALOG_FILE_BYTES)
+    return await file_imports.import_assessment(db_session, content, current_time)
 
 
 @router.get("/{assessment_id}")
@@ -85,3 +94,11 @@ async def duplicate_assessment(
     db_session: DbSession, _operator: Operator, assessment_id: UUID, current_time: CurrentTime
 ) -> OperatorAssessment:
     return await service.duplicate_assessment(db_session, assessment_id, current_time)
+
+
+@router.post("/{assessment_id}/item-imports")
+async def import_assessment_items(
+    db_session: DbSession, _operator: Operator, assessment_id: UUID, file: UploadFile
+) -> OperatorAssessment:
+    content = await read_upload(file, file_imports.MAX_CATALOG_FILE_BYTES)
+    return await file_imports.import_items(db_session, assessment_id, content)

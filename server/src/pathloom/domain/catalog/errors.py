@@ -23,3 +23,7 @@ class InvalidAssessmentFileError(InvalidInputError):
 
 class InvalidItemFileError(InvalidInputError):
     code = "invalid_item_file"
+
+
+class TooManyItemsError(InvalidInputError):
+    code = "too_many_items"

@@ -2,7 +2,7 @@ from enum import StrEnum
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import ConfigDict, Field, model_validator
+from pydantic import ConfigDict, Field, field_validator, model_validator
 
 from pathloom.core.money import AmountMinor, Currency, CurrencyCode
 from pathloom.core.schemas import (
@@ -24,6 +24,7 @@ MAX_SCORE = 1000
 
 Score = Annotated[int, Field(ge=-MAX_SCORE, le=MAX_SCORE)]
 ScaleKey = Annotated[str, constrain_text(1, 40, r"^[A-Za-z0-9_-]+$")]
+ItemText = Annotated[str, constrain_text(1, 1000, MULTILINE_PATTERN)]
 OptionLabel = Annotated[str, constrain_text(1, 200, SINGLE_LINE_PATTERN)]
 
 
@@ -60,7 +61,7 @@ class ScaleDefinition(Definition):
 
 
 class ItemDefinition(Definition):
-    text: Annotated[str, constrain_text(1, 1000, MULTILINE_PATTERN)]
+    text: ItemText
     type: ItemType
     scale_key: ScaleKey
     is_reversed: bool = False
@@ -95,13 +96,14 @@ class AssessmentDefinition(AssessmentDetails):
     scales: list[ScaleDefinition] = Field(max_length=MAX_SCALE_COUNT)
     items: list[ItemDefinition] = Field(max_length=MAX_ITEM_COUNT)
 
-    @model_validator(mode="after")
-    def validate_scale_keys(self) -> Self:
-        keys = [scale.key for scale in self.scales]
+    @field_validator("scales")
+    @classmethod
+    def validate_scale_keys(cls, scales: list[ScaleDefinition]) -> list[ScaleDefinition]:
+        keys = [scale.key for scale in scales]
         for key in keys:
             if keys.count(key) > 1:
                 raise ValueError(f"scale key {key!r} occurs more than once")
-        return self
+        return scales
 
 
 class DraftUpdate(Schema):
