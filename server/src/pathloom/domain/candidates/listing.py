@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, func, literal, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.pagination import AnySelect, Page, PageRequest, fetch_page
@@ -15,12 +15,11 @@ from pathloom.domain.candidates.schemas import (
     CandidateStatus,
     CandidateStatusCount,
 )
+from pathloom.domain.candidates.search import build_search_filter
 from pathloom.domain.candidates.status import HAS_FAILED_DELIVERY, build_status_expression
 from pathloom.domain.groups.listing import IS_UNGROUPED, build_visible_candidate_filter
 from pathloom.domain.groups.scope import get_visible_group, select_candidate_ids, select_subtree_ids
 from pathloom.domain.memberships.models import CURRENT_STATUSES, Membership
-
-COMBINING_ACCENT_PATTERN = "[\u0300-\u036f]"
 
 
 def select_list_items(current_time: datetime) -> AnySelect:
@@ -96,7 +95,10 @@ async def _build_conditions(
     candidate_filter: CandidateFilter,
     current_time: datetime,
 ) -> list[ColumnElement[bool]]:
-    conditions = [build_visible_candidate_filter(principal)]
+    conditions = [
+        build_visible_candidate_filter(principal),
+        build_search_filter(candidate_filter.search),
+    ]
     if candidate_filter.group_id:
         group = await get_visible_group(db_session, principal, candidate_filter.group_id)
         conditions.append(Membership.id.in_(select_candidate_ids(select_subtree_ids([group.id]))))
@@ -106,16 +108,4 @@ async def _build_conditions(
         conditions.append(build_status_expression(current_time) == candidate_filter.status.value)
     elif not candidate_filter.includes_deactivated:
         conditions.append(Membership.status.in_(CURRENT_STATUSES))
-    conditions.extend(_build_search_condition(term) for term in candidate_filter.search.split())
     return conditions
-
-
-def _build_search_condition(term: str) -> ColumnElement[bool]:
-    """Match `term` anywhere in the name or address, ignoring case and accents."""
-    searched_text = _fold_text(Membership.full_name + " " + Membership.email)
-    return func.strpos(searched_text, _fold_text(literal(term.lower()))) > 0
-
-
-def _fold_text(text: ColumnElement[str]) -> ColumnElement[str]:
-    decomposed_text = func.pg_catalog.normalize(func.lower(text), "NFD")
-    return decomposed_text.regexp_replace(COMBINING_ACCENT_PATTERN, "", flags="g")
