@@ -1,0 +1,5 @@
+from pathloom.core.errors import ConflictError
+
+
+class PlanFullError(ConflictError):
+    code = "plan_full"
