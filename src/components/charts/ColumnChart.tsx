@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Chart } from './Chart';
 import { type ColumnChartData, layOutColumns } from './columnGeometry';
 
-interface ColumnChartProps extends ColumnChartData {
+export interface ColumnChartProps extends ColumnChartData {
   /** The text equivalent. */
   description: string;
 }

@@ -60,6 +60,31 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("job_name", name=op.f("pk_job_runs")),
     )
     op.create_table(
+        "occupations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(collation="und-x-icu"), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column(
+            "education_level",
+            sa.Enum(
+                "secondary",
+                "vocational",
+                "bachelor",
+                "advanced",
+                name="educationlevel",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("top_interests", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("credit", sa.Text(), nullable=True),
+        sa.Column("is_listed", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_occupations")),
+        sa.UniqueConstraint("code", name=op.f("uq_occupations_code")),
+    )
+    op.create_table(
         "throttles",
         sa.Column("key_hash", sa.Text(), nullable=False),
         sa.Column("hit_count", sa.Integer(), nullable=False),
@@ -166,6 +191,30 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "assessment_id", "position", name=op.f("uq_items_assessment_id_position")
         ),
+    )
+    op.create_table(
+        "occupation_ratings",
+        sa.Column("occupation_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "interest",
+            sa.Enum(
+                "realistic",
+                "investigative",
+                "artistic",
+                "social",
+                "enterprising",
+                "conventional",
+                name="interest",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("rating", sa.Double(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["occupation_id"], ["occupations.id"], name=op.f("fk_occupation_ratings_occupation_id")
+        ),
+        sa.PrimaryKeyConstraint("occupation_id", "interest", name=op.f("pk_occupation_ratings")),
     )
     op.create_table(
         "recovery_codes",
@@ -349,6 +398,28 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
     op.create_table(
+        "report_templates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("institution_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(collation="und-x-icu"), nullable=False),
+        sa.Column("sections", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("is_default", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["institution_id"], ["institutions.id"], name=op.f("fk_report_templates_institution_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_report_templates")),
+        sa.UniqueConstraint(
+            "institution_id", "name", name=op.f("uq_report_templates_institution_id_name")
+        ),
+    )
+    op.create_index(
+        op.f("ix_report_templates_institution_id"),
+        "report_templates",
+        ["institution_id"],
+        unique=True,
+        postgresql_where=sa.text("is_default"),
+    )
+    op.create_table(
         "subscriptions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("institution_id", sa.Uuid(), nullable=False),
@@ -505,6 +576,28 @@ def upgrade() -> None:
         "assignments",
         ["destination_group_id"],
         unique=False,
+    )
+    op.create_table(
+        "career_choices",
+        sa.Column("institution_id", sa.Uuid(), nullable=False),
+        sa.Column("candidate_id", sa.Uuid(), nullable=False),
+        sa.Column("occupation_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("saved", "dismissed", name="careerchoicekind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("chosen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["candidate_id"], ["memberships.id"], name=op.f("fk_career_choices_candidate_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["institution_id"], ["institutions.id"], name=op.f("fk_career_choices_institution_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["occupation_id"], ["occupations.id"], name=op.f("fk_career_choices_occupation_id")
+        ),
+        sa.PrimaryKeyConstraint("candidate_id", "occupation_id", name=op.f("pk_career_choices")),
     )
     op.create_table(
         "connections",
@@ -737,6 +830,35 @@ def upgrade() -> None:
         ["membership_id", "reminder_date"],
         unique=True,
         postgresql_where=sa.text("reminder_date IS NOT NULL"),
+    )
+    op.create_table(
+        "plan_steps",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("institution_id", sa.Uuid(), nullable=False),
+        sa.Column("candidate_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("occupation_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("due_on", sa.Date(), nullable=True),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["memberships.id"], name=op.f("fk_plan_steps_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["candidate_id"], ["memberships.id"], name=op.f("fk_plan_steps_candidate_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["institution_id"], ["institutions.id"], name=op.f("fk_plan_steps_institution_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["occupation_id"], ["occupations.id"], name=op.f("fk_plan_steps_occupation_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_plan_steps")),
+    )
+    op.create_index(
+        op.f("ix_plan_steps_candidate_id"), "plan_steps", ["candidate_id"], unique=False
     )
     op.create_table(
         "support_tickets",

@@ -1,0 +1,45 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button, OptionSheet, QueryFallback, Sheet } from '@/components';
+import { type ReportTemplate, useReportTemplates } from '@/hooks/api/useReportTemplates';
+
+import { describeSections } from '../templates/sections';
+
+interface TemplateButtonProps {
+  /** Null while the report follows the default template. */
+  template: ReportTemplate | null;
+  onChange(template: ReportTemplate | null): void;
+}
+
+export function TemplateButton({ template, onChange }: TemplateButtonProps): ReactElement {
+  const query = useReportTemplates();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function renderSheet(): ReactElement {
+    const templates = query.data;
+    const sheetProps = { title: 'Choose a template', onClose: () => setIsOpen(false) };
+    return templates ? (
+      <OptionSheet
+        {...sheetProps}
+        options={templates.map(({ id, name, sections }) => ({
+          value: id,
+          label: name,
+          description: describeSections(sections),
+        }))}
+        value={(template ?? templates.find(({ isDefault }) => isDefault))?.id}
+        onSelect={selectedId => onChange(templates.find(({ id }) => id === selectedId) ?? null)}
+      />
+    ) : (
+      <Sheet {...sheetProps}>
+        <QueryFallback query={query} />
+      </Sheet>
+    );
+  }
+
+  return (
+    <>
+      <Button label="Template" variant="secondary" onPress={() => setIsOpen(true)} />
+      {isOpen && renderSheet()}
+    </>
+  );
+}

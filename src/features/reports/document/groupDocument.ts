@@ -1,0 +1,168 @@
+import type { Schemas } from '@/api/types';
+import type { HeroStat } from '@/components';
+import { EDUCATION_LABELS } from '@/components/careers/careerLabels';
+import { calculateRatio, formatCount, formatList, formatNumber, formatPercent } from '@/utils/text';
+
+import { createScoreRow, formatScore, sortByScore } from './scores';
+import {
+  createAdviceBlock,
+  createBenchmarkBlock,
+  createBenchmarkRow,
+  createMissingBenchmarkBlock,
+} from './sharedBlocks';
+import type { Figure, ReportBlock, ReportDocument, ReportSection } from './types';
+
+type Report = Schemas['GroupReport'];
+type Scale = Schemas['ScaleStatistics'];
+
+const AXIS_RATIOS = [0, 0.25, 0.5, 0.75, 1];
+
+const SECTION_BUILDERS: Record<ReportSection, (report: Report) => ReportBlock[]> = {
+  chart: report => [createPanelsBlock('Score distribution', report, createHistogram)],
+  summary: report => [createCompletionBlock(report)],
+  benchmark: createMeanBlocks,
+  scale_scores: report => [createStatisticsBlock(report), ...createChildGroupBlocks(report)],
+  recommendations: report => [
+    ...createMostSavedBlocks(report),
+    createAdviceBlock('Advice for the typical candidate', report.scales),
+  ],
+};
+
+export function createGroupDocument(
+  report: Report,
+  sections: readonly ReportSection[],
+): ReportDocument {
+  const rankedReport = { ...report, scales: sortByScore(report.scales, scale => scale.mean) };
+  const [strongestNames = []] = report.topScaleNames;
+  return {
+    subjectName: report.groupName,
+    assessmentTitle: report.assessment.title,
+    headlineLabel: strongestNames.length > 1 ? 'Strongest areas, tied' : 'Strongest area',
+    headline: formatList(strongestNames) || 'None stands out',
+    stats: listHeroStats(rankedReport),
+    blocks: sections.flatMap(section => SECTION_BUILDERS[section](rankedReport)),
+  };
+}
+
+function listHeroStats({ resultCount, scales }: Report): HeroStat[] {
+  const strongestScaleStats = scales.slice(0, 1).flatMap(scale => [
+    { label: 'Group mean', value: formatScore(scale.mean, scale) },
+    {
+      label: 'Benchmark',
+      value: scale.benchmarkMean === null ? 'Not yet' : formatScore(scale.benchmarkMean, scale),
+    },
+  ]);
+  return [
+    { label: resultCount === 1 ? 'Result' : 'Results', value: formatNumber(resultCount) },
+    ...strongestScaleStats,
+  ];
+}
+
+function createPanelsBlock(
+  title: string,
+  { scales }: Report,
+  createFigure: (scale: Scale) => Figure,
+): ReportBlock {
+  return {
+    kind: 'panels',
+    title,
+    panels: scales.map(scale => ({ scaleName: scale.name, figure: createFigure(scale) })),
+  };
+}
+
+function createHistogram({ name, distribution, minScore, maxScore }: Scale): Figure {
+  const formatBoundary = (ratio: number): string =>
+    formatNumber(minScore + ratio * (maxScore - minScore));
+  const binLabels = distribution.map(
+    (count, index) =>
+      `${count} from ${formatBoundary(index / distribution.length)} to ${formatBoundary((index + 1) / distribution.length)}`,
+  );
+  return {
+    kind: 'columns',
+    chart: {
+      description: `${name} scores: ${binLabels.join(', ')}`,
+      axisLabels: AXIS_RATIOS.map(formatBoundary),
+      columns: distribution.map(count => ({
+        value: count,
+        valueLabel: formatNumber(count),
+        isHighlighted: count === Math.max(...distribution),
+      })),
+    },
+  };
+}
+
+function createCompletionBlock({
+  completedCount,
+  assignedCount,
+  flaggedCount,
+}: Report): ReportBlock {
+  const ratio = calculateRatio(completedCount, assignedCount);
+  const counts = `${formatNumber(completedCount)} of ${formatCount(assignedCount, 'candidate')} finished.`;
+  const flags =
+    flaggedCount > 0
+      ? ` ${formatNumber(flaggedCount)} gave the same answer to every question.`
+      : '';
+  const row = {
+    key: 'completion',
+    label: 'Completion',
+    valueLabel: formatPercent(ratio),
+    ratio,
+    caption: counts + flags,
+  };
+  return { kind: 'figure', figure: { kind: 'bars', rows: [row] } };
+}
+
+function createMeanBlocks({ scales, benchmark }: Report): ReportBlock[] {
+  const title = 'Group mean';
+  const rows = scales.map(scale => createBenchmarkRow(scale, scale.mean));
+  return benchmark.isAvailable
+    ? [createBenchmarkBlock(title, rows, benchmark)]
+    : [
+        { kind: 'figure', title, figure: { kind: 'bars', rows } },
+        createMissingBenchmarkBlock(benchmark),
+      ];
+}
+
+function createStatisticsBlock({ scales }: Report): ReportBlock {
+  return {
+    kind: 'table',
+    title: 'Statistics',
+    headers: ['Mean', 'Median', 'SD'],
+    rows: scales.map(scale => ({
+      label: scale.name,
+      cells: [scale.mean, scale.median, scale.standardDeviation].map(value =>
+        value === null ? '–' : formatScore(value, scale),
+      ),
+    })),
+    note: 'SD is the standard deviation. Each candidate counts once, with their latest result.',
+  };
+}
+
+function createChildGroupBlocks(report: Report): ReportBlock[] {
+  function createFigure(scale: Scale): Figure {
+    const rows = report.childGroups.map(
+      ({ groupId, groupName, means, completedCount, assignedCount }) => {
+        const mean = means[scale.key];
+        return {
+          ...(mean === undefined ? { ratio: 0, valueLabel: '–' } : createScoreRow(scale, mean)),
+          key: groupId,
+          label: groupName,
+          caption: `${formatNumber(completedCount)} of ${formatNumber(assignedCount)} finished`,
+        };
+      },
+    );
+    return { kind: 'bars', rows };
+  }
+  return report.childGroups.length > 0
+    ? [createPanelsBlock('Mean by group', report, createFigure)]
+    : [];
+}
+
+function createMostSavedBlocks({ mostSavedCareers }: Report): ReportBlock[] {
+  const items = mostSavedCareers.map(({ occupation, saveCount }) => ({
+    occupation,
+    subtitle: EDUCATION_LABELS[occupation.educationLevel],
+    badge: { label: `${formatNumber(saveCount)} saved`, tone: 'brand' as const },
+  }));
+  return items.length > 0 ? [{ kind: 'careers', title: 'Most saved careers', items }] : [];
+}

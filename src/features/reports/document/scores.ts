@@ -1,0 +1,84 @@
+import type { Schemas } from '@/api/types';
+import type { BarRow } from '@/components/charts/BarRows';
+
+export interface ScoreRange {
+  minScore: number;
+  maxScore: number;
+}
+
+export interface NamedRange extends ScoreRange {
+  key: string;
+  name: string;
+}
+
+const ORDINAL_SUFFIXES = ['th', 'st', 'nd', 'rd'];
+
+const [ONE_DECIMAL_FORMAT, TWO_DECIMAL_FORMAT] = [createDecimalFormat(1), createDecimalFormat(2)];
+
+function createDecimalFormat(digitCount: number): Intl.NumberFormat {
+  return new Intl.NumberFormat(undefined, {
+    minimumFractionDigits: digitCount,
+    maximumFractionDigits: digitCount,
+  });
+}
+
+/** One decimal is too coarse for a range such as 0 to 1. */
+function needsTwoDecimals({ minScore, maxScore }: ScoreRange): boolean {
+  return maxScore - minScore <= 1;
+}
+
+function roundScore(score: number, range: ScoreRange): number {
+  const factor = needsTwoDecimals(range) ? 100 : 10;
+  return Math.round(score * factor) / factor;
+}
+
+export function formatScore(score: number, range: ScoreRange): string {
+  return (needsTwoDecimals(range) ? TWO_DECIMAL_FORMAT : ONE_DECIMAL_FORMAT).format(
+    roundScore(score, range),
+  );
+}
+
+/** The position of `score` in its range, from 0 to 1. */
+export function normalizeScore(score: number, { minScore, maxScore }: ScoreRange): number {
+  return (score - minScore) / (maxScore - minScore);
+}
+
+export function formatPercentile(percentile: number): string {
+  const isTeen = percentile > 10 && percentile < 20;
+  const suffix = isTeen ? 'th' : (ORDINAL_SUFFIXES[percentile % 10] ?? 'th');
+  return `${percentile}${suffix} percentile`;
+}
+
+/** Compares the scores as displayed, so the change always agrees with the two reports. */
+export function describeChange(score: number, previousScore: number, range: ScoreRange): string {
+  const change = roundScore(score, range) - roundScore(previousScore, range);
+  if (change === 0) {
+    return 'Same as last time';
+  }
+  return `${change > 0 ? 'Up' : 'Down'} ${formatScore(Math.abs(change), range)} since last time`;
+}
+
+export function createScoreRow(scale: NamedRange, score: number): BarRow {
+  return {
+    key: scale.key,
+    label: scale.name,
+    valueLabel: formatScore(score, scale),
+    ratio: normalizeScore(score, scale),
+  };
+}
+
+export function sortByScore<Scale extends ScoreRange>(
+  scales: readonly Scale[],
+  getScore: (scale: Scale) => number,
+): Scale[] {
+  return [...scales].sort(
+    (first, second) =>
+      normalizeScore(getScore(second), second) - normalizeScore(getScore(first), first),
+  );
+}
+
+export const BAND_LABELS: Record<Schemas['ScaleResult']['band'], string> = {
+  low: 'Low',
+  middle: 'Medium',
+  high: 'High',
+};
