@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     flexDirection: 'row',
     gap: spacing.md,
-    minHeight: 56,
+    minHeight: 58,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
   },

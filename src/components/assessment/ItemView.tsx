@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import type { Schemas } from '@/api/types';
-import { typography } from '@/theme/tokens';
 
 import { AnswerRow } from './AnswerRow';
 import type { IconName } from '../common/Icon';
@@ -17,8 +15,7 @@ const LIKERT_ICONS: readonly IconName[] = [
   'emoticon-excited-outline',
 ];
 
-// Room for the prompt and three lines keeps the answer rows in one position from item to item.
-const QUESTION_HEIGHT = typography.heading.lineHeight * 4;
+const MAX_HEADING_LENGTH = 100;
 
 interface ItemViewProps {
   item: Omit<Schemas['PlayerItem'], 'id'>;
@@ -30,7 +27,6 @@ interface ItemViewProps {
 
 /** One item with its answer rows, as a candidate sees it. */
 export function ItemView({ item, prompt, optionIndexes, onChange }: ItemViewProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
   const isMulti = item.type === 'multi';
   const instruction = isMulti ? 'Choose all that apply.' : prompt || 'Choose one answer.';
 
@@ -44,11 +40,12 @@ export function ItemView({ item, prompt, optionIndexes, onChange }: ItemViewProp
     }
   }
 
+  // The rows sit at the bottom, so their position does not depend on the length of the text.
   return (
-    <Column gap="md">
-      <Column gap="xs" style={{ minHeight: QUESTION_HEIGHT * fontScale }}>
+    <Column gap="xl" justify="space-between" style={{ flexGrow: 1 }}>
+      <Column gap="xs">
         <Text color="muted">{instruction}</Text>
-        <Text role="heading" variant="heading">
+        <Text role="heading" variant={item.text.length > MAX_HEADING_LENGTH ? 'title' : 'heading'}>
           {item.text}
         </Text>
       </Column>

@@ -8,8 +8,8 @@ export const ATTEMPT_CACHE_KEY = 'attemptCache.v1';
 
 export interface QueueSnapshot<Entry = LocalAttempt> {
   attempts: Record<string, Entry>;
-  /** Milliseconds in the player on this phone, by attempt ID. */
-  timeSpentMs: Record<string, number>;
+  /** The time in the player on this phone, by attempt ID. */
+  secondsSpent: Record<string, number>;
   clockReading?: ClockReading;
 }
 
@@ -43,7 +43,7 @@ export function createQueueStorage(storage: KeyValueStorage, membershipId: strin
     for (const [attemptId, queueEntry] of Object.entries(queue?.attempts ?? {})) {
       attempts[attemptId] = { ...EMPTY_ATTEMPT, ...queueEntry, ...cacheEntries[attemptId] };
     }
-    return { timeSpentMs: {}, ...queue, attempts };
+    return { secondsSpent: {}, ...queue, attempts };
   }
 
   async function writeSnapshot(snapshot: QueueSnapshot): Promise<void> {

@@ -24,7 +24,7 @@ export interface QueueStore extends StoreApi<QueueState> {
     getChanges: (attempt: LocalAttempt) => Partial<LocalAttempt>,
   ): Promise<void>;
   removeAttempt(attemptId: string): Promise<void>;
-  saveTimeSpent(attemptId: string, timeSpentMs: number): Promise<void>;
+  saveSecondsSpent(attemptId: string, secondsSpent: number): Promise<void>;
 }
 
 export function createQueueStore(
@@ -34,7 +34,7 @@ export function createQueueStore(
 ): QueueStore {
   const store = createStore<QueueState>(() => ({
     attempts: {},
-    timeSpentMs: {},
+    secondsSpent: {},
     serverClock: createServerClock(clock),
     receipts: {},
     failureCount: 0,
@@ -45,10 +45,10 @@ export function createQueueStore(
     // A late response to an ended session must not overwrite what its successor has stored.
     if (isSessionOpen()) {
       store.setState(changes);
-      const { attempts, timeSpentMs, serverClock } = store.getState();
+      const { attempts, secondsSpent, serverClock } = store.getState();
       await queueStorage.saveSnapshot({
         attempts,
-        timeSpentMs,
+        secondsSpent,
         clockReading: serverClock.takeReading(),
       });
     }
@@ -72,14 +72,16 @@ export function createQueueStore(
       });
     },
     removeAttempt(attemptId) {
-      const { attempts, timeSpentMs } = store.getState();
+      const { attempts, secondsSpent } = store.getState();
       return saveChanges({
         attempts: omitKey(attempts, attemptId),
-        timeSpentMs: omitKey(timeSpentMs, attemptId),
+        secondsSpent: omitKey(secondsSpent, attemptId),
       });
     },
-    saveTimeSpent: (attemptId, timeSpentMs) =>
-      saveChanges({ timeSpentMs: { ...store.getState().timeSpentMs, [attemptId]: timeSpentMs } }),
+    saveSecondsSpent: (attemptId, secondsSpent) =>
+      saveChanges({
+        secondsSpent: { ...store.getState().secondsSpent, [attemptId]: secondsSpent },
+      }),
   };
 }
 

@@ -39,7 +39,7 @@ async def list_attempts(
         page_request,
         sort_columns=[Attempt.created_at, Attempt.id],
         is_descending=True,
-        build_item=lambda row: _build_summary(row, principal, current_time),
+        build_item=lambda row: _build_summary(row, current_time),
     )
 
 
@@ -50,10 +50,10 @@ async def get_attempt(
     row = (await db_session.execute(statement.add_columns(Membership.full_name))).one_or_none()
     if row is None:
         raise NotFoundError(f"attempt {attempt_id} does not exist")
-    return _build_summary(row, principal, current_time)
+    return _build_summary(row, current_time)
 
 
-def _build_summary(row: AnyRow, principal: Principal, current_time: datetime) -> AttemptSummary:
+def _build_summary(row: AnyRow, current_time: datetime) -> AttemptSummary:
     attempt, assignment, assessment = row.Attempt, row.Assignment, row.Assessment
     return AttemptSummary(
         id=attempt.id,
@@ -75,7 +75,6 @@ def _build_summary(row: AnyRow, principal: Principal, current_time: datetime) ->
         item_count=assessment.item_count,
         answered_count=attempt.answered_count,
         amount_due=rules.get_amount_due(attempt),
-        currency=principal.currency,
         opens_at=assignment.opens_at,
         closes_at=assignment.closes_at,
         deadline=rules.get_deadline(attempt, assignment, assessment),

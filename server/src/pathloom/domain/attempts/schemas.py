@@ -97,7 +97,6 @@ class AttemptSummary(Schema):
     item_count: int
     answered_count: int
     amount_due: int | None
-    currency: str
     opens_at: datetime
     closes_at: datetime
     deadline: datetime | None

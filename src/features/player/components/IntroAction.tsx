@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components';
+import type { AttemptSummary } from '@/hooks/api/useAttempts';
+import { useIsOnline } from '@/hooks/useConnection';
+import { useInstitution } from '@/hooks/useSession';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
+import { formatDateTime } from '@/utils/dates';
+import { formatMoney } from '@/utils/money';
+
+export function IntroAction({ attempt }: { attempt: AttemptSummary }): ReactElement {
+  const navigation = useStackNavigation();
+  const { currency } = useInstitution();
+  const isOnline = useIsOnline();
+  const params = { attemptId: attempt.id };
+
+  function openPlayer(): void {
+    navigation.replace('AttemptPlayer', params);
+  }
+
+  switch (attempt.nextStep) {
+    case 'await_opening':
+      return (
+        <Button
+          label={`Opens ${formatDateTime(attempt.opensAt)}`}
+          isDisabled
+          onPress={openPlayer}
+        />
+      );
+    case 'pay':
+      return (
+        <Button
+          label={`Buy for ${formatMoney(attempt.amountDue ?? 0, currency)}`}
+          onPress={() => navigation.navigate('AttemptCheckout', params)}
+        />
+      );
+    case 'start':
+      return (
+        <Button
+          label={isOnline ? 'Start test' : 'Connect to start'}
+          isDisabled={!isOnline}
+          onPress={openPlayer}
+        />
+      );
+    case 'resume':
+      return <Button label="Continue test" onPress={openPlayer} />;
+    case 'read_result':
+      return (
+        <Button
+          label="See your result"
+          onPress={() => navigation.replace('IndividualReport', params)}
+        />
+      );
+    default:
+      return <Button label="Back to assessments" variant="secondary" onPress={navigation.goBack} />;
+  }
+}

@@ -1,0 +1,40 @@
+import type { AttemptSummary } from '@/hooks/api/useAttempts';
+import {
+  countAnswers,
+  EMPTY_ATTEMPT,
+  isSendable,
+  type LocalAttempt,
+} from '@/services/answerQueue/localAttempt';
+
+const OPEN_STATES: readonly AttemptSummary['state'][] = ['invited', 'paid', 'started'];
+
+export interface TestInProgress extends Pick<
+  AttemptSummary,
+  'id' | 'state' | 'title' | 'category' | 'closesAt' | 'deadline' | 'itemCount' | 'answeredCount'
+> {
+  localAttempt: LocalAttempt;
+}
+
+/** Joins the server's list with this phone's queue, either of which can be ahead of the other. */
+export function listTestsInProgress(
+  summaries: readonly AttemptSummary[],
+  localAttempts: Record<string, LocalAttempt>,
+): TestInProgress[] {
+  const listedTests = summaries.flatMap(summary => {
+    const localAttempt = localAttempts[summary.id] ?? EMPTY_ATTEMPT;
+    const isStartedHere = localAttempt.content !== null && OPEN_STATES.includes(summary.state);
+    const hasUnsentWork = isSendable(localAttempt) || localAttempt.rejection !== null;
+    const answeredCount = Math.max(summary.answeredCount, countAnswers(localAttempt));
+    return summary.state === 'started' || isStartedHere || hasUnsentWork
+      ? [{ ...summary, answeredCount, localAttempt }]
+      : [];
+  });
+  const unlistedTests = Object.values(localAttempts).flatMap(localAttempt => {
+    const { content } = localAttempt;
+    const answeredCount = countAnswers(localAttempt);
+    return content && !summaries.some(summary => summary.id === content.id)
+      ? [{ ...content, itemCount: content.items.length, answeredCount, localAttempt }]
+      : [];
+  });
+  return [...unlistedTests, ...listedTests];
+}

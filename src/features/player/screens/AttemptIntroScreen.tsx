@@ -1,0 +1,107 @@
+import type { ReactElement } from 'react';
+
+import {
+  Banner,
+  BrandHeader,
+  Column,
+  HeroStats,
+  IconCircle,
+  ListCard,
+  ListRow,
+  Logo,
+  QueryBody,
+  Row,
+  Screen,
+  Text,
+  TitleBar,
+} from '@/components';
+import { ResultsVisibilityNotice } from '@/components/joining/ResultsVisibilityNotice';
+import { type AttemptSummary, useAttempt } from '@/hooks/api/useAttempts';
+import { useRouteParams } from '@/hooks/useRouteParams';
+import { useInstitution } from '@/hooks/useSession';
+import { formatDay, formatTime } from '@/utils/dates';
+import { formatCount, formatNumber } from '@/utils/text';
+
+import { IntroAction } from '../components/IntroAction';
+import { describeObstacle } from '../describeAttempt';
+
+export function AttemptIntroScreen(): ReactElement {
+  const { attemptId } = useRouteParams<'AttemptIntro'>();
+  const query = useAttempt(attemptId);
+  return (
+    <Screen
+      header={
+        <BrandHeader>
+          <TitleBar title="About this test" color="onPrimary" />
+          {query.data && <IntroHeadline attempt={query.data} />}
+        </BrandHeader>
+      }
+      footer={query.data && <IntroAction attempt={query.data} />}
+    >
+      <QueryBody query={query}>{attempt => <IntroDetails attempt={attempt} />}</QueryBody>
+    </Screen>
+  );
+}
+
+function IntroHeadline({ attempt }: { attempt: AttemptSummary }): ReactElement {
+  return (
+    <>
+      <Row>
+        <Column isFilling>
+          <Text variant="caption" color="onPrimary">
+            {attempt.category}
+          </Text>
+          <Text role="heading" variant="heading" color="onPrimary" numberOfLines={3}>
+            {attempt.title}
+          </Text>
+        </Column>
+        <Logo size={48} />
+      </Row>
+      <HeroStats
+        stats={[
+          { value: formatNumber(attempt.itemCount), label: 'Questions' },
+          {
+            value: `${attempt.durationMin + attempt.extraTimeMin} min`,
+            label: attempt.isTimed ? 'Time limit' : 'Usual time',
+          },
+          { value: formatDay(attempt.closesAt), label: `Due ${formatTime(attempt.closesAt)}` },
+        ]}
+      />
+    </>
+  );
+}
+
+function IntroDetails({ attempt }: { attempt: AttemptSummary }): ReactElement {
+  const institution = useInstitution();
+  const obstacle = describeObstacle(attempt);
+  return (
+    <>
+      {obstacle && <Banner tone="warning" message={obstacle} />}
+      {attempt.extraTimeMin > 0 && (
+        <Banner
+          message={`Your time includes ${formatCount(attempt.extraTimeMin, 'extra minute')}.`}
+        />
+      )}
+      <Text>{attempt.description}</Text>
+      <ListCard>
+        <ListRow
+          leading={
+            <IconCircle icon="timer-outline" tone={attempt.isTimed ? 'warning' : 'accent'} />
+          }
+          title={attempt.isTimed ? 'The timer does not pause' : 'Take your time'}
+          subtitle={
+            attempt.isTimed
+              ? 'It runs even if you leave. At zero, your answers are submitted.'
+              : 'Stop when you like, and continue on this phone or another.'
+          }
+        />
+        <ListRow
+          leading={<IconCircle icon="cloud-check-outline" tone="success" />}
+          title="Works without a connection"
+          subtitle="Once you start, every answer is saved on this phone first."
+        />
+      </ListCard>
+      <ResultsVisibilityNotice institutionName={institution.name} />
+    </>
+  );
+}
