@@ -1,13 +1,20 @@
 """Identifies a typed code, so that the app needs only one field for every kind."""
 
 from datetime import datetime
-from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.settings import Settings
-from pathloom.domain.code_lookup.schemas import CodeMatch, InstitutionCodeMatch, InvitationCodeMatch
+from pathloom.domain.access.roles import InstitutionStatus
+from pathloom.domain.assignments.join_codes import find_assignment_by_join_code_across_tenants
+from pathloom.domain.code_lookup.schemas import (
+    AssignmentCodeMatch,
+    CodeMatch,
+    InstitutionCodeMatch,
+    InvitationCodeMatch,
+)
 from pathloom.domain.codes.errors import UnknownCodeError
+from pathloom.domain.codes.service import normalize_code
 from pathloom.domain.institutions.models import Institution
 from pathloom.domain.institutions.schemas import Branding
 from pathloom.domain.invitations.queries import (
@@ -24,9 +31,11 @@ async def look_up_code_across_tenants(
 ) -> CodeMatch | UnknownCodeError:
     limit = WRONG_GUESSES_PER_IP_ADDRESS
     await require_below_limit(db_session, settings, limit, ip_address, current_time)
-    code_match = await _match_invitation(
-        db_session, settings, code, current_time
-    ) or await _match_institution(db_session, code)
+    code_match = (
+        await _match_invitation(db_session, settings, code, current_time)
+        or await _match_assignment(db_session, code, current_time)
+        or await _match_institution(db_session, code)
+    )
     if code_match is None:
         await record_hit(db_session, settings, limit, ip_address, current_time)
         return UnknownCodeError("code matches no invitation, assignment or institution")
@@ -41,14 +50,30 @@ async def _match_invitation(
     )
     if invitation is None:
         return None
+    institution = await db_session.get_one(Institution, invitation.institution_id)
     return InvitationCodeMatch(
         kind="invitation",
-        institution=await _get_branding(db_session, invitation.institution_id),
+        institution=Branding.model_validate(institution),
         membership_id=invitation.id,
         role=invitation.role,
         email=invitation.email,
         full_name=invitation.full_name,
         has_account=await find_confirmed_user(db_session, invitation.email) is not None,
+    )
+
+
+async def _match_assignment(
+    db_session: AsyncSession, code: str, current_time: datetime
+) -> AssignmentCodeMatch | None:
+    join_code = normalize_code(code)
+    assignment = await find_assignment_by_join_code_across_tenants(db_session, join_code)
+    if assignment is None or assignment.closes_at <= current_time:
+        return None
+    institution = await db_session.get_one(Institution, assignment.institution_id)
+    if institution.status is not InstitutionStatus.ACTIVE:
+        return None
+    return AssignmentCodeMatch(
+        kind="assignment", institution=Branding.model_validate(institution), join_code=join_code
     )
 
 
@@ -61,7 +86,3 @@ async def _match_institution(db_session: AsyncSession, code: str) -> Institution
         institution=Branding.model_validate(institution),
         allows_self_registration=institution.allows_self_registration,
     )
-
-
-async def _get_branding(db_session: AsyncSession, institution_id: UUID) -> Branding:
-    return Branding.model_validate(await db_session.get_one(Institution, institution_id))
