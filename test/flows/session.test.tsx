@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { ACCOUNTS } from '@dev/testAccounts';
 
-import { openDrawerItem, pressButton } from '../interactions';
+import { fillField, openDrawerItem, openTab, pressButton } from '../interactions';
 import { launchApp, setUpTestServer } from '../testPhone';
 
 const MINUTE_MS = 60_000;
@@ -17,14 +17,14 @@ test('a cold start without a network resumes the session', async () => {
   expect(await screen.findByLabelText('Profile tab')).toBeOnTheScreen();
 });
 
-test('a cold start after the idle timeout shows sign-in', async () => {
+test('a cold start after the idle timeout says why it shows sign-in', async () => {
   const phone = await launchApp(server, ACCOUNTS.candidate);
   await phone.killApp();
   await server.advanceClock(61 * MINUTE_MS);
 
   await phone.startApp();
 
-  expect(await screen.findByText('Welcome back')).toBeOnTheScreen();
+  expect(await screen.findByText(/You were away for a while/)).toBeOnTheScreen();
 });
 
 test('sign-out leaves nothing personal in storage', async () => {
@@ -36,4 +36,26 @@ test('sign-out leaves nothing personal in storage', async () => {
 
   expect(services.secureStorage.entries.size).toBe(0);
   expect([...services.storage.entries.values()].join()).not.toContain(ACCOUNTS.candidate.email);
+});
+
+test('a 401 returns to sign-in and says why', async () => {
+  const phone = await launchApp(server, ACCOUNTS.candidate);
+  await phone.killApp();
+  const otherDevice = await server.createClient(ACCOUNTS.candidate);
+
+  await otherDevice.delete('/me/devices');
+  await phone.startApp();
+
+  expect(await screen.findByText(/Your session has ended/)).toBeOnTheScreen();
+});
+
+test('the profile shows a new name after it is saved', async () => {
+  await launchApp(server, ACCOUNTS.secondCandidate);
+  await openTab('Profile');
+  await pressButton('Edit details');
+
+  await fillField('Full name', 'Yaw Asante-Boateng');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Yaw Asante-Boateng')).toBeOnTheScreen();
 });
