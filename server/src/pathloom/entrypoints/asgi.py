@@ -1,0 +1,15 @@
+import socketio
+from starlette.types import ASGIApp
+
+from pathloom.api.app import create_app
+from pathloom.api.sockets import create_socket_server, mount_socket_server
+from pathloom.entrypoints.adapters import create_production_adapters
+from pathloom.entrypoints.settings import ProductionSettings, load_settings
+
+
+def create_production_app() -> ASGIApp:
+    settings = load_settings(ProductionSettings)
+    socket_manager = socketio.AsyncRedisManager(str(settings.redis_url))
+    adapters = create_production_adapters(settings, socket_manager)
+    socket_server = create_socket_server(settings, socket_manager)
+    return mount_socket_server(create_app(settings, adapters), socket_server, settings, adapters)
