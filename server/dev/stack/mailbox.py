@@ -18,14 +18,18 @@ class LoopbackMailbox(Message):
         self.messages: list[EmailMessage] = []
 
     def start(self) -> None:
-        self._controller = Controller(self, hostname="127.0.0.1", port=self.port, server_hostname="localhost")
+        self._controller = Controller(
+            self, hostname="127.0.0.1", port=self.port, server_hostname="localhost"
+        )
         self._controller.start()
 
     def stop(self) -> None:
         self._controller.stop()
 
     def handle_message(self, message: email.message.Message) -> None:
-        self.messages.append(email.message_from_bytes(message.as_bytes(), policy=email.policy.default))
+        self.messages.append(
+            email.message_from_bytes(message.as_bytes(), policy=email.policy.default)
+        )
 
     async def wait_for_match(self, recipient: str, pattern: str) -> str:
         """Return the latest match of `pattern` in a mail to `recipient`, once there is one."""

@@ -29,7 +29,11 @@ class ManagedProcess:
     """A command in a process group of its own, so that a signal also reaches its children."""
 
     def __init__(
-        self, command: Sequence[str], log_path: Path, environment: Mapping[str, str] | None = None, port: int | None = None
+        self,
+        command: Sequence[str],
+        log_path: Path,
+        environment: Mapping[str, str] | None = None,
+        port: int | None = None,
     ) -> None:
         self.log_path = log_path
         self.port = port

@@ -1,7 +1,6 @@
 """The production commands, with a Redis and an SMTP server that exist only for them."""
 
 import os
-import secrets
 import subprocess
 import sys
 from collections.abc import AsyncIterator
@@ -38,7 +37,9 @@ class ProductionStack:
         }
 
     def run_command(self, *arguments: str) -> str:
-        return subprocess.check_output([self.executable, *arguments], cwd=self.directory, env=self.environment, text=True)
+        return subprocess.check_output(
+            [self.executable, *arguments], cwd=self.directory, env=self.environment, text=True
+        )
 
     async def start_command(self, *arguments: str, port: int | None = None) -> ManagedProcess:
         log_path = self.directory / f"{arguments[0]}-{len(self.processes)}.log"
@@ -49,7 +50,9 @@ class ProductionStack:
 
     async def start_api(self, worker_count: int = 1) -> ManagedProcess:
         port = find_free_port()
-        return await self.start_command("serve", f"--port={port}", f"--workers={worker_count}", port=port)
+        return await self.start_command(
+            "serve", f"--port={port}", f"--workers={worker_count}", port=port
+        )
 
 
 @asynccontextmanager

@@ -11,13 +11,18 @@ def connect_client(api_process, auth=None):
     return httpx.AsyncClient(base_url=f"http://127.0.0.1:{api_process.port}", auth=auth, timeout=60)
 
 
-async def test_event_from_one_process_reaches_a_client_of_another(stack, factory, institution, candidate, admin_client, candidate_client):
+async def test_event_from_one_process_reaches_a_client_of_another(
+    stack, factory, institution, candidate, admin_client, candidate_client
+):
     assignment = await factory.create_assignment(await factory.create_subscription(institution))
     attempt = await factory.create_attempt(assignment, candidate)
     first_api, second_api = await asyncio.gather(stack.start_api(), stack.start_api())
     authorization = (await admin_client.get("/me")).request.headers["Authorization"]
 
-    async with socketio.AsyncSimpleClient() as admin_socket, connect_client(first_api, candidate_client.auth) as client:
+    async with (
+        socketio.AsyncSimpleClient() as admin_socket,
+        connect_client(first_api, candidate_client.auth) as client,
+    ):
         await admin_socket.connect(
             f"http://127.0.0.1:{second_api.port}",
             auth={"accessToken": authorization.removeprefix("Bearer ")},

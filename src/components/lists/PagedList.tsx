@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { getAccessibleData } from '@/hooks/api/getAccessibleData';
 import type { PagedQuery, Query } from '@/hooks/api/useApiQuery';
 import { useTheme } from '@/hooks/useTheme';
 import { radius, spacing } from '@/theme/tokens';
@@ -29,8 +30,8 @@ interface PagedListProps<Item> {
 
 /** A virtualized card of rows that fills a Screen, with every query state and pull to refresh. */
 export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
-  const { query, items, getKey, renderRow, header, empty, getSectionTitle, hasFloatingButton } =
-    props;
+  const { query, getKey, renderRow, header, empty, getSectionTitle, hasFloatingButton } = props;
+  const items = getAccessibleData<unknown>(query) === undefined ? undefined : props.items;
   const { colors } = useTheme();
   const pagedQuery = 'fetchNextPage' in query ? query : null;
 

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { hasErrorCode } from '@/api/errors';
+import { getAccessibleData } from '@/hooks/api/getAccessibleData';
 import type { Query } from '@/hooks/api/useApiQuery';
 
 import { QueryFallback } from './QueryFallback';
@@ -26,8 +26,8 @@ export function QueryView<Data>({
   isSecondary,
   children,
 }: QueryViewProps<Data>): ReactElement {
-  const { data } = query;
-  if (data === undefined || hasErrorCode(query.error, 'forbidden', 'not_found')) {
+  const data = getAccessibleData(query);
+  if (data === undefined) {
     return <QueryFallback query={query} skeleton={skeleton} />;
   }
   return (

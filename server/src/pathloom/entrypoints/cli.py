@@ -54,7 +54,13 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> No
 def run_worker(concurrency: int = 3) -> None:
     """Run the background jobs."""
     create_production_worker().worker_main(
-        ["--quiet", "worker", f"--concurrency={concurrency}", "--without-gossip", "--without-mingle"]
+        [
+            "--quiet",
+            "worker",
+            f"--concurrency={concurrency}",
+            "--without-gossip",
+            "--without-mingle",
+        ]
     )
 
 
@@ -78,14 +84,21 @@ def create_operator(
     email: Annotated[str, typer.Option(prompt=True)],
     full_name: Annotated[str, typer.Option(prompt=True)],
     password: Annotated[
-        str, typer.Option(envvar="OPERATOR_PASSWORD", prompt=True, confirmation_prompt=True, hide_input=True)
+        str,
+        typer.Option(
+            envvar="OPERATOR_PASSWORD", prompt=True, confirmation_prompt=True, hide_input=True
+        ),
     ],
 ) -> None:
     """Create a platform operator, who sets up MFA at their first sign-in."""
     current_time = SystemClock().get_current_time()
     run_in_transaction(
         lambda db_session: operators.create_operator(
-            db_session, email=email, full_name=full_name, password=password, current_time=current_time
+            db_session,
+            email=email,
+            full_name=full_name,
+            password=password,
+            current_time=current_time,
         )
     )
     typer.echo(f"Created operator {email}.")
@@ -95,15 +108,21 @@ def create_operator(
 def load_starter_catalog() -> None:
     """Load the starter assessments and occupations that are not in the database yet."""
     current_time = SystemClock().get_current_time()
-    titles = run_in_transaction(lambda db_session: starter_catalog.load_starter_catalog(db_session, current_time))
+    titles = run_in_transaction(
+        lambda db_session: starter_catalog.load_starter_catalog(db_session, current_time)
+    )
     occupation_count = run_in_transaction(occupations.load_starter_occupations)
     typer.echo(f"Loaded {len(titles)} assessments and {occupation_count} occupations.")
 
 
 @cli.command()
-def import_occupations(directory: Annotated[Path, typer.Argument(exists=True, file_okay=False)]) -> None:
+def import_occupations(
+    directory: Annotated[Path, typer.Argument(exists=True, file_okay=False)],
+) -> None:
     """Replace the listed occupations with those of the O*NET text files in DIRECTORY."""
-    occupation_count = run_in_transaction(lambda db_session: occupations.import_occupations(db_session, directory))
+    occupation_count = run_in_transaction(
+        lambda db_session: occupations.import_occupations(db_session, directory)
+    )
     typer.echo(f"Imported {occupation_count} occupations.")
 
 

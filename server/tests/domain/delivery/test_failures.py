@@ -12,7 +12,9 @@ def send_mail(begin_transaction, adapters, clock, deliver_mails):
         content = NotificationContent(NotificationKind.INVITE, "Welcome", "Join us.")
         async with begin_transaction() as db_session:
             await notify_members(db_session, [member.id], content, clock.current_time)
-        adapters.mail_sender.error = MailDeliveryError("refused", is_permanent=True) if is_refused else None
+        adapters.mail_sender.error = (
+            MailDeliveryError("refused", is_permanent=True) if is_refused else None
+        )
         await deliver_mails()
 
     return notify_and_deliver
@@ -35,7 +37,9 @@ async def test_later_delivery_clears_the_failure(send_mail, candidate, admin_cli
     assert await list_failed_addresses(admin_client) == []
 
 
-async def test_manager_sees_no_failure_outside_their_scope(send_mail, candidate, sign_in, factory, institution):
+async def test_manager_sees_no_failure_outside_their_scope(
+    send_mail, candidate, sign_in, factory, institution
+):
     await send_mail(candidate, is_refused=True)
     manager_client = await sign_in(await factory.create_member(institution, "group_manager"))
 
