@@ -7,7 +7,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pathloom.core.errors import NotFoundError
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.assignments.models import Assignment
-from pathloom.domain.attempts.models import OPEN_STATES, Attempt, AttemptState
+from pathloom.domain.attempts.models import Attempt
+from pathloom.domain.attempts.rules import get_current_state
 from pathloom.domain.candidates.listing import select_list_items
 from pathloom.domain.candidates.schemas import (
     CandidateDetail,
@@ -65,22 +66,26 @@ async def _list_attempts(
     db_session: AsyncSession, candidate_id: UUID, current_time: datetime
 ) -> list[CandidateDetailAttempt]:
     rows = await db_session.execute(
-        select(Attempt.id, Attempt.assignment_id, Attempt.state)
-        .add_columns(Attempt.submitted_at, Attempt.is_synced_late)
-        .add_columns(Assignment.opens_at, Assignment.closes_at)
-        .add_columns(Assessment.title, Assessment.category)
+        select(Attempt, Assignment, Assessment)
         .join(Assignment, Assignment.id == Attempt.assignment_id)
         .join(Assessment, Assessment.id == Attempt.assessment_id)
         .where(Attempt.candidate_id == candidate_id)
         .order_by(Assignment.opens_at.desc(), Attempt.id)
         .limit(RECENT_ATTEMPT_COUNT)
     )
-    attempts = [CandidateDetailAttempt.model_validate(row) for row in rows]
-    for attempt in attempts:
-        # The expiry job may not have run yet.
-        if attempt.state in OPEN_STATES and attempt.closes_at <= current_time:
-            attempt.state = AttemptState.EXPIRED
-    return attempts
+    return [
+        CandidateDetailAttempt(
+            id=attempt.id,
+            assignment_id=assignment.id,
+            title=assessment.title,
+            category=assessment.category,
+            state=get_current_state(attempt, assignment, current_time),
+            closes_at=assignment.closes_at,
+            submitted_at=attempt.submitted_at,
+            is_synced_late=attempt.is_synced_late,
+        )
+        for attempt, assignment, assessment in rows
+    ]
 
 
 async def _list_mails(db_session: AsyncSession, candidate_id: UUID) -> list[CandidateDetailMail]:

@@ -85,7 +85,6 @@ class CandidateDetailAttempt(Schema):
     title: str
     category: str
     state: AttemptState
-    opens_at: datetime
     closes_at: datetime
     submitted_at: datetime | None
     is_synced_late: bool
