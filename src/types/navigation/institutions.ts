@@ -1,6 +1,11 @@
 export type InstitutionsParams = {
   InstitutionWizard: undefined;
   InstitutionSettings: undefined;
+  InstitutionDetails: undefined;
   Branding: undefined;
   Staff: undefined;
+  InviteStaff: undefined;
+  StaffMember: { membershipId: string };
+  StaffAccess: { membershipId: string };
+  AuditLog: undefined;
 };

@@ -1,3 +1,8 @@
 export type OperatorParams = {
+  InstitutionQueue: { filter: 'pending' | 'without_admin' };
   InstitutionReview: { institutionId: string };
+  SuspendInstitution: { institutionId: string };
+  AppointAdmin: { institutionId: string };
+  UndeliveredMail: undefined;
+  Jobs: undefined;
 };

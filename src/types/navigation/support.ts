@@ -1,3 +1,5 @@
 export type SupportParams = {
   Support: undefined;
+  NewTicket: undefined;
+  Ticket: { ticketId: string };
 };

@@ -1,7 +1,7 @@
 import pytest
 
-from tests.support.currency_settings import configure_currency
 from tests.support.images import encode_image
+from tests.support.money import create_currency_settings
 
 COLORS = {"primaryColor": "#ffd600", "secondaryColor": "#777777"}
 
@@ -47,7 +47,7 @@ async def test_change_leaves_absent_fields_alone(admin_client, institution):
 
 
 async def test_currency_changes_before_the_first_subscription(admin_client, factory):
-    await configure_currency(factory, "UGX")
+    await create_currency_settings(factory)
 
     response = await admin_client.patch("/institution", json={"currency": "UGX"})
 
@@ -55,7 +55,7 @@ async def test_currency_changes_before_the_first_subscription(admin_client, fact
 
 
 async def test_currency_is_fixed_after_a_subscription(admin_client, factory, institution):
-    await configure_currency(factory, "UGX")
+    await create_currency_settings(factory)
     await factory.create_subscription(institution)
 
     response = await admin_client.patch("/institution", json={"currency": "UGX"})

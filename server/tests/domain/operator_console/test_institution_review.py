@@ -3,7 +3,7 @@ import asyncio
 import pytest
 
 from dev.fakes.mail_sender import get_mail_text
-from tests.support.currency_settings import configure_currency
+from tests.support.money import create_currency_settings
 
 CONTACT = {"fullName": "Esi Badu", "email": "esi@example.org"}
 SUSPENSION = {"reason": "Unpaid invoices"}
@@ -19,7 +19,7 @@ def post_action(operator_client):
 
 @pytest.fixture
 async def pending_institution(factory):
-    await configure_currency(factory, "GHS")
+    await create_currency_settings(factory)
     return await factory.create_institution(name="Zebra", status="pending", currency="GHS")
 
 
@@ -84,7 +84,7 @@ async def test_suspension_stops_the_next_write(post_action, institution, admin_c
 
 
 async def test_reinstatement_clears_the_suspension(post_action, institution, admin_client, factory):
-    await configure_currency(factory, institution.currency)
+    await create_currency_settings(factory)
     await post_action(institution, "suspend", SUSPENSION)
 
     await post_action(institution, "reinstate")

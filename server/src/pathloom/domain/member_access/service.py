@@ -1,13 +1,12 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.audit.models import AuditAction
 from pathloom.domain.audit.service import record_member_action
-from pathloom.domain.auth.models import LoginSession
+from pathloom.domain.auth.revocation import end_login_sessions
 from pathloom.domain.codes.service import revoke_invitation_codes
 from pathloom.domain.member_access.guards import lock_managed_membership, refuse_last_admin_removal
 from pathloom.domain.member_access.invitations import send_invitations
@@ -26,9 +25,7 @@ async def deactivate_membership(
     membership.status = MembershipStatus.DEACTIVATED
     await revoke_invitation_codes(db_session, membership_id)
     # A later reactivation must not sign these devices back in.
-    await db_session.execute(
-        delete(LoginSession).where(LoginSession.membership_id == membership_id)
-    )
+    await end_login_sessions(db_session, membership_ids=[membership_id])
     action = AuditAction.INVITATION_REVOKED if is_invited else AuditAction.MEMBER_DEACTIVATED
     record_member_action(db_session, principal, action, current_time, subject_id=membership_id)
 

@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import StringConstraints
 
 from pathloom.core.money import CurrencyCode
-from pathloom.core.schemas import SINGLE_LINE_PATTERN, Name, Schema, constrain_text
+from pathloom.core.schemas import Name, Schema
 from pathloom.domain.institutions.models import InstitutionType
 from pathloom.domain.institutions.regions import CountryCode, TimeZoneId
 from pathloom.domain.institutions.schemas import InstitutionSummary
@@ -23,7 +23,7 @@ class InstitutionCreation(BrandColors):
     country: CountryCode
     currency: CurrencyCode
     time_zone: TimeZoneId
-    idempotency_key: Annotated[str, constrain_text(1, 100, SINGLE_LINE_PATTERN)]
+    idempotency_key: Name
 
 
 class FoundedInstitution(Schema):

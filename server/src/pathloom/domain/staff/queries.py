@@ -8,6 +8,7 @@ from pathloom.core.errors import NotFoundError
 from pathloom.core.pagination import AnyRow, AnySelect, Page, PageRequest, fetch_page
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.access.roles import Role
+from pathloom.domain.candidates.search import build_search_filter
 from pathloom.domain.groups.models import Group, GroupManager
 from pathloom.domain.memberships.models import Membership, MembershipStatus
 from pathloom.domain.staff.schemas import StaffMember, StaffSummary
@@ -17,10 +18,7 @@ async def list_staff(
     db_session: AsyncSession, principal: Principal, search: str, page_request: PageRequest
 ) -> Page[StaffMember]:
     """List current staff by role and name, then the deactivated."""
-    statement = _select_staff(principal).where(
-        Membership.full_name.icontains(search, autoescape=True)
-        | Membership.email.icontains(search, autoescape=True)
-    )
+    statement = _select_staff(principal).where(build_search_filter(search))
     is_deactivated = Membership.status == MembershipStatus.DEACTIVATED
     return await fetch_page(
         db_session,

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+
+import { Banner, Button, ErrorBanner, Screen, ScreenHeader, ScrollBody } from '@/components';
+import {
+  StaffContactFields,
+  useStaffContactForm,
+} from '@/components/institution/StaffContactFields';
+import { useAppointAdmin, useInstitutionReview } from '@/hooks/api/useOperatorInstitutions';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useRouteParams } from '@/hooks/useRouteParams';
+
+import { InstitutionHero } from '../components/InstitutionHero';
+
+export function AppointAdminScreen(): ReactElement {
+  const { institutionId } = useRouteParams<'AppointAdmin'>();
+  const institution = useInstitutionReview(institutionId).data;
+  const appointment = useAppointAdmin(institutionId);
+  const form = useStaffContactForm();
+  const leaveScreen = useDiscardGuard(form.formState.isDirty);
+  const appointAdmin = form.handleSubmit(contact =>
+    appointment.mutate(contact, { onSuccess: () => leaveScreen() }),
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Appoint an admin" backKind="close" />}
+      footer={
+        <>
+          <ErrorBanner error={appointment.error} />
+          <Button label="Send invitation" isBusy={appointment.isPending} onPress={appointAdmin} />
+        </>
+      }
+    >
+      <ScrollBody>
+        {institution && <InstitutionHero institution={institution} />}
+        <StaffContactFields form={form} />
+        <Banner
+          tone="warning"
+          message="They will see every result and can withdraw the balance. Check who they are first."
+        />
+        {institution && institution.status !== 'active' && (
+          <Banner message="The invitation goes out once this institution is active." />
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components';
+import {
+  useDeactivateMember,
+  useReactivateMember,
+  useResendInvitation,
+} from '@/hooks/api/useMemberAccess';
+import type { StaffMember } from '@/hooks/api/useStaff';
+import { type Confirmation, useConfirm } from '@/hooks/useConfirm';
+
+export function StaffActions({ member }: { member: StaffMember }): ReactElement {
+  const confirm = useConfirm();
+  const resending = useResendInvitation();
+  const deactivation = useDeactivateMember();
+  const reactivation = useReactivateMember();
+
+  async function removeAccess(): Promise<void> {
+    if (await confirm({ ...describeRemoval(member), isDestructive: true })) {
+      deactivation.mutate(member.id);
+    }
+  }
+
+  if (member.status === 'deactivated') {
+    return (
+      <Button
+        label="Reactivate"
+        isBusy={reactivation.isPending}
+        onPress={() => reactivation.mutate(member.id)}
+      />
+    );
+  }
+  const isInvited = member.status === 'invited';
+  return (
+    <>
+      {isInvited && (
+        <Button
+          label="Resend invitation"
+          isBusy={resending.isPending}
+          onPress={() => resending.mutate(member.id)}
+        />
+      )}
+      <Button
+        label={isInvited ? 'Revoke invitation' : 'Deactivate'}
+        variant="dangerOutline"
+        isBusy={deactivation.isPending}
+        onPress={removeAccess}
+      />
+    </>
+  );
+}
+
+function describeRemoval({ status, fullName, email }: StaffMember): Confirmation {
+  return status === 'invited'
+    ? {
+        title: 'Revoke this invitation?',
+        message: `The code sent to ${email} will stop working.`,
+        confirmLabel: 'Revoke',
+      }
+    : {
+        title: `Deactivate ${fullName}?`,
+        message: 'They are signed out at once. An administrator can reactivate them later.',
+        confirmLabel: 'Remove access',
+      };
+}

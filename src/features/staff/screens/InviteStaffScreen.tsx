@@ -1,0 +1,48 @@
+import { type ReactElement, useState } from 'react';
+
+import { Banner, Button, ErrorBanner, Screen, ScreenHeader, ScrollBody } from '@/components';
+import {
+  StaffContactFields,
+  useStaffContactForm,
+} from '@/components/institution/StaffContactFields';
+import { type StaffAccess, useInviteStaffMember } from '@/hooks/api/useStaff';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useInstitution } from '@/hooks/useSession';
+
+import { StaffAccessFields } from '../components/StaffAccessFields';
+
+export function InviteStaffScreen(): ReactElement {
+  const { status } = useInstitution();
+  const form = useStaffContactForm();
+  const [access, setAccess] = useState<StaffAccess>({ role: 'group_manager', groupIds: [] });
+  const invitation = useInviteStaffMember();
+  const leaveScreen = useDiscardGuard(form.formState.isDirty);
+  const sendInvitation = form.handleSubmit(contact =>
+    invitation.mutate({ ...contact, ...access }, { onSuccess: () => leaveScreen() }),
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Invite staff" backKind="close" />}
+      footer={
+        <>
+          <ErrorBanner error={invitation.error} />
+          <Button label="Send invitation" isBusy={invitation.isPending} onPress={sendInvitation} />
+        </>
+      }
+    >
+      <ScrollBody>
+        <StaffContactFields form={form} />
+        <StaffAccessFields value={access} onChange={setAccess} />
+        <Banner
+          icon="email-fast-outline"
+          message={
+            status === 'pending'
+              ? 'The invitation goes out once your center is approved.'
+              : 'They get an email with a code that works for 14 days.'
+          }
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import type { Schemas } from '@/api/types';
+
+import { type Mutation, useApiMutation } from './useApiMutation';
+import { type PagedQuery, type Query, useApiPages, useApiQuery } from './useApiQuery';
+
+export function usePlatformOverview(): Query<Schemas['PlatformOverview']> {
+  return useApiQuery('/operator/overview', { liveEvents: ['notification.created'] });
+}
+
+export function useJobStatuses(): Query<Schemas['JobStatus'][]> {
+  return useApiQuery('/operator/jobs');
+}
+
+export function usePlatformFailedDeliveries(): PagedQuery<Schemas['FailedDelivery']> {
+  return useApiPages('/operator/failed-deliveries');
+}
+
+export function useRetryDelivery(): Mutation<string> {
+  return useApiMutation(
+    (api, notificationId) =>
+      api.post('/operator/failed-deliveries/{notification_id}/retry', {
+        path: { notification_id: notificationId },
+      }),
+    { successMessage: 'Queued to be sent again' },
+  );
+}

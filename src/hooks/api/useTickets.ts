@@ -1,0 +1,53 @@
+import type { Schemas } from '@/api/types';
+
+import { type Mutation, useApiMutation } from './useApiMutation';
+import { type PagedQuery, type Query, useApiPages, useApiQuery } from './useApiQuery';
+
+export type TicketStatus = Schemas['TicketStatus'];
+export type TicketSummary = Schemas['TicketSummary'];
+export type TicketDetail = Schemas['TicketDetail'];
+
+const LIVE_EVENTS = ['notification.created'] as const;
+
+export function useTickets(status?: TicketStatus): PagedQuery<TicketSummary> {
+  return useApiPages('/tickets', { query: { status }, liveEvents: LIVE_EVENTS });
+}
+
+export function useTicket(ticketId: string): Query<TicketDetail> {
+  return useApiQuery('/tickets/{ticket_id}', {
+    path: { ticket_id: ticketId },
+    liveEvents: LIVE_EVENTS,
+  });
+}
+
+/** A mutation, because every query's data is written to the phone's storage. */
+export function useLoadTicketScreenshot(
+  ticketId: string,
+): Mutation<void, Schemas['TicketScreenshot']> {
+  return useApiMutation(
+    api => api.get('/tickets/{ticket_id}/screenshot', { path: { ticket_id: ticketId } }),
+    { isReadOnly: true },
+  );
+}
+
+export function useCreateTicket(): Mutation<Schemas['TicketForm'], TicketDetail> {
+  return useApiMutation((api, form) => api.post('/tickets', { form }), {
+    successMessage: 'Ticket sent',
+    hasInlineError: true,
+  });
+}
+
+export function useReplyToTicket(ticketId: string): Mutation<Schemas['TicketReply'], TicketDetail> {
+  return useApiMutation(
+    (api, body) =>
+      api.post('/tickets/{ticket_id}/replies', { path: { ticket_id: ticketId }, body }),
+    { successMessage: 'Reply sent', hasInlineError: true },
+  );
+}
+
+export function useCloseTicket(ticketId: string): Mutation<void, TicketDetail> {
+  return useApiMutation(
+    api => api.post('/tickets/{ticket_id}/close', { path: { ticket_id: ticketId } }),
+    { successMessage: 'Ticket closed' },
+  );
+}
