@@ -1,14 +1,28 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
-from pathloom.api.dependencies import CurrentTime, DbSession, PageQuery
-from pathloom.api.policies import Candidate
+from pathloom.api.dependencies import AppSettings, CurrentTime, DbSession, PageQuery
+from pathloom.api.ip_address import IpAddress
+from pathloom.api.policies import AdminOrManager, AnyUser, Candidate
+from pathloom.api.results import unwrap_result
+from pathloom.domain.assignments.models import Assignment
 from pathloom.core.pagination import Page
-from pathloom.domain.enrollment import availability, self_registration
-from pathloom.domain.enrollment.schemas import AvailableAssignment, JoinedAssignment
+from pathloom.domain.enrollment import availability, code_registration, self_registration
+from pathloom.domain.enrollment.schemas import AvailableAssignment, JoinCodePreview, JoinCodeRequest, JoinedAssignment
 
 router = APIRouter()
+
+
+async def resolve_join_code(
+    db_session: DbSession, settings: AppSettings, body: JoinCodeRequest, ip_address: IpAddress, current_time: CurrentTime
+) -> Assignment:
+    result = await code_registration.check_join_code_across_tenants(db_session, settings, body.join_code, ip_address, current_time)
+    return await unwrap_result(db_session, result)
+
+
+JoinCodeAssignment = Annotated[Assignment, Depends(resolve_join_code)]
 
 
 @router.get("/available-assignments")
@@ -25,3 +39,27 @@ async def join_available_assignment(
     return await self_registration.join_available_assignment(
         db_session, principal, assignment_id, current_time
     )
+
+
+@router.post("/join-codes/preview")
+async def preview_join_code(
+    db_session: DbSession, principal: AnyUser, assignment: JoinCodeAssignment, current_time: CurrentTime
+) -> JoinCodePreview:
+    return await code_registration.preview_join(db_session, principal, assignment, current_time)
+
+
+@router.post("/join-codes/join")
+async def join_by_code(
+    db_session: DbSession, principal: AnyUser, assignment: JoinCodeAssignment, current_time: CurrentTime
+) -> JoinedAssignment:
+    return await code_registration.join_by_code(db_session, principal, assignment, current_time)
+
+
+@router.post("/assignments/{assignment_id}/join-code", status_code=204)
+async def issue_join_code(db_session: DbSession, principal: AdminOrManager, assignment_id: UUID) -> None:
+    await code_registration.issue_join_code(db_session, principal, assignment_id)
+
+
+@router.delete("/assignments/{assignment_id}/join-code", status_code=204)
+async def revoke_join_code(db_session: DbSession, principal: AdminOrManager, assignment_id: UUID) -> None:
+    await code_registration.revoke_join_code(db_session, principal, assignment_id)

@@ -102,7 +102,6 @@ class JoinCodeRequest(Schema):
 class JoinCodePreview(Schema):
     assignment: AvailableAssignment
     branding: Branding
-    time_zone: str
     has_joined: bool
 
 

@@ -1,0 +1,61 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pathloom.core.pagination import PageRequest
+from pathloom.core.queries import match_any
+from pathloom.domain.access.principal import Principal
+from pathloom.domain.access.roles import Role
+from pathloom.domain.assignments.models import Assignment
+from pathloom.domain.attempts.models import Attempt, AttemptState
+from pathloom.domain.dashboard.schemas import Dashboard
+from pathloom.domain.dashboard.setup_steps import list_setup_steps
+from pathloom.domain.delivery.failures import count_failed_deliveries
+from pathloom.domain.enrollment.scope import (
+    build_visible_assignment_filter,
+    build_visible_attempt_filter,
+)
+from pathloom.domain.progress.counts import COUNT_COLUMNS, build_status_column
+from pathloom.domain.progress.schemas import AssignmentStatus, ProgressCounts
+from pathloom.domain.progress.summaries import list_assignments
+
+LISTED_ASSIGNMENTS = PageRequest(limit=5)
+
+
+async def get_dashboard(
+    db_session: AsyncSession, principal: Principal, current_time: datetime
+) -> Dashboard:
+    active_ids = await _list_active_assignment_ids(db_session, principal, current_time)
+    is_visible = build_visible_attempt_filter(principal)
+    counts = await db_session.execute(
+        select(*COUNT_COLUMNS).where(is_visible, match_any(Attempt.assignment_id, active_ids))
+    )
+    late_submission_counts = await db_session.scalars(
+        select(func.count()).where(is_visible, Attempt.state == AttemptState.SUBMITTED)
+    )
+    assignments = await list_assignments(
+        db_session, principal, AssignmentStatus.ACTIVE, LISTED_ASSIGNMENTS, current_time
+    )
+    setup_steps = []
+    if principal.role is Role.ADMIN:
+        setup_steps = await list_setup_steps(db_session, principal.institution_id)
+    return Dashboard(
+        counts=ProgressCounts.model_validate(counts.one()),
+        active_assignment_count=len(active_ids),
+        active_assignments=assignments.items,
+        late_submission_count=late_submission_counts.one(),
+        failed_delivery_count=await count_failed_deliveries(db_session, principal),
+        setup_steps=setup_steps,
+    )
+
+
+async def _list_active_assignment_ids(
+    db_session: AsyncSession, principal: Principal, current_time: datetime
+) -> list[UUID]:
+    statement = select(Assignment.id).where(
+        build_visible_assignment_filter(principal),
+        build_status_column(current_time) == AssignmentStatus.ACTIVE.value,
+    )
+    return list(await db_session.scalars(statement))
