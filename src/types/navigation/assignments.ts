@@ -3,6 +3,14 @@ export type AssignmentsParams = {
   AssignmentBuilder:
     { subscriptionId?: string; groupIds?: string[]; candidateIds?: string[] } | undefined;
   AssignmentDetail: { assignmentId: string };
+  AssignmentPeople: {
+    assignmentId: string;
+    stage?: 'invited' | 'started' | 'completed' | 'expired' | 'cancelled';
+    groupId?: string;
+  };
+  AddAssignmentCandidates: { assignmentId: string };
+  AssignmentClosingTime: { assignmentId: string };
+  AssignmentJoinCode: { assignmentId: string };
   LiveProgress: { assignmentId?: string } | undefined;
-  JoinAssignment: { joinCode?: string } | undefined;
+  JoinAssignment: { joinCode: string };
 };

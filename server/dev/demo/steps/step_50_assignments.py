@@ -39,7 +39,15 @@ ASSIGNMENTS_BY_ADMIN_EMAIL = {
         DemoAssignment("Career Interests", ("Year 12",), -25, 3, Payer.CANDIDATE),
         DemoAssignment("Work Styles", ("Campus A",), -14, 20, cancelled_count=3),
         DemoAssignment("Career Readiness", ("Year 12",), 7, 35),
-        DemoAssignment("Reasoning Skills", ("Campus A",), -6, 30, Payer.CANDIDATE, EnrollmentMode.SELF_REGISTER, seat_limit=60),
+        DemoAssignment(
+            "Reasoning Skills",
+            ("Campus A",),
+            -6,
+            30,
+            Payer.CANDIDATE,
+            EnrollmentMode.SELF_REGISTER,
+            seat_limit=60,
+        ),
         DemoAssignment("Reasoning Skills", ("Class 1",), -8, 12),
     ),
     "efua@akoma.example": (
@@ -64,10 +72,15 @@ async def _build_creation(
     subscription_ids = await demo.db_session.scalars(
         select(Subscription.id)
         .join(Assessment)
-        .where(Subscription.institution_id == admin.institution_id, Assessment.title == definition.title)
+        .where(
+            Subscription.institution_id == admin.institution_id,
+            Assessment.title == definition.title,
+        )
     )
     group_ids = await demo.db_session.scalars(
-        select(Group.id).where(Group.institution_id == admin.institution_id, Group.name.in_(definition.group_names))
+        select(Group.id).where(
+            Group.institution_id == admin.institution_id, Group.name.in_(definition.group_names)
+        )
     )
     return AssignmentCreation(
         subscription_id=subscription_ids.one(),

@@ -17,10 +17,16 @@ async def fetch_open_step_names(client):
     return [step["name"] for step in steps if not step["isDone"]]
 
 
-async def test_completion_covers_only_active_assignments(admin_client, factory, subscription, candidate, clock):
-    closed = await factory.create_assignment(subscription, closes_at=clock.current_time - timedelta(hours=1))
+async def test_completion_covers_only_active_assignments(
+    admin_client, factory, subscription, candidate, clock
+):
+    closed = await factory.create_assignment(
+        subscription, closes_at=clock.current_time - timedelta(hours=1)
+    )
     await factory.create_attempt(closed, candidate, state="expired")
-    await factory.create_attempt(await factory.create_assignment(subscription), candidate, state="scored")
+    await factory.create_attempt(
+        await factory.create_assignment(subscription), candidate, state="scored"
+    )
 
     dashboard = await fetch_dashboard(admin_client)
 
@@ -28,11 +34,16 @@ async def test_completion_covers_only_active_assignments(admin_client, factory, 
     assert (dashboard["counts"]["completed"], dashboard["counts"]["total"]) == (1, 1)
 
 
-async def test_manager_counts_only_their_scope(factory, institution, subscription, candidate, sign_in):
+async def test_manager_counts_only_their_scope(
+    factory, institution, subscription, candidate, sign_in
+):
     group = await factory.create_group(institution)
     manager = await factory.create_member(institution, "group_manager", groups=[group])
     assignment = await factory.create_assignment(subscription)
-    for member in (candidate, await factory.create_member(institution, "candidate", groups=[group])):
+    for member in (
+        candidate,
+        await factory.create_member(institution, "candidate", groups=[group]),
+    ):
         await factory.create_attempt(assignment, member, state="submitted")
 
     dashboard = await fetch_dashboard(await sign_in(manager))
@@ -41,7 +52,9 @@ async def test_manager_counts_only_their_scope(factory, institution, subscriptio
 
 
 async def test_another_institution_is_not_counted(factory, subscription, candidate, sign_in):
-    await factory.create_attempt(await factory.create_assignment(subscription), candidate, state="submitted")
+    await factory.create_attempt(
+        await factory.create_assignment(subscription), candidate, state="submitted"
+    )
     other_admin = await factory.create_member(await factory.create_institution(), "admin")
 
     dashboard = await fetch_dashboard(await sign_in(other_admin))
@@ -50,11 +63,24 @@ async def test_another_institution_is_not_counted(factory, subscription, candida
 
 
 async def test_new_institution_has_every_step_but_registration_open(admin_client):
-    assert await fetch_open_step_names(admin_client) == ["brand", "subscribe", "group", "launch", "monitor", "analyze", "withdraw"]
+    assert await fetch_open_step_names(admin_client) == [
+        "brand",
+        "subscribe",
+        "group",
+        "launch",
+        "monitor",
+        "analyze",
+        "withdraw",
+    ]
 
 
-@pytest.mark.parametrize(("payer", "expected_names"), [("institution", ["brand", "group"]), ("candidate", ["brand", "group", "withdraw"])])
-async def test_withdrawal_step_remains_only_when_candidates_pay(admin_client, factory, subscription, candidate, payer, expected_names):
+@pytest.mark.parametrize(
+    ("payer", "expected_names"),
+    [("institution", ["brand", "group"]), ("candidate", ["brand", "group", "withdraw"])],
+)
+async def test_withdrawal_step_remains_only_when_candidates_pay(
+    admin_client, factory, subscription, candidate, payer, expected_names
+):
     assignment = await factory.create_assignment(subscription, payer=payer)
     await factory.create_attempt(assignment, candidate, state="scored")
 

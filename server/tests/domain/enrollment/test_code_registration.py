@@ -32,15 +32,21 @@ async def newcomer_client(sign_in, newcomer):
     return await sign_in(newcomer)
 
 
-async def test_newcomer_joins_the_destination_group_with_an_attempt(newcomer_client, code_body, destination, fetch_all):
+async def test_newcomer_joins_the_destination_group_with_an_attempt(
+    newcomer_client, code_body, destination, fetch_all
+):
     joined = (await newcomer_client.post("/join-codes/join", json=code_body)).json()
 
-    [candidate_id] = await fetch_all(select(GroupCandidate.candidate_id).filter_by(group_id=destination.id))
+    [candidate_id] = await fetch_all(
+        select(GroupCandidate.candidate_id).filter_by(group_id=destination.id)
+    )
     assert str(candidate_id) == joined["membershipId"]
     assert await fetch_all(select(Attempt.candidate_id)) == [candidate_id]
 
 
-async def test_member_of_a_target_group_keeps_their_groups(candidate_client, code_body, classroom, fetch_all):
+async def test_member_of_a_target_group_keeps_their_groups(
+    candidate_client, code_body, classroom, fetch_all
+):
     (await candidate_client.post("/join-codes/join", json=code_body)).raise_for_status()
 
     assert await fetch_all(select(GroupCandidate.group_id)) == [classroom.id]
@@ -60,7 +66,9 @@ async def test_preview_recognizes_an_earlier_join(newcomer_client, code_body):
     assert (await newcomer_client.post("/join-codes/preview", json=code_body)).json()["hasJoined"]
 
 
-async def test_refused_join_creates_no_membership(candidate_client, newcomer_client, newcomer, code_body, fetch_all):
+async def test_refused_join_creates_no_membership(
+    candidate_client, newcomer_client, newcomer, code_body, fetch_all
+):
     await candidate_client.post("/join-codes/join", json=code_body)
 
     response = await newcomer_client.post("/join-codes/join", json=code_body)
@@ -69,18 +77,24 @@ async def test_refused_join_creates_no_membership(candidate_client, newcomer_cli
     assert await fetch_all(select(Membership).filter_by(user_id=newcomer.id)) == []
 
 
-async def test_revoked_code_stays_invalid_after_a_new_one_is_issued(admin_client, newcomer_client, offer, code_body):
+async def test_revoked_code_stays_invalid_after_a_new_one_is_issued(
+    admin_client, newcomer_client, offer, code_body
+):
     await admin_client.delete(f"/assignments/{offer['id']}/join-code")
     await admin_client.post(f"/assignments/{offer['id']}/join-code")
     settings = (await admin_client.get(f"/assignments/{offer['id']}")).json()["selfRegistration"]
 
     old_code_response = await newcomer_client.post("/join-codes/join", json=code_body)
-    new_code_response = await newcomer_client.post("/join-codes/join", json={"joinCode": settings["joinCode"]})
+    new_code_response = await newcomer_client.post(
+        "/join-codes/join", json={"joinCode": settings["joinCode"]}
+    )
 
     assert (old_code_response.status_code, new_code_response.status_code) == (404, 200)
 
 
-async def test_code_of_a_suspended_institution_is_not_found(newcomer_client, factory, institution, code_body):
+async def test_code_of_a_suspended_institution_is_not_found(
+    newcomer_client, factory, institution, code_body
+):
     institution.status = "suspended"
     await factory.save_rows(institution)
 
@@ -89,7 +103,9 @@ async def test_code_of_a_suspended_institution_is_not_found(newcomer_client, fac
     assert response.json()["code"] == "join_code_not_found"
 
 
-async def test_code_works_after_its_destination_is_deleted(admin_client, newcomer_client, code_body, destination):
+async def test_code_works_after_its_destination_is_deleted(
+    admin_client, newcomer_client, code_body, destination
+):
     (await admin_client.delete(f"/groups/{destination.id}")).raise_for_status()
 
     assert (await newcomer_client.post("/join-codes/join", json=code_body)).status_code == 200

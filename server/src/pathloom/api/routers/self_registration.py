@@ -7,18 +7,29 @@ from pathloom.api.dependencies import AppSettings, CurrentTime, DbSession, PageQ
 from pathloom.api.ip_address import IpAddress
 from pathloom.api.policies import AdminOrManager, AnyUser, Candidate
 from pathloom.api.results import unwrap_result
-from pathloom.domain.assignments.models import Assignment
 from pathloom.core.pagination import Page
+from pathloom.domain.assignments.models import Assignment
 from pathloom.domain.enrollment import availability, code_registration, self_registration
-from pathloom.domain.enrollment.schemas import AvailableAssignment, JoinCodePreview, JoinCodeRequest, JoinedAssignment
+from pathloom.domain.enrollment.schemas import (
+    AvailableAssignment,
+    JoinCodePreview,
+    JoinCodeRequest,
+    JoinedAssignment,
+)
 
 router = APIRouter()
 
 
 async def resolve_join_code(
-    db_session: DbSession, settings: AppSettings, body: JoinCodeRequest, ip_address: IpAddress, current_time: CurrentTime
+    db_session: DbSession,
+    settings: AppSettings,
+    body: JoinCodeRequest,
+    ip_address: IpAddress,
+    current_time: CurrentTime,
 ) -> Assignment:
-    result = await code_registration.check_join_code_across_tenants(db_session, settings, body.join_code, ip_address, current_time)
+    result = await code_registration.check_join_code_across_tenants(
+        db_session, settings, body.join_code, ip_address, current_time
+    )
     return await unwrap_result(db_session, result)
 
 
@@ -43,23 +54,33 @@ async def join_available_assignment(
 
 @router.post("/join-codes/preview")
 async def preview_join_code(
-    db_session: DbSession, principal: AnyUser, assignment: JoinCodeAssignment, current_time: CurrentTime
+    db_session: DbSession,
+    principal: AnyUser,
+    assignment: JoinCodeAssignment,
+    current_time: CurrentTime,
 ) -> JoinCodePreview:
     return await code_registration.preview_join(db_session, principal, assignment, current_time)
 
 
 @router.post("/join-codes/join")
 async def join_by_code(
-    db_session: DbSession, principal: AnyUser, assignment: JoinCodeAssignment, current_time: CurrentTime
+    db_session: DbSession,
+    principal: AnyUser,
+    assignment: JoinCodeAssignment,
+    current_time: CurrentTime,
 ) -> JoinedAssignment:
     return await code_registration.join_by_code(db_session, principal, assignment, current_time)
 
 
 @router.post("/assignments/{assignment_id}/join-code", status_code=204)
-async def issue_join_code(db_session: DbSession, principal: AdminOrManager, assignment_id: UUID) -> None:
+async def issue_join_code(
+    db_session: DbSession, principal: AdminOrManager, assignment_id: UUID
+) -> None:
     await code_registration.issue_join_code(db_session, principal, assignment_id)
 
 
 @router.delete("/assignments/{assignment_id}/join-code", status_code=204)
-async def revoke_join_code(db_session: DbSession, principal: AdminOrManager, assignment_id: UUID) -> None:
+async def revoke_join_code(
+    db_session: DbSession, principal: AdminOrManager, assignment_id: UUID
+) -> None:
     await code_registration.revoke_join_code(db_session, principal, assignment_id)

@@ -19,7 +19,10 @@ from pathloom.domain.attempts.models import Attempt, AttemptState
 from pathloom.domain.candidates.grouping import add_to_groups
 from pathloom.domain.codes.service import normalize_code
 from pathloom.domain.enrollment.attempt_creation import require_open_enrollment
-from pathloom.domain.enrollment.availability import build_offer_filter, describe_available_assignment
+from pathloom.domain.enrollment.availability import (
+    build_offer_filter,
+    describe_available_assignment,
+)
 from pathloom.domain.enrollment.errors import JoinCodeNotFoundError
 from pathloom.domain.enrollment.schemas import JoinCodePreview, JoinedAssignment
 from pathloom.domain.enrollment.scope import get_editable_assignment
@@ -34,12 +37,18 @@ from pathloom.domain.throttles.service import record_hit, require_below_limit
 
 
 async def check_join_code_across_tenants(
-    db_session: AsyncSession, settings: Settings, join_code: str, ip_address: str, current_time: datetime
+    db_session: AsyncSession,
+    settings: Settings,
+    join_code: str,
+    ip_address: str,
+    current_time: datetime,
 ) -> Assignment | JoinCodeNotFoundError:
     """Return the assignment of `join_code` if it is not closed and its institution is active."""
     limit = WRONG_GUESSES_PER_IP_ADDRESS
     await require_below_limit(db_session, settings, limit, ip_address, current_time)
-    assignment = await find_assignment_by_join_code_across_tenants(db_session, normalize_code(join_code))
+    assignment = await find_assignment_by_join_code_across_tenants(
+        db_session, normalize_code(join_code)
+    )
     if assignment:
         institution = await db_session.get_one(Institution, assignment.institution_id)
         if institution.status is InstitutionStatus.ACTIVE:
@@ -50,7 +59,10 @@ async def check_join_code_across_tenants(
 
 
 async def preview_join(
-    db_session: AsyncSession, principal: UserPrincipal, assignment: Assignment, current_time: datetime
+    db_session: AsyncSession,
+    principal: UserPrincipal,
+    assignment: Assignment,
+    current_time: datetime,
 ) -> JoinCodePreview:
     institution = await db_session.get_one(Institution, assignment.institution_id)
     attempt_id = await db_session.scalar(
@@ -70,13 +82,19 @@ async def preview_join(
 
 
 async def join_by_code(
-    db_session: AsyncSession, principal: UserPrincipal, assignment: Assignment, current_time: datetime
+    db_session: AsyncSession,
+    principal: UserPrincipal,
+    assignment: Assignment,
+    current_time: datetime,
 ) -> JoinedAssignment:
     """Admit the user, take a seat and put them in a group. A refusal undoes all three."""
     # Deleting a group takes this lock too, so the destination that is read below stays.
     await lock_institution(db_session, assignment.institution_id)
     membership = await admit_candidate(
-        db_session, user_id=principal.user_id, institution_id=assignment.institution_id, current_time=current_time
+        db_session,
+        user_id=principal.user_id,
+        institution_id=assignment.institution_id,
+        current_time=current_time,
     )
     joined = await register_candidate(db_session, assignment, membership.id, current_time)
     destination_id = await db_session.scalar(
@@ -89,7 +107,9 @@ async def join_by_code(
     return joined
 
 
-async def issue_join_code(db_session: AsyncSession, principal: Principal, assignment_id: UUID) -> None:
+async def issue_join_code(
+    db_session: AsyncSession, principal: Principal, assignment_id: UUID
+) -> None:
     """Create a code after a revocation. A valid code stays, so a retry changes nothing."""
     assignment = await get_editable_assignment(db_session, principal, assignment_id)
     if assignment.mode is not EnrollmentMode.SELF_REGISTER:
@@ -97,6 +117,8 @@ async def issue_join_code(db_session: AsyncSession, principal: Principal, assign
     assignment.join_code = assignment.join_code or generate_join_code()
 
 
-async def revoke_join_code(db_session: AsyncSession, principal: Principal, assignment_id: UUID) -> None:
+async def revoke_join_code(
+    db_session: AsyncSession, principal: Principal, assignment_id: UUID
+) -> None:
     assignment = await get_editable_assignment(db_session, principal, assignment_id)
     assignment.join_code = None

@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pathloom.core.pagination import AnySelect, Page, PageRequest, fetch_page
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.attempts.models import Attempt, AttemptState
+from pathloom.domain.candidates.search import build_search_filter
 from pathloom.domain.enrollment.cancellation import IS_CANCELLABLE
 from pathloom.domain.enrollment.scope import build_visible_attempt_filter, get_visible_assignment
 from pathloom.domain.groups.models import Group, GroupCandidate
@@ -29,16 +30,14 @@ async def list_participants(
     page_request: PageRequest,
 ) -> Page[Participant]:
     await get_visible_assignment(db_session, principal, assignment_id)
-    statement = select_participants(principal, assignment_id)
+    statement = select_participants(principal, assignment_id).where(
+        build_search_filter(participant_filter.search)
+    )
     if participant_filter.stage:
         statement = statement.where(Attempt.state.in_(STATES_BY_STAGE[participant_filter.stage]))
     if participant_filter.group_id:
         group = await get_visible_group(db_session, principal, participant_filter.group_id)
         statement = statement.where(Attempt.candidate_id.in_(select_candidate_ids([group.id])))
-    if participant_filter.search:
-        statement = statement.where(
-            Membership.full_name.icontains(participant_filter.search, autoescape=True)
-        )
     return await fetch_page(
         db_session,
         statement,

@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+
+import type { Schemas } from '@/api/types';
+import { Button, Card, Chip, Column, DetailRow, QrCode, Row, Text } from '@/components';
+import { APP_LINK_PREFIX } from '@/config/links';
+import { useRevokeJoinCode } from '@/hooks/api/useSelfRegistration';
+import { useConfirm } from '@/hooks/useConfirm';
+import { useServices } from '@/hooks/useRuntime';
+import { useInstitution } from '@/hooks/useSession';
+import { useToast } from '@/hooks/useToast';
+import { formatNumber } from '@/utils/text';
+
+type JoinCodePanelProps = Schemas['SelfRegistrationSettings'] & {
+  assignment: Schemas['AssignmentDetail'];
+  joinCode: string;
+};
+
+export function JoinCodePanel({
+  assignment,
+  joinCode,
+  destinationGroupName,
+  seatLimit,
+}: JoinCodePanelProps): ReactElement {
+  const { sharing } = useServices();
+  const institution = useInstitution();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const revokeJoinCode = useRevokeJoinCode(assignment.id);
+  const { title } = assignment.assessment;
+  const link = `${APP_LINK_PREFIX}join/${joinCode}`;
+  const invitation = `Join ${title} at ${institution.name}: open ${link} or enter the code ${joinCode} in the app.`;
+
+  function copyCode(): void {
+    sharing.copyText(joinCode);
+    toast.showSuccess('Code copied');
+  }
+
+  async function confirmRevocation(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: 'Turn off this code?',
+      message: 'The code, link and QR code stop working for good. Those who have joined stay.',
+      confirmLabel: 'Turn off',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      revokeJoinCode.mutate();
+    }
+  }
+
+  return (
+    <>
+      <Column gap="xs">
+        <Text role="heading" variant="heading" align="center">
+          {title}
+        </Text>
+        <Text color="muted" align="center">
+          Anyone with this code can join.
+        </Text>
+      </Column>
+      <QrCode value={link} label="QR code that opens the join link" />
+      <Text selectable variant="figure" align="center" style={{ letterSpacing: 3 }}>
+        {joinCode}
+      </Text>
+      <Row gap="sm" justify="center" isWrapping>
+        <Chip label="Copy code" icon="content-copy" onPress={copyCode} />
+        <Chip
+          label="Share link"
+          icon="share-variant-outline"
+          onPress={() => sharing.shareText(invitation)}
+        />
+      </Row>
+      <Card>
+        <DetailRow label="Joined" value={formatNumber(assignment.counts.total)} />
+        <DetailRow label="Seat limit" value={seatLimit ? formatNumber(seatLimit) : 'None'} />
+        <DetailRow label="Group for newcomers" value={destinationGroupName ?? 'None'} />
+      </Card>
+      <Button
+        label="Turn off this code"
+        variant="dangerOutline"
+        isBusy={revokeJoinCode.isPending}
+        onPress={confirmRevocation}
+      />
+    </>
+  );
+}

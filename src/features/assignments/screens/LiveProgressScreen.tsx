@@ -1,0 +1,102 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+
+import {
+  FilterChips,
+  HelpButton,
+  QueryBody,
+  QueryView,
+  DetailSkeleton,
+  Screen,
+  ScreenHeader,
+  ScrollBody,
+} from '@/components';
+import { describeAudience } from '@/components/assignments/assignmentText';
+import { useAssignments } from '@/hooks/api/useAssignments';
+import { useLiveProgress } from '@/hooks/api/useProgress';
+import { useRouteParams } from '@/hooks/useRouteParams';
+
+import { NoAssignments } from '../components/NoAssignments';
+import { LiveProgressContent } from '../components/progress/LiveProgressContent';
+import { RemindButton } from '../components/progress/RemindButton';
+
+const HELP_STEPS = [
+  'The figures change as candidates answer. Without a live connection they refresh every minute.',
+  'Tap a count or a group to see its people.',
+  'Someone in two groups appears in both, and counts once in the total.',
+  'Answers given offline appear once that phone is back online.',
+];
+
+const header = (
+  <ScreenHeader
+    title="Live progress"
+    actions={<HelpButton title="How live progress works" steps={HELP_STEPS} />}
+  />
+);
+
+export function LiveProgressScreen(): ReactElement {
+  const assignmentId = useRouteParams<'LiveProgress'>()?.assignmentId;
+  return assignmentId ? (
+    <AssignmentProgress assignmentId={assignmentId} />
+  ) : (
+    <ActiveAssignmentsProgress />
+  );
+}
+
+function ActiveAssignmentsProgress(): ReactElement {
+  const assignmentsQuery = useAssignments('active');
+  const [selectedId, setSelectedId] = useState<string>();
+  const options = (assignmentsQuery.data ?? []).map(assignment => ({
+    value: assignment.id,
+    label: `${assignment.assessment.title} · ${describeAudience(assignment)}`,
+  }));
+  const assignmentId = selectedId ?? options[0]?.value;
+  if (!assignmentId) {
+    return (
+      <Screen header={header}>
+        <QueryBody query={assignmentsQuery}>{() => <NoAssignments status="active" />}</QueryBody>
+      </Screen>
+    );
+  }
+  return (
+    <AssignmentProgress
+      assignmentId={assignmentId}
+      picker={
+        options.length > 1 && (
+          <FilterChips options={options} value={assignmentId} onChange={setSelectedId} />
+        )
+      }
+    />
+  );
+}
+
+function AssignmentProgress({
+  assignmentId,
+  picker,
+}: {
+  assignmentId: string;
+  picker?: ReactNode;
+}): ReactElement {
+  const progressQuery = useLiveProgress(assignmentId);
+  const assignment = progressQuery.data?.assignment;
+  const unfinishedCount =
+    assignment?.status === 'active' ? assignment.counts.invited + assignment.counts.started : 0;
+  return (
+    <Screen
+      header={header}
+      footer={
+        unfinishedCount > 0 && (
+          <RemindButton assignmentId={assignmentId} candidateCount={unfinishedCount} />
+        )
+      }
+    >
+      <ScrollBody onRefresh={progressQuery.refetch}>
+        {picker}
+        <QueryView query={progressQuery} skeleton={<DetailSkeleton />}>
+          {progress => (
+            <LiveProgressContent progress={progress} updatedAt={progressQuery.dataUpdatedAt} />
+          )}
+        </QueryView>
+      </ScrollBody>
+    </Screen>
+  );
+}

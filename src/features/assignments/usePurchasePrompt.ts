@@ -1,0 +1,42 @@
+import { describeError } from '@/api/describeError';
+import { type ApiError, hasErrorCode } from '@/api/errors';
+import { useConfirm } from '@/hooks/useConfirm';
+import { useIdentity } from '@/hooks/useSession';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
+import { useToast } from '@/hooks/useToast';
+
+export function isShortageError(error: unknown): error is ApiError {
+  return hasErrorCode(error, 'seats_exhausted', 'subscription_expired');
+}
+
+/** Returns an error handler that offers to buy more. The purchase opens above the current form. */
+export function usePurchasePrompt(): (error: Error) => Promise<void> {
+  const navigation = useStackNavigation();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const { role } = useIdentity();
+
+  return async error => {
+    if (!isShortageError(error)) {
+      return;
+    }
+    const lacksSeats = error.code === 'seats_exhausted';
+    const remedy = lacksSeats ? 'Buy more seats' : 'Renew the subscription';
+    if (role !== 'admin') {
+      toast.showError(`Ask an administrator to ${remedy.toLowerCase()}.`);
+      return;
+    }
+    const isConfirmed = await confirm({
+      title: `${remedy}?`,
+      message: `${describeError(error)} What you entered stays here while you buy.`,
+      confirmLabel: lacksSeats ? 'Buy more' : 'Renew',
+      cancelLabel: 'Not now',
+    });
+    if (isConfirmed) {
+      navigation.navigate('InstitutionPurchase', {
+        subscriptionId: String(error.details.subscriptionId),
+        missingSeatCount: lacksSeats ? Number(error.details.missingSeatCount) : undefined,
+      });
+    }
+  };
+}

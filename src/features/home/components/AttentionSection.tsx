@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+
+import type { Schemas } from '@/api/types';
+import { IconCircle, ListCard, ListRow, Section } from '@/components';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
+import { formatCount } from '@/utils/text';
+
+export function AttentionSection({
+  dashboard,
+}: {
+  dashboard: Schemas['Dashboard'];
+}): ReactElement | null {
+  const navigation = useStackNavigation();
+  const { lateSubmissionCount, failedDeliveryCount } = dashboard;
+  if (lateSubmissionCount === 0 && failedDeliveryCount === 0) {
+    return null;
+  }
+  return (
+    <Section title="Needs attention">
+      <ListCard>
+        {lateSubmissionCount > 0 && (
+          <ListRow
+            title={formatCount(lateSubmissionCount, 'late submission')}
+            subtitle="Saved, and scored once you accept"
+            leading={<IconCircle icon="clock-alert-outline" tone="warning" />}
+            onPress={() => navigation.navigate('LateSubmissions')}
+          />
+        )}
+        {failedDeliveryCount > 0 && (
+          <ListRow
+            title={formatCount(failedDeliveryCount, 'failed delivery', 'failed deliveries')}
+            subtitle="Check the email address and resend"
+            leading={<IconCircle icon="email-alert-outline" tone="danger" />}
+            onPress={() => navigation.navigate('FailedDeliveries')}
+          />
+        )}
+      </ListCard>
+    </Section>
+  );
+}

@@ -1,0 +1,45 @@
+import { useQueryClient } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { ListSkeleton, QueryView, Screen, ScrollBody, TabHeader } from '@/components';
+import { InstitutionStatusBanner } from '@/components/institution/InstitutionStatusBanner';
+import { useDashboard } from '@/hooks/api/useDashboard';
+import { useGreeting } from '@/hooks/useGreeting';
+import { useIdentity } from '@/hooks/useSession';
+
+import { ActiveAssignments } from '../components/ActiveAssignments';
+import { AttentionSection } from '../components/AttentionSection';
+import { HomeActions } from '../components/HomeActions';
+import { AdminFigures, ManagerFigures } from '../components/HomeFigures';
+import { SetupChecklist } from '../components/SetupChecklist';
+
+export function StaffHomeScreen(): ReactElement {
+  const { role } = useIdentity();
+  const queryClient = useQueryClient();
+  const dashboardQuery = useDashboard();
+  const greeting = useGreeting();
+  const Figures = role === 'admin' ? AdminFigures : ManagerFigures;
+  return (
+    <Screen
+      header={
+        <TabHeader title={greeting}>
+          <Figures dashboard={dashboardQuery.data} />
+        </TabHeader>
+      }
+    >
+      <ScrollBody onRefresh={() => queryClient.invalidateQueries()}>
+        <InstitutionStatusBanner />
+        <HomeActions />
+        <QueryView query={dashboardQuery} skeleton={<ListSkeleton rowCount={3} />}>
+          {dashboard => (
+            <>
+              <AttentionSection dashboard={dashboard} />
+              <SetupChecklist steps={dashboard.setupSteps} />
+              <ActiveAssignments assignments={dashboard.activeAssignments} />
+            </>
+          )}
+        </QueryView>
+      </ScrollBody>
+    </Screen>
+  );
+}

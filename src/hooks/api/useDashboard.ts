@@ -1,0 +1,7 @@
+import type { Schemas } from '@/api/types';
+
+import { type Query, useApiQuery } from './useApiQuery';
+
+export function useDashboard(): Query<Schemas['Dashboard']> {
+  return useApiQuery('/dashboard', { liveEvents: ['attempt.state'] });
+}
