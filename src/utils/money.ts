@@ -28,6 +28,11 @@ export function formatAmount(amountMinor: number, currency: Currency): string {
   return formatMinorUnits(amountMinor, currency, {});
 }
 
+/** As a change of balance: "+15.00" or "−2.00". */
+export function formatSignedAmount(amountMinor: number, currency: Currency): string {
+  return (amountMinor > 0 ? '+' : '') + formatAmount(amountMinor, currency);
+}
+
 /** As a person would type it, which `parseAmount` reads back: "5" or "12.50". */
 export function formatAmountInput(amountMinor: number, currency: Currency): string {
   const amount = amountMinor / 10 ** currency.exponent;
@@ -41,4 +46,13 @@ export function parseAmount(text: string, currency: Currency): number | null {
     return null;
   }
   return Number(whole + fraction.padEnd(currency.exponent, '0'));
+}
+
+/** For `text` that `createAmountSchema` has accepted. */
+export function parseValidAmount(text: string, currency: Currency): number {
+  const amountMinor = parseAmount(text, currency);
+  if (amountMinor === null) {
+    throw new Error(`text ${JSON.stringify(text)} is not an amount of ${currency.code}`);
+  }
+  return amountMinor;
 }

@@ -1,6 +1,20 @@
-import type { BillingService } from './billingService';
+import type { BillingResult, BillingService } from './billingService';
 
 /** Payment by reference: the payer sends the money outside the app, and the operator confirms it. */
 export function createReferenceBilling(): BillingService {
-  return { purchase: async productId => ({ status: 'pending', externalRef: productId }) };
+  const results = new Map<string, BillingResult>();
+
+  async function listProducts(): Promise<BillingResult[]> {
+    return [...results.values()];
+  }
+
+  return {
+    listProducts,
+    restore: listProducts,
+    async purchase(productId) {
+      const result: BillingResult = { productId, status: 'pending', externalRef: productId };
+      results.set(productId, result);
+      return result;
+    },
+  };
 }

@@ -13,6 +13,7 @@ from pathloom.domain.payments.schemas import (
     MAX_SEAT_COUNT,
     AttemptCheckout,
     PaymentCreate,
+    PaymentDetail,
     PaymentFilter,
     PaymentReceiptClaim,
     PaymentView,
@@ -71,8 +72,8 @@ async def list_payments(
 @router.get("/payments/{payment_id}")
 async def get_payment(
     db_session: DbSession, principal: AdminOrCandidate, payment_id: UUID, current_time: CurrentTime
-) -> PaymentView:
-    return await queries.get_payment(db_session, principal, payment_id, current_time)
+) -> PaymentDetail:
+    return await checkout.get_payment_detail(db_session, principal, payment_id, current_time)
 
 
 @router.post("/payments/{payment_id}/verify")

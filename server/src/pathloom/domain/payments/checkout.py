@@ -20,7 +20,8 @@ from pathloom.domain.payments.orders import (
     build_purchase_order,
     find_open_payment,
 )
-from pathloom.domain.payments.schemas import AttemptCheckout, PaymentOption, PurchaseCheckout
+from pathloom.domain.payments.queries import get_payment
+from pathloom.domain.payments.schemas import PaymentDetail, AttemptCheckout, PaymentOption, PurchaseCheckout
 from pathloom.domain.subscriptions.models import Subscription
 from pathloom.domain.subscriptions.offers import build_subscription_view, get_offer
 
@@ -39,6 +40,15 @@ async def list_payment_options(db_session: AsyncSession, currency: str) -> list[
         for method, instructions, payment_url in details
         if instructions or payment_url
     ]
+
+
+async def get_payment_detail(
+    db_session: AsyncSession, principal: Principal, payment_id: UUID, current_time: datetime
+) -> PaymentDetail:
+    payment = await get_payment(db_session, principal, payment_id, current_time)
+    options = await list_payment_options(db_session, payment.currency.code)
+    option = next((option for option in options if option.method is payment.method), None)
+    return PaymentDetail(**dict(payment), option=option)
 
 
 async def get_attempt_checkout(

@@ -80,6 +80,11 @@ class PaymentOption(Schema):
     payment_url: str | None
 
 
+class PaymentDetail(PaymentView):
+    option: PaymentOption | None
+    """How to pay with `method`. None if the operator no longer offers it."""
+
+
 class Checkout(Schema):
     options: list[PaymentOption]
     open_payment_id: UUID | None

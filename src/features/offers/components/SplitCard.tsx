@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+
+import type { Schemas } from '@/api/types';
+import { Banner, Card, Column, DetailRow, QueryView, Skeleton, SkeletonBlock, StackedBar, Text } from '@/components';
+import { TotalRow } from '@/components/money/TotalRow';
+import { usePriceSplit } from '@/hooks/api/useOffers';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { type Currency, formatAmount, formatMoney } from '@/utils/money';
+
+interface SplitCardProps {
+  offer: Schemas['Offer'];
+  pricingModel: Schemas['PricingModel'];
+  retailPrice: number | null;
+}
+
+export function SplitCard({ offer, pricingModel, retailPrice }: SplitCardProps): ReactElement {
+  const query = usePriceSplit(offer.id, pricingModel, useDebouncedValue(retailPrice));
+  return (
+    <Card>
+      <Text role="heading" variant="subtitle" weight="bold">
+        On each sale
+      </Text>
+      {retailPrice === null ? (
+        <Text color="muted">
+          Enter a price of {formatMoney(offer.wholesaleCost, offer.currency)} or more to see what you earn.
+        </Text>
+      ) : (
+        <QueryView
+          query={query}
+          isSecondary
+          skeleton={
+            <Skeleton>
+              <SkeletonBlock height={146} />
+            </Skeleton>
+          }
+        >
+          {split => <SplitRows split={split} currency={offer.currency} />}
+        </QueryView>
+      )}
+    </Card>
+  );
+}
+
+function SplitRows({ split, currency }: { split: Schemas['PriceSplit']; currency: Currency }): ReactElement {
+  const { retailPrice, wholesaleOwed, prepaidCost, platformFee, institutionShare, loss } = split;
+  const share = formatMoney(institutionShare, currency);
+  return (
+    <>
+      <StackedBar
+        label={`You earn ${share} of ${formatMoney(retailPrice, currency)}`}
+        segments={[
+          { value: institutionShare, color: 'success' },
+          { value: wholesaleOwed, color: 'muted' },
+          { value: platformFee, color: 'warning' },
+        ]}
+      />
+      <Column gap="sm">
+        <DetailRow label="Candidate pays" value={formatAmount(retailPrice, currency)} />
+        <DetailRow label="Wholesale cost" value={wholesaleOwed ? formatAmount(-wholesaleOwed, currency) : 'Prepaid'} />
+        <DetailRow label={`Platform fee (${split.feePercent}%)`} value={formatAmount(-platformFee, currency)} />
+      </Column>
+      <TotalRow label="You earn" value={share} valueColor={institutionShare < 0 ? 'danger' : 'success'} />
+      {loss > 0 && (
+        <Banner
+          tone="warning"
+          message={`${prepaidCost ? 'Counting the seat, you' : 'You'} lose ${formatMoney(loss, currency)} on each sale. You break even at ${formatMoney(split.breakEvenPrice, currency)}.`}
+        />
+      )}
+    </>
+  );
+}

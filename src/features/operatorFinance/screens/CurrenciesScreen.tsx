@@ -1,0 +1,1 @@
+import type { ReactElement } from 'react';
