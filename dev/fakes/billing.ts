@@ -3,7 +3,12 @@ import type { BillingResult, BillingService } from '@/services/billing/billingSe
 /** `defer` answers as production does: the payment stays pending until the operator confirms it. */
 export const BILLING_BEHAVIORS = ['succeed', 'fail', 'hang', 'defer'] as const;
 
-const STATUS_BY_BEHAVIOR = { succeed: 'succeeded', fail: 'failed', hang: 'pending', defer: 'pending' } as const;
+const STATUS_BY_BEHAVIOR = {
+  succeed: 'succeeded',
+  fail: 'failed',
+  hang: 'pending',
+  defer: 'pending',
+} as const;
 
 export interface FakeBilling extends BillingService {
   behavior: (typeof BILLING_BEHAVIORS)[number];

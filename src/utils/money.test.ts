@@ -1,4 +1,10 @@
-import { formatAmount, formatAmountInput, formatMoney, formatSignedAmount, parseAmount } from './money';
+import {
+  formatAmount,
+  formatAmountInput,
+  formatMoney,
+  formatSignedAmount,
+  parseAmount,
+} from './money';
 
 const UGX = { code: 'UGX', exponent: 0 };
 const USD = { code: 'USD', exponent: 2 };
@@ -41,7 +47,11 @@ test('formatMoney puts the minus sign before the symbol', () => {
 });
 
 test('formatSignedAmount gives zero no sign', () => {
-  expect([1500, 0, -200].map(amount => formatSignedAmount(amount, USD))).toEqual(['+15.00', '0.00', '−2.00']);
+  expect([1500, 0, -200].map(amount => formatSignedAmount(amount, USD))).toEqual([
+    '+15.00',
+    '0.00',
+    '−2.00',
+  ]);
 });
 
 test.each([0, 1, 500, 1999, 999_999_999_999])('formatAmountInput of %d is read back', amount => {

@@ -11,7 +11,11 @@ from pathloom.domain.payments.operations import confirm_payment
 from pathloom.domain.payments.schemas import PaymentCreate, TransferInput
 from pathloom.domain.payments.service import create_payment
 
-METHOD_WEIGHTS = {PaymentMethod.MOBILE_MONEY: 6, PaymentMethod.CARD: 2, PaymentMethod.BANK_TRANSFER: 1}
+METHOD_WEIGHTS = {
+    PaymentMethod.MOBILE_MONEY: 6,
+    PaymentMethod.CARD: 2,
+    PaymentMethod.BANK_TRANSFER: 1,
+}
 
 
 async def list_unpaid_attempts(demo: DemoContext, admin: Principal) -> dict[str, Attempt]:

@@ -20,13 +20,21 @@ interface DestinationCardProps {
 }
 
 /** Where a withdrawal goes, unmasked. */
-export function DestinationCard({ destination, amount, currency }: DestinationCardProps): ReactElement {
+export function DestinationCard({
+  destination,
+  amount,
+  currency,
+}: DestinationCardProps): ReactElement {
   return (
     <Card>
       <DetailRow label="Holder" value={destination.holderName} />
       <DetailRow label={PROVIDER_LABELS[destination.method]} value={destination.providerName} />
-      {destination.method === 'mobile_money' && <DetailRow label="Number" value={destination.phoneNumber} />}
-      {destination.method === 'bank_transfer' && <DetailRow label="Account" value={destination.accountNumber} />}
+      {destination.method === 'mobile_money' && (
+        <DetailRow label="Number" value={destination.phoneNumber} />
+      )}
+      {destination.method === 'bank_transfer' && (
+        <DetailRow label="Account" value={destination.accountNumber} />
+      )}
       {destination.method === 'card' && (
         <>
           <DetailRow label="Card" value={`••• ${destination.lastFour}`} />

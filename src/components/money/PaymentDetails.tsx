@@ -5,8 +5,8 @@ import type { Schemas } from '@/api/types';
 import { formatDate, formatTime } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 
-import { describePurchase, getPayerName, PAYMENT_METHODS } from './labels';
 import { TotalRow } from './TotalRow';
+import { describePurchase, getPayerName, PAYMENT_METHODS } from './labels';
 import { Card } from '../common/Card';
 import { DetailRow } from '../common/DetailRow';
 

@@ -16,13 +16,19 @@ interface WithdrawalRowProps {
   onPress?: () => void;
 }
 
-export function WithdrawalRow({ withdrawal, institutionName, onPress }: WithdrawalRowProps): ReactElement {
+export function WithdrawalRow({
+  withdrawal,
+  institutionName,
+  onPress,
+}: WithdrawalRowProps): ReactElement {
   const { amount, currency, method, status, reason, transferReference, createdAt } = withdrawal;
   const note = reason ?? (transferReference && `Transfer ${transferReference}`);
   return (
     <ListRow
       title={formatMoney(amount, currency)}
-      subtitle={[institutionName, formatMaskedDestination(withdrawal), formatDate(createdAt)].filter(Boolean).join('\n')}
+      subtitle={[institutionName, formatMaskedDestination(withdrawal), formatDate(createdAt)]
+        .filter(Boolean)
+        .join('\n')}
       leading={<IconCircle icon={PAYMENT_METHODS[method].icon} tone="accent" />}
       trailing={<Badge {...WITHDRAWAL_BADGES[status]} />}
       onPress={onPress}

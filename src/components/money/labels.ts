@@ -6,12 +6,13 @@ import type { IconName } from '../common/Icon';
 
 type Payment = Schemas['PaymentView'];
 
-export const PAYMENT_METHODS: Record<Schemas['PaymentMethod'], { label: string; icon: IconName }> = {
-  mobile_money: { label: 'Mobile money', icon: 'cellphone' },
-  card: { label: 'Card', icon: 'credit-card-outline' },
-  bank_transfer: { label: 'Bank transfer', icon: 'bank-outline' },
-  store: { label: 'In-app purchase', icon: 'shopping-outline' },
-};
+export const PAYMENT_METHODS: Record<Schemas['PaymentMethod'], { label: string; icon: IconName }> =
+  {
+    mobile_money: { label: 'Mobile money', icon: 'cellphone' },
+    card: { label: 'Card', icon: 'credit-card-outline' },
+    bank_transfer: { label: 'Bank transfer', icon: 'bank-outline' },
+    store: { label: 'In-app purchase', icon: 'shopping-outline' },
+  };
 
 export const WITHDRAWAL_BADGES: Record<Schemas['WithdrawalStatus'], BadgeProps> = {
   requested: { label: 'Requested', tone: 'warning' },
@@ -33,7 +34,11 @@ export function getPaymentBadge({ status, isPayable }: Payment): BadgeProps {
 
 /** "Work Styles · 50 seats" */
 export function describePurchase({ purpose, assessmentTitle, seatCount }: Payment): string {
-  const suffixes = { attempt: '', seats: ` · ${formatCount(seatCount, 'seat')}`, year: ' · 1 year' };
+  const suffixes = {
+    attempt: '',
+    seats: ` · ${formatCount(seatCount, 'seat')}`,
+    year: ' · 1 year',
+  };
   return assessmentTitle + suffixes[purpose];
 }
 
@@ -42,6 +47,9 @@ export function getPayerName({ purpose, institutionName, payerName }: Payment): 
 }
 
 /** "Mobile money ••• 0142" */
-export function formatMaskedDestination({ method, destinationLastFour }: Schemas['WithdrawalView']): string {
+export function formatMaskedDestination({
+  method,
+  destinationLastFour,
+}: Schemas['WithdrawalView']): string {
   return `${PAYMENT_METHODS[method].label} ••• ${destinationLastFour}`;
 }

@@ -22,8 +22,15 @@ export function describeAllowance(subscription: Subscription): BadgeProps {
   const { pricingModel, seatsRemaining, daysLeft, status } = subscription;
   const tone = needsPurchase(subscription) ? 'warning' : 'success';
   if (pricingModel !== 'subscription') {
-    return { tone, label: seatsRemaining ? `${formatCount(seatsRemaining, 'seat')} left` : 'No prepaid seats' };
+    return {
+      tone,
+      label: seatsRemaining ? `${formatCount(seatsRemaining, 'seat')} left` : 'No prepaid seats',
+    };
   }
-  const labels = { active: `${formatCount(daysLeft ?? 0, 'day')} left`, expired: 'Expired', unpaid: 'Not paid yet' };
+  const labels = {
+    active: `${formatCount(daysLeft ?? 0, 'day')} left`,
+    expired: 'Expired',
+    unpaid: 'Not paid yet',
+  };
   return { tone, label: labels[status] };
 }

@@ -1,6 +1,10 @@
 import type { Schemas } from '@/api/types';
 import type { IconName } from '@/components';
-import { formatMaskedDestination, PAYMENT_METHODS, WITHDRAWAL_BADGES } from '@/components/money/labels';
+import {
+  formatMaskedDestination,
+  PAYMENT_METHODS,
+  WITHDRAWAL_BADGES,
+} from '@/components/money/labels';
 import type { Tone } from '@/theme/createTheme';
 import { type Currency, formatAmount } from '@/utils/money';
 
@@ -11,7 +15,10 @@ interface EntryDescription {
   tone: Tone;
 }
 
-export function describeEntry(entry: Schemas['LedgerEntryView'], currency: Currency): EntryDescription {
+export function describeEntry(
+  entry: Schemas['LedgerEntryView'],
+  currency: Currency,
+): EntryDescription {
   const { type, amount, assessmentTitle, payment, withdrawal } = entry;
   if (withdrawal) {
     const status = WITHDRAWAL_BADGES[withdrawal.status].label.toLowerCase();
@@ -24,10 +31,20 @@ export function describeEntry(entry: Schemas['LedgerEntryView'], currency: Curre
   }
   const price = formatAmount(payment?.amount ?? 0, currency);
   if (type === 'platform_fee') {
-    return { title: 'Platform fee', subtitle: `On a sale of ${price}`, icon: 'percent-outline', tone: 'warning' };
+    return {
+      title: 'Platform fee',
+      subtitle: `On a sale of ${price}`,
+      icon: 'percent-outline',
+      tone: 'warning',
+    };
   }
   if (type === 'refund') {
-    return { title: `Refund · ${assessmentTitle}`, subtitle: `Reverses a sale of ${price}`, icon: 'cash-refund', tone: 'danger' };
+    return {
+      title: `Refund · ${assessmentTitle}`,
+      subtitle: `Reverses a sale of ${price}`,
+      icon: 'cash-refund',
+      tone: 'danger',
+    };
   }
   return {
     title: `Sale · ${assessmentTitle}`,

@@ -20,10 +20,16 @@ export const EMPTY_WITHDRAWAL = {
 export type WithdrawalValues = typeof EMPTY_WITHDRAWAL;
 
 function requireForMethod(method: PayoutMethod, schema: StringSchema): StringSchema<string> {
-  return string().defined().when('method', { is: method, then: () => schema });
+  return string()
+    .defined()
+    .when('method', { is: method, then: () => schema });
 }
 
-export function createWithdrawalSchema({ balance, minimumWithdrawal, currency }: Schemas['FinanceSummary']): ObjectSchema<WithdrawalValues> {
+export function createWithdrawalSchema({
+  balance,
+  minimumWithdrawal,
+  currency,
+}: Schemas['FinanceSummary']): ObjectSchema<WithdrawalValues> {
   return object({
     amount: createAmountSchema(currency)
       .test(
@@ -39,15 +45,40 @@ export function createWithdrawalSchema({ balance, minimumWithdrawal, currency }:
     method: string<PayoutMethod>().required(),
     holderName: createTextSchema('Enter the name on the account'),
     providerName: createTextSchema('Enter the name of the provider'),
-    phoneNumber: requireForMethod('mobile_money', string().trim().matches(/^\+?([ ()-]*\d){7,15}$/, 'Enter the whole phone number')),
-    accountNumber: requireForMethod('bank_transfer', string().trim().matches(/^([ -]?[0-9a-z]){6,34}$/i, 'Enter an account number or IBAN')),
-    lastFour: requireForMethod('card', string().trim().matches(/^\d{4}$/, 'Enter only the last four digits')),
+    phoneNumber: requireForMethod(
+      'mobile_money',
+      string()
+        .trim()
+        .matches(/^\+?([ ()-]*\d){7,15}$/, 'Enter the whole phone number'),
+    ),
+    accountNumber: requireForMethod(
+      'bank_transfer',
+      string()
+        .trim()
+        .matches(/^([ -]?[0-9a-z]){6,34}$/i, 'Enter an account number or IBAN'),
+    ),
+    lastFour: requireForMethod(
+      'card',
+      string()
+        .trim()
+        .matches(/^\d{4}$/, 'Enter only the last four digits'),
+    ),
     recipientReference: requireForMethod('card', createTextSchema('Enter the recipient reference')),
   });
 }
 
-export function buildDestination(values: WithdrawalValues): Schemas['WithdrawalCreate']['destination'] {
-  const { method, holderName, providerName, phoneNumber, accountNumber, lastFour, recipientReference } = values;
+export function buildDestination(
+  values: WithdrawalValues,
+): Schemas['WithdrawalCreate']['destination'] {
+  const {
+    method,
+    holderName,
+    providerName,
+    phoneNumber,
+    accountNumber,
+    lastFour,
+    recipientReference,
+  } = values;
   switch (method) {
     case 'mobile_money':
       return { method, holderName, providerName, phoneNumber };

@@ -11,7 +11,11 @@ export interface PriceValues {
   price: string;
 }
 
-export function usePriceForm({ currency, wholesaleCost, subscription }: Schemas['Offer']): UseFormReturn<PriceValues> {
+export function usePriceForm({
+  currency,
+  wholesaleCost,
+  subscription,
+}: Schemas['Offer']): UseFormReturn<PriceValues> {
   const schema = object({
     pricingModel: string<Schemas['PricingModel']>().required(),
     price: createAmountSchema(currency).test(

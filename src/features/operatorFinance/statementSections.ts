@@ -22,7 +22,10 @@ const OUTCOMES: Record<StatementRow['outcome'], { section: Section; text: string
   unknown_reference: { section: SECTIONS.unmatched, text: 'No payment has this reference' },
   several_references: { section: SECTIONS.unmatched, text: 'One transfer names several payments' },
   unreadable_amount: { section: SECTIONS.unmatched, text: 'The amount cannot be read' },
-  transaction_reused: { section: SECTIONS.unmatched, text: 'Its transaction ID belongs to another payment' },
+  transaction_reused: {
+    section: SECTIONS.unmatched,
+    text: 'Its transaction ID belongs to another payment',
+  },
   institution_suspended: { section: SECTIONS.unmatched, text: 'The institution is suspended' },
 };
 

@@ -38,7 +38,10 @@ export function useWithdrawals(): PagedQuery<Schemas['WithdrawalView']> {
   return useApiPages('/withdrawals', { liveEvents: ['notification.created'] });
 }
 
-export function useRequestWithdrawal(): Mutation<Schemas['WithdrawalCreate'], Schemas['WithdrawalView']> {
+export function useRequestWithdrawal(): Mutation<
+  Schemas['WithdrawalCreate'],
+  Schemas['WithdrawalView']
+> {
   return useApiMutation((api, body) => api.post('/withdrawals', { body }), {
     successMessage: 'Withdrawal requested',
     hasInlineError: true,

@@ -36,12 +36,17 @@ export function usePriceSplit(
 }
 
 /** Subscribes to `offer`, or changes the terms of its subscription. */
-export function useSavePriceTerms(offer: Schemas['Offer']): Mutation<PriceTerms, Schemas['SubscriptionView']> {
+export function useSavePriceTerms(
+  offer: Schemas['Offer'],
+): Mutation<PriceTerms, Schemas['SubscriptionView']> {
   const { id, title, subscription } = offer;
   return useApiMutation(
     (api, terms) =>
       subscription
-        ? api.patch('/subscriptions/{subscription_id}', { path: { subscription_id: subscription.id }, body: terms })
+        ? api.patch('/subscriptions/{subscription_id}', {
+            path: { subscription_id: subscription.id },
+            body: terms,
+          })
         : api.post('/subscriptions', { body: { ...terms, assessmentId: id } }),
     { successMessage: subscription ? 'Price saved' : `Subscribed to ${title}` },
   );

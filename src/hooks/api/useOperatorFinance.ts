@@ -16,9 +16,12 @@ export function useCurrencySettings(): PagedQuery<Schemas['CurrencyUsage']> {
   return useApiPages('/operator/currencies');
 }
 
-export function useSaveCurrencySetting(): Mutation<Schemas['CurrencySettingInput'] & { currency: string }> {
+export function useSaveCurrencySetting(): Mutation<
+  Schemas['CurrencySettingInput'] & { currency: string }
+> {
   return useApiMutation(
-    (api, { currency, ...body }) => api.put('/operator/currencies/{currency}', { path: { currency }, body }),
+    (api, { currency, ...body }) =>
+      api.put('/operator/currencies/{currency}', { path: { currency }, body }),
     { successMessage: 'Currency saved' },
   );
 }

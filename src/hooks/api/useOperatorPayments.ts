@@ -1,5 +1,4 @@
 import type { Schemas } from '@/api/types';
-import type { UploadFile } from '@/types/files';
 
 import { type Mutation, useApiMutation } from './useApiMutation';
 import { type PagedQuery, type Query, useApiPages, useApiQuery } from './useApiQuery';
@@ -11,11 +10,6 @@ const OUTCOME_MESSAGES: Record<Schemas['TransferOutcome'], string> = {
   already_recorded: 'This transaction was already recorded',
 };
 
-export interface Statement {
-  file: UploadFile;
-  currency: string;
-}
-
 export function useOperatorPayments(query: PaymentFilter): PagedQuery<Schemas['PaymentView']> {
   return useApiPages('/operator/payments', { query, keepsPreviousData: true });
 }
@@ -24,9 +18,15 @@ export function useOperatorPayment(paymentId: string): Query<Schemas['PaymentVie
   return useApiQuery('/operator/payments/{payment_id}', { path: { payment_id: paymentId } });
 }
 
-export function useConfirmPayment(paymentId: string): Mutation<Schemas['TransferInput'], Schemas['PaymentConfirmation']> {
+export function useConfirmPayment(
+  paymentId: string,
+): Mutation<Schemas['TransferInput'], Schemas['PaymentConfirmation']> {
   return useApiMutation<Schemas['TransferInput'], Schemas['PaymentConfirmation']>(
-    (api, body) => api.post('/operator/payments/{payment_id}/confirm', { path: { payment_id: paymentId }, body }),
+    (api, body) =>
+      api.post('/operator/payments/{payment_id}/confirm', {
+        path: { payment_id: paymentId },
+        body,
+      }),
     { successMessage: ({ outcome }) => OUTCOME_MESSAGES[outcome], hasInlineError: true },
   );
 }
@@ -38,14 +38,6 @@ export function useRefundPayment(paymentId: string): Mutation {
   );
 }
 
-export function useImportStatement({ isDryRun }: { isDryRun: boolean }): Mutation<Statement, Schemas['StatementImport']> {
-  return useApiMutation(
-    (api, { file, currency }) =>
-      api.post('/operator/statement-imports', { query: { currency, dryRun: isDryRun }, form: { file } }),
-    { isReadOnly: isDryRun, hasInlineError: true },
-  );
-}
-
 export function useReturns(isResolved: boolean): PagedQuery<Schemas['ReturnView']> {
   return useApiPages('/operator/returns', { query: { isResolved } });
 }
@@ -53,14 +45,18 @@ export function useReturns(isResolved: boolean): PagedQuery<Schemas['ReturnView'
 export function useCompleteReturn(transferId: string): Mutation<string> {
   return useApiMutation(
     (api, transferReference) =>
-      api.post('/operator/returns/{transfer_id}/complete', { path: { transfer_id: transferId }, body: { transferReference } }),
+      api.post('/operator/returns/{transfer_id}/complete', {
+        path: { transfer_id: transferId },
+        body: { transferReference },
+      }),
     { successMessage: 'Marked as returned' },
   );
 }
 
 export function useDismissReturn(transferId: string): Mutation {
   return useApiMutation(
-    api => api.post('/operator/returns/{transfer_id}/dismiss', { path: { transfer_id: transferId } }),
+    api =>
+      api.post('/operator/returns/{transfer_id}/dismiss', { path: { transfer_id: transferId } }),
     { successMessage: 'Dismissed' },
   );
 }

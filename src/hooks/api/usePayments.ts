@@ -16,7 +16,10 @@ export function useAttemptCheckout(attemptId: string): Query<Schemas['AttemptChe
   return useApiQuery('/attempts/{attempt_id}/checkout', { path: { attempt_id: attemptId } });
 }
 
-export function usePurchaseCheckout(subscriptionId: string, seatCount: number): Query<Schemas['PurchaseCheckout']> {
+export function usePurchaseCheckout(
+  subscriptionId: string,
+  seatCount: number,
+): Query<Schemas['PurchaseCheckout']> {
   return useApiQuery('/subscriptions/{subscription_id}/checkout', {
     path: { subscription_id: subscriptionId },
     query: { seatCount },
@@ -51,17 +54,24 @@ export function useCreatePayment(): Mutation<Schemas['PaymentCreate'], Schemas['
 }
 
 /** Runs a pending payment through the billing service, and has the server verify the receipt. */
-export function useCollectPayment(): Mutation<Pick<Schemas['PaymentView'], 'id' | 'reference'>, Schemas['PaymentView']> {
+export function useCollectPayment(): Mutation<
+  Pick<Schemas['PaymentView'], 'id' | 'reference'>,
+  Schemas['PaymentView']
+> {
   const { billing } = useServices();
   return useApiMutation(async (api, { id, reference }) => {
     const { externalRef } = await purchaseOnce(billing, reference);
-    return api.post('/payments/{payment_id}/verify', { path: { payment_id: id }, body: { externalRef } });
+    return api.post('/payments/{payment_id}/verify', {
+      path: { payment_id: id },
+      body: { externalRef },
+    });
   });
 }
 
 export function useCancelPayment(): Mutation<string> {
   return useApiMutation(
-    (api, paymentId) => api.post('/payments/{payment_id}/cancel', { path: { payment_id: paymentId } }),
+    (api, paymentId) =>
+      api.post('/payments/{payment_id}/cancel', { path: { payment_id: paymentId } }),
     { successMessage: 'Order cancelled' },
   );
 }

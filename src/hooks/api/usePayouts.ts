@@ -9,7 +9,10 @@ export function usePayouts(isResolved: boolean): PagedQuery<Schemas['PayoutView'
 
 export function useApprovePayout(withdrawalId: string): Mutation {
   return useApiMutation(
-    api => api.post('/operator/withdrawals/{withdrawal_id}/approve', { path: { withdrawal_id: withdrawalId } }),
+    api =>
+      api.post('/operator/withdrawals/{withdrawal_id}/approve', {
+        path: { withdrawal_id: withdrawalId },
+      }),
     { successMessage: 'Payout approved' },
   );
 }
@@ -28,7 +31,10 @@ export function useMarkPayoutPaid(withdrawalId: string): Mutation<string> {
 export function useRejectPayout(withdrawalId: string): Mutation<string> {
   return useApiMutation(
     (api, reason) =>
-      api.post('/operator/withdrawals/{withdrawal_id}/reject', { path: { withdrawal_id: withdrawalId }, body: { reason } }),
+      api.post('/operator/withdrawals/{withdrawal_id}/reject', {
+        path: { withdrawal_id: withdrawalId },
+        body: { reason },
+      }),
     { successMessage: 'Payout rejected' },
   );
 }

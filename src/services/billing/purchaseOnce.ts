@@ -1,7 +1,10 @@
 import type { BillingResult, BillingService } from './billingService';
 
 /** Purchases `productId`, or restores a purchase that has begun, so nobody is charged twice. */
-export async function purchaseOnce(billing: BillingService, productId: string): Promise<BillingResult> {
+export async function purchaseOnce(
+  billing: BillingService,
+  productId: string,
+): Promise<BillingResult> {
   function findResult(results: BillingResult[]): BillingResult | undefined {
     return results.find(result => result.productId === productId);
   }

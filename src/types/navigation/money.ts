@@ -11,7 +11,7 @@ export type MoneyParams = {
   Withdrawals: undefined;
   WithdrawalRequest: undefined;
   PendingPayments: undefined;
-  AllPayments: undefined;
+  RefundablePayments: undefined;
   OperatorPayment: { paymentId: string };
   StatementImport: undefined;
   MoneyToReturn: undefined;

@@ -26,10 +26,14 @@ async def seed_data(demo: DemoContext) -> None:
     attempts_by_email = await list_unpaid_attempts(demo, admin)
     del attempts_by_email["yaw@northgate.example"]
     first_attempt = attempts_by_email.pop("elodie@northgate.example")
-    attempts = demo.random.sample([*attempts_by_email.values()], len(attempts_by_email) - UNPAID_COUNT)
+    attempts = demo.random.sample(
+        [*attempts_by_email.values()], len(attempts_by_email) - UNPAID_COUNT
+    )
     paid_attempts = [first_attempt, *attempts[PENDING_COUNT:]]
     sale_times = sorted(demo.get_time(days=demo.random.uniform(-24, -0.1)) for _ in paid_attempts)
-    for sale_number, (attempt, paid_at) in enumerate(zip(paid_attempts, sale_times, strict=True), 1):
+    for sale_number, (attempt, paid_at) in enumerate(
+        zip(paid_attempts, sale_times, strict=True), 1
+    ):
         await receive_transfer(demo, await start_payment(demo, attempt, paid_at), paid_at)
         if sale_number in (REJECTED_AFTER_SALE_NUMBER, *PAID_AFTER_SALE_NUMBERS):
             is_rejected = sale_number == REJECTED_AFTER_SALE_NUMBER
@@ -56,4 +60,6 @@ async def _withdraw_earnings(
     else:
         reference = f"MM{demo.random.randrange(10**7, 10**8)}"
         await payouts.approve_withdrawal(db_session, operator, withdrawal.id, current_time)
-        await payouts.mark_withdrawal_paid(db_session, operator, withdrawal.id, reference, current_time)
+        await payouts.mark_withdrawal_paid(
+            db_session, operator, withdrawal.id, reference, current_time
+        )

@@ -32,7 +32,9 @@ async def seed_data(demo: DemoContext) -> None:
         .limit(2)
     )
     recent_time = demo.get_time(days=-0.05)
-    await refund_payment(demo.db_session, await demo.get_operator(), refunded_payment.id, recent_time)
+    await refund_payment(
+        demo.db_session, await demo.get_operator(), refunded_payment.id, recent_time
+    )
     await receive_transfer(demo, repeated_payment, recent_time)
     admin = await demo.get_principal("efua@akoma.example")
     await _sell_retakes(demo, admin)

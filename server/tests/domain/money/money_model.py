@@ -116,7 +116,7 @@ class MoneyModel:
         for month, expected in self.totals_by_month.items():
             summary = await self._fetch_summary(month)
             owed += expected["owedChange"]
-            for name in ("received", "paidOut", "platformIncome", "owedChange"):
+            for name in ("received", "paidOut", "platformIncome", "owedChange", "difference"):
                 assert summary[name] == expected[name]
             assert summary["owedAtMonthEnd"] == owed
         assert owed == self.balance + (self.withdrawal["amount"] if self.withdrawal else 0)

@@ -19,7 +19,12 @@ export function BalanceSummary({ summary }: { summary: Schemas['FinanceSummary']
             {formatMoney(balance, currency)}
           </Text>
         </Column>
-        <Button label="Withdraw" variant="inverse" isCompact onPress={() => navigation.navigate('WithdrawalRequest')} />
+        <Button
+          label="Withdraw"
+          variant="inverse"
+          isCompact
+          onPress={() => navigation.navigate('WithdrawalRequest')}
+        />
       </Row>
       <HeroStats
         stats={[

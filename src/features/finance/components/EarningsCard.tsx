@@ -2,7 +2,17 @@ import { parseISO } from 'date-fns';
 import { type ReactElement, useState } from 'react';
 
 import type { Schemas } from '@/api/types';
-import { Card, Column, DetailRow, ProgressBar, QueryView, Section, Skeleton, SkeletonBlock, Text } from '@/components';
+import {
+  Card,
+  Column,
+  DetailRow,
+  ProgressBar,
+  QueryView,
+  Section,
+  Skeleton,
+  SkeletonBlock,
+  Text,
+} from '@/components';
 import { ColumnChart } from '@/components/charts/ColumnChart';
 import type { Query } from '@/hooks/api/useApiQuery';
 import { useInstitution } from '@/hooks/useSession';
@@ -20,7 +30,11 @@ interface BreakdownProps {
   currency: Currency;
 }
 
-export function EarningsCard({ query }: { query: Query<Schemas['Earnings']> }): ReactElement | null {
+export function EarningsCard({
+  query,
+}: {
+  query: Query<Schemas['Earnings']>;
+}): ReactElement | null {
   const { currency } = useInstitution();
   const [isByAssessment, setIsByAssessment] = useState(false);
   const interval = query.data?.interval ?? 'day';
@@ -32,7 +46,10 @@ export function EarningsCard({ query }: { query: Query<Schemas['Earnings']> }): 
     <Card>
       <Section
         title={`Earnings by ${isByAssessment ? 'assessment' : interval}`}
-        action={{ label: `By ${isByAssessment ? interval : 'assessment'}`, onPress: () => setIsByAssessment(!isByAssessment) }}
+        action={{
+          label: `By ${isByAssessment ? interval : 'assessment'}`,
+          onPress: () => setIsByAssessment(!isByAssessment),
+        }}
       >
         <QueryView
           query={query}
@@ -61,7 +78,10 @@ function TimeBreakdown({ earnings: { points, interval }, currency }: BreakdownPr
   const { axis, spoken } = DATE_FORMATS[interval];
   const amounts = points
     .filter(({ amount }) => amount !== 0)
-    .map(({ startDate, amount }) => `${formatInstant(parseISO(startDate), spoken)}: ${formatMoney(amount, currency)}`);
+    .map(
+      ({ startDate, amount }) =>
+        `${formatInstant(parseISO(startDate), spoken)}: ${formatMoney(amount, currency)}`,
+    );
   return (
     <ColumnChart
       description={`Earnings. ${amounts.join('; ')}`}
@@ -79,8 +99,14 @@ function AssessmentBreakdown({ earnings, currency }: BreakdownProps): ReactEleme
     <Column gap="md">
       {earnings.assessments.map(({ assessmentId, title, saleCount, amount }) => (
         <Column key={assessmentId} gap="xs">
-          <DetailRow label={`${title} · ${formatCount(saleCount, 'sale')}`} value={formatMoney(amount, currency)} />
-          <ProgressBar label={`Share of ${title}`} ratio={calculateRatio(amount, Math.abs(earnings.total))} />
+          <DetailRow
+            label={`${title} · ${formatCount(saleCount, 'sale')}`}
+            value={formatMoney(amount, currency)}
+          />
+          <ProgressBar
+            label={`Share of ${title}`}
+            ratio={calculateRatio(amount, Math.abs(earnings.total))}
+          />
         </Column>
       ))}
     </Column>

@@ -4,7 +4,12 @@ import { type ReactElement, useState } from 'react';
 import type { Schemas } from '@/api/types';
 import { Banner, EmptyState, PagedList, Row, Text, TextLink } from '@/components';
 import { WITHDRAWAL_BADGES } from '@/components/money/labels';
-import { type LedgerPeriod, useEarnings, useExportLedger, useLedgerEntries } from '@/hooks/api/useFinance';
+import {
+  type LedgerPeriod,
+  useEarnings,
+  useExportLedger,
+  useLedgerEntries,
+} from '@/hooks/api/useFinance';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { formatDate } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
@@ -33,11 +38,14 @@ export function Ledger({ summary, refetchSummary }: LedgerProps): ReactElement {
       query={{
         ...entries,
         // The balance and the chart must agree with the rows after a pull to refresh.
-        refetch: async () => (await Promise.all([entries.refetch(), earnings.refetch(), refetchSummary()]))[0],
+        refetch: async () =>
+          (await Promise.all([entries.refetch(), earnings.refetch(), refetchSummary()]))[0],
       }}
       items={entries.data}
       getKey={entry => entry.id}
-      getSectionTitle={entry => (entry.localDate === localDate ? 'Today' : formatDate(parseISO(entry.localDate)))}
+      getSectionTitle={entry =>
+        entry.localDate === localDate ? 'Today' : formatDate(parseISO(entry.localDate))
+      }
       renderRow={entry => <LedgerRow entry={entry} />}
       header={
         <>
@@ -48,7 +56,11 @@ export function Ledger({ summary, refetchSummary }: LedgerProps): ReactElement {
               action={{ label: 'Details', onPress: () => navigation.navigate('Withdrawals') }}
             />
           )}
-          <PeriodFilter preset={isPreset ? selection : null} period={period} onChange={setSelection} />
+          <PeriodFilter
+            preset={isPreset ? selection : null}
+            period={period}
+            onChange={setSelection}
+          />
           <EarningsCard query={earnings} />
           <TransactionsHeading period={period} canExport={!!entries.data?.length} />
         </>
@@ -58,14 +70,23 @@ export function Ledger({ summary, refetchSummary }: LedgerProps): ReactElement {
           icon="wallet-outline"
           title="No transactions"
           message="Nothing happened in this period. You earn when candidates pay for an assessment."
-          action={{ label: 'Assign an assessment', onPress: () => navigation.navigate('AssignmentBuilder') }}
+          action={{
+            label: 'Assign an assessment',
+            onPress: () => navigation.navigate('AssignmentBuilder'),
+          }}
         />
       }
     />
   );
 }
 
-function TransactionsHeading({ period, canExport }: { period: LedgerPeriod; canExport: boolean }): ReactElement {
+function TransactionsHeading({
+  period,
+  canExport,
+}: {
+  period: LedgerPeriod;
+  canExport: boolean;
+}): ReactElement {
   const navigation = useStackNavigation();
   const { mutate: exportLedger, isPending } = useExportLedger();
   return (
@@ -74,7 +95,12 @@ function TransactionsHeading({ period, canExport }: { period: LedgerPeriod; canE
         Transactions
       </Text>
       <TextLink label="Withdrawals" onPress={() => navigation.navigate('Withdrawals')} />
-      {canExport && <TextLink label={isPending ? 'Exporting…' : 'Export'} onPress={() => isPending || exportLedger(period)} />}
+      {canExport && (
+        <TextLink
+          label={isPending ? 'Exporting…' : 'Export'}
+          onPress={() => isPending || exportLedger(period)}
+        />
+      )}
     </Row>
   );
 }

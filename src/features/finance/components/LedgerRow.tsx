@@ -24,12 +24,22 @@ export function LedgerRow({ entry }: { entry: Schemas['LedgerEntryView'] }): Rea
           <Text variant="subtitle" color={amount > 0 ? 'success' : 'text'} isTabular>
             {formatSignedAmount(amount, currency)}
           </Text>
-          <Text aria-label={`Balance ${balance}`} variant="small" weight="regular" color="muted" isTabular>
+          <Text
+            aria-label={`Balance ${balance}`}
+            variant="small"
+            weight="regular"
+            color="muted"
+            isTabular
+          >
             {balance}
           </Text>
         </Column>
       }
-      onPress={() => (payment ? navigation.navigate('PaymentDetail', { paymentId: payment.id }) : navigation.navigate('Withdrawals'))}
+      onPress={() =>
+        payment
+          ? navigation.navigate('PaymentDetail', { paymentId: payment.id })
+          : navigation.navigate('Withdrawals')
+      }
     />
   );
 }

@@ -28,8 +28,18 @@ export function PeriodFilter({ preset, period, onChange }: PeriodFilterProps): R
       <FilterChips options={OPTIONS} value={preset} onChange={value => onChange(value ?? period)} />
       {preset === null && (
         <EqualRow>
-          <DateField label="From" mode="date" value={firstDay} onChange={day => onChange(createPeriod(day, max([day, lastDay])))} />
-          <DateField label="To" mode="date" value={lastDay} onChange={day => onChange(createPeriod(min([firstDay, day]), day))} />
+          <DateField
+            label="From"
+            mode="date"
+            value={firstDay}
+            onChange={day => onChange(createPeriod(day, max([day, lastDay])))}
+          />
+          <DateField
+            label="To"
+            mode="date"
+            value={lastDay}
+            onChange={day => onChange(createPeriod(min([firstDay, day]), day))}
+          />
         </EqualRow>
       )}
     </>

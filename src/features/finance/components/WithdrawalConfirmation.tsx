@@ -1,6 +1,15 @@
 import { type ReactElement, useState } from 'react';
 
-import { Button, CODE_LENGTH, CodeInput, ErrorBanner, Field, Screen, ScreenHeader, ScrollBody } from '@/components';
+import {
+  Button,
+  CODE_LENGTH,
+  CodeInput,
+  ErrorBanner,
+  Field,
+  Screen,
+  ScreenHeader,
+  ScrollBody,
+} from '@/components';
 import { DestinationCard } from '@/components/money/DestinationCard';
 import { useRequestWithdrawal } from '@/hooks/api/useFinance';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
@@ -15,7 +24,11 @@ interface WithdrawalConfirmationProps {
   onRequested(): void;
 }
 
-export function WithdrawalConfirmation({ values, onBack, onRequested }: WithdrawalConfirmationProps): ReactElement {
+export function WithdrawalConfirmation({
+  values,
+  onBack,
+  onRequested,
+}: WithdrawalConfirmationProps): ReactElement {
   const { currency } = useInstitution();
   const requestWithdrawal = useRequestWithdrawal();
   const [code, setCode] = useState('');
@@ -24,19 +37,30 @@ export function WithdrawalConfirmation({ values, onBack, onRequested }: Withdraw
   useHardwareBack(onBack);
 
   function submitRequest(): void {
-    requestWithdrawal.mutate({ amount, destination, code }, { onSuccess: onRequested, onError: () => setCode('') });
+    requestWithdrawal.mutate(
+      { amount, destination, code },
+      { onSuccess: onRequested, onError: () => setCode('') },
+    );
   }
 
   return (
     <Screen
       header={<ScreenHeader title="Check and confirm" onBack={onBack} />}
       footer={
-        <Button label="Request withdrawal" isDisabled={code.length < CODE_LENGTH} isBusy={requestWithdrawal.isPending} onPress={submitRequest} />
+        <Button
+          label="Request withdrawal"
+          isDisabled={code.length < CODE_LENGTH}
+          isBusy={requestWithdrawal.isPending}
+          onPress={submitRequest}
+        />
       }
     >
       <ScrollBody>
         <DestinationCard destination={destination} amount={amount} currency={currency} />
-        <Field label="Code from your authenticator app" hint="The amount leaves your balance now, and every administrator is told.">
+        <Field
+          label="Code from your authenticator app"
+          hint="The amount leaves your balance now, and every administrator is told."
+        >
           <CodeInput value={code} onChange={setCode} />
         </Field>
         <ErrorBanner error={requestWithdrawal.error} />

@@ -9,7 +9,10 @@ import { formatAmountInput, formatMoney } from '@/utils/money';
 
 import type { WithdrawalValues } from '../withdrawalForm';
 
-const METHOD_OPTIONS = (['mobile_money', 'bank_transfer', 'card'] as const).map(value => ({ value, ...PAYMENT_METHODS[value] }));
+const METHOD_OPTIONS = (['mobile_money', 'bank_transfer', 'card'] as const).map(value => ({
+  value,
+  ...PAYMENT_METHODS[value],
+}));
 
 interface WithdrawalFieldsProps {
   form: UseFormReturn<WithdrawalValues>;
@@ -29,10 +32,20 @@ export function WithdrawalFields({ form, summary }: WithdrawalFieldsProps): Reac
         </Text>
         <TextLink
           label="Use it all"
-          onPress={() => setValue('amount', formatAmountInput(balance, currency), { shouldDirty: true, shouldValidate: true })}
+          onPress={() =>
+            setValue('amount', formatAmountInput(balance, currency), {
+              shouldDirty: true,
+              shouldValidate: true,
+            })
+          }
         />
       </Row>
-      <ChoiceTiles label="Send it by" options={METHOD_OPTIONS} value={method.value} onChange={method.onChange} />
+      <ChoiceTiles
+        label="Send it by"
+        options={METHOD_OPTIONS}
+        value={method.value}
+        onChange={method.onChange}
+      />
       <FormTextField
         control={control}
         name="holderName"
@@ -41,16 +54,40 @@ export function WithdrawalFields({ form, summary }: WithdrawalFieldsProps): Reac
         enterKeyHint="next"
         onSubmitEditing={() => setFocus('providerName')}
       />
-      <FormTextField control={control} name="providerName" label={PROVIDER_LABELS[method.value]} autoCapitalize="words" />
+      <FormTextField
+        control={control}
+        name="providerName"
+        label={PROVIDER_LABELS[method.value]}
+        autoCapitalize="words"
+      />
       {method.value === 'mobile_money' && (
-        <FormTextField control={control} name="phoneNumber" label="Mobile money number" inputMode="tel" autoComplete="tel" />
+        <FormTextField
+          control={control}
+          name="phoneNumber"
+          label="Mobile money number"
+          inputMode="tel"
+          autoComplete="tel"
+        />
       )}
       {method.value === 'bank_transfer' && (
-        <FormTextField control={control} name="accountNumber" label="Account number or IBAN" autoCapitalize="characters" autoCorrect={false} />
+        <FormTextField
+          control={control}
+          name="accountNumber"
+          label="Account number or IBAN"
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
       )}
       {method.value === 'card' && (
         <>
-          <FormTextField control={control} name="lastFour" label="Last four digits" hint="Never enter the full card number." inputMode="numeric" autoComplete="off" />
+          <FormTextField
+            control={control}
+            name="lastFour"
+            label="Last four digits"
+            hint="Never enter the full card number."
+            inputMode="numeric"
+            autoComplete="off"
+          />
           <FormTextField
             control={control}
             name="recipientReference"

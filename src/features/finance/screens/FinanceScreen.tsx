@@ -10,7 +10,11 @@ export function FinanceScreen(): ReactElement {
   const query = useFinanceSummary();
   const summary = query.data;
   return (
-    <Screen header={<TabHeader title="Finance">{summary && <BalanceSummary summary={summary} />}</TabHeader>}>
+    <Screen
+      header={
+        <TabHeader title="Finance">{summary && <BalanceSummary summary={summary} />}</TabHeader>
+      }
+    >
       {summary ? (
         <Ledger summary={summary} refetchSummary={query.refetch} />
       ) : (

@@ -41,10 +41,16 @@ export function WithdrawalRequestScreen(): ReactElement {
   );
 }
 
-function findObstacle(summary: Summary, status: Schemas['InstitutionStatus']): { title: string; message: string } | null {
+function findObstacle(
+  summary: Summary,
+  status: Schemas['InstitutionStatus'],
+): { title: string; message: string } | null {
   const { balance, minimumWithdrawal, pendingWithdrawal, currency } = summary;
   if (status !== 'active') {
-    return { title: 'Not available now', message: 'Withdrawals need an approved institution that is not suspended.' };
+    return {
+      title: 'Not available now',
+      message: 'Withdrawals need an approved institution that is not suspended.',
+    };
   }
   if (pendingWithdrawal) {
     return {
@@ -62,12 +68,21 @@ function findObstacle(summary: Summary, status: Schemas['InstitutionStatus']): {
 }
 
 function WithdrawalForm({ summary }: { summary: Summary }): ReactElement {
-  const form = useForm<WithdrawalValues>({ resolver: yupResolver(createWithdrawalSchema(summary)), defaultValues: EMPTY_WITHDRAWAL });
+  const form = useForm<WithdrawalValues>({
+    resolver: yupResolver(createWithdrawalSchema(summary)),
+    defaultValues: EMPTY_WITHDRAWAL,
+  });
   const [validValues, setValidValues] = useState<WithdrawalValues | null>(null);
   const leaveScreen = useDiscardGuard(form.formState.isDirty);
 
   if (validValues) {
-    return <WithdrawalConfirmation values={validValues} onBack={() => setValidValues(null)} onRequested={() => leaveScreen()} />;
+    return (
+      <WithdrawalConfirmation
+        values={validValues}
+        onBack={() => setValidValues(null)}
+        onRequested={() => leaveScreen()}
+      />
+    );
   }
   return (
     <Screen

@@ -8,7 +8,10 @@ import { useStackNavigation } from '@/hooks/useStackNavigation';
 export function WithdrawalsScreen(): ReactElement {
   const navigation = useStackNavigation();
   const query = useWithdrawals();
-  const withdrawAction = { label: 'New withdrawal', onPress: () => navigation.navigate('WithdrawalRequest') };
+  const withdrawAction = {
+    label: 'New withdrawal',
+    onPress: () => navigation.navigate('WithdrawalRequest'),
+  };
   return (
     <Screen header={<ScreenHeader title="Withdrawals" />}>
       <PagedList

@@ -21,7 +21,9 @@ export function AllowanceCard({ subscription, isOnSale }: AllowanceCardProps): R
       <Row justify="space-between" isWrapping>
         <Column accessible>
           <Text variant="caption" color="onPrimary">
-            {endDate ? `Paid until ${formatDate(parseISO(endDate))}` : PRICING_MODELS[pricingModel].label}
+            {endDate
+              ? `Paid until ${formatDate(parseISO(endDate))}`
+              : PRICING_MODELS[pricingModel].label}
           </Text>
           <Text variant="heading" color="onPrimary">
             {describeAllowance(subscription).label}
@@ -45,7 +47,11 @@ export function AllowanceCard({ subscription, isOnSale }: AllowanceCardProps): R
   );
 }
 
-function getPurchaseLabel({ pricingModel, status, seatsRemaining }: Schemas['SubscriptionView']): string {
+function getPurchaseLabel({
+  pricingModel,
+  status,
+  seatsRemaining,
+}: Schemas['SubscriptionView']): string {
   if (pricingModel === 'subscription') {
     return status === 'unpaid' ? 'Pay for a year' : 'Renew';
   }

@@ -18,8 +18,14 @@ export function OfferContents({ offer }: Pick<OfferSheetProps, 'offer'>): ReactE
       <ListCard>
         <ListRow
           title="Sample questions"
-          subtitle={hasSamples ? 'See what candidates see' : 'Kept private, so that this timed test stays fair'}
-          leading={<IconCircle icon={hasSamples ? 'eye-outline' : 'eye-off-outline'} tone="accent" />}
+          subtitle={
+            hasSamples
+              ? 'See what candidates see'
+              : 'Kept private, so that this timed test stays fair'
+          }
+          leading={
+            <IconCircle icon={hasSamples ? 'eye-outline' : 'eye-off-outline'} tone="accent" />
+          }
           onPress={hasSamples ? () => setOpenSheet('samples') : undefined}
         />
         <ListRow
@@ -48,8 +54,19 @@ function SamplesSheet({ offer, onClose }: OfferSheetProps): ReactElement {
 
   return (
     <Sheet title={`Sample ${index + 1} of ${questionCount}`} onClose={onClose}>
-      {question && <ItemView item={question} prompt={offer.itemPrompt} optionIndexes={optionIndexes} onChange={setOptionIndexes} />}
-      {index + 1 < questionCount ? <Button label="Next sample" onPress={showNextQuestion} /> : <Button label="Done" onPress={onClose} />}
+      {question && (
+        <ItemView
+          item={question}
+          prompt={offer.itemPrompt}
+          optionIndexes={optionIndexes}
+          onChange={setOptionIndexes}
+        />
+      )}
+      {index + 1 < questionCount ? (
+        <Button label="Next sample" onPress={showNextQuestion} />
+      ) : (
+        <Button label="Done" onPress={onClose} />
+      )}
     </Sheet>
   );
 }

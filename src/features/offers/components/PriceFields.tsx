@@ -33,13 +33,27 @@ export function PriceFields({ offer, control }: PriceFieldsProps): ReactElement 
       <ChoiceTiles
         label="Pricing model"
         isLabelHidden={!subscription}
-        hint={models.includes(pricingModel.value) ? hints[pricingModel.value] : 'Your subscription cannot be renewed.'}
+        hint={
+          models.includes(pricingModel.value)
+            ? hints[pricingModel.value]
+            : 'Your subscription cannot be renewed.'
+        }
         options={models.map(value => ({ value, ...PRICING_MODELS[value] }))}
         value={pricingModel.value}
         onChange={pricingModel.onChange}
       />
-      <FormAmountField control={control} name="price" label="Your price per candidate" currency={currency} enterKeyHint="done" />
-      <SplitCard offer={offer} pricingModel={pricingModel.value} retailPrice={parseAmount(price, currency)} />
+      <FormAmountField
+        control={control}
+        name="price"
+        label="Your price per candidate"
+        currency={currency}
+        enterKeyHint="done"
+      />
+      <SplitCard
+        offer={offer}
+        pricingModel={pricingModel.value}
+        retailPrice={parseAmount(price, currency)}
+      />
     </>
   );
 }

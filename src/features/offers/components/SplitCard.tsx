@@ -1,7 +1,17 @@
 import type { ReactElement } from 'react';
 
 import type { Schemas } from '@/api/types';
-import { Banner, Card, Column, DetailRow, QueryView, Skeleton, SkeletonBlock, StackedBar, Text } from '@/components';
+import {
+  Banner,
+  Card,
+  Column,
+  DetailRow,
+  QueryView,
+  Skeleton,
+  SkeletonBlock,
+  StackedBar,
+  Text,
+} from '@/components';
 import { TotalRow } from '@/components/money/TotalRow';
 import { usePriceSplit } from '@/hooks/api/useOffers';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
@@ -22,7 +32,8 @@ export function SplitCard({ offer, pricingModel, retailPrice }: SplitCardProps):
       </Text>
       {retailPrice === null ? (
         <Text color="muted">
-          Enter a price of {formatMoney(offer.wholesaleCost, offer.currency)} or more to see what you earn.
+          Enter a price of {formatMoney(offer.wholesaleCost, offer.currency)} or more to see what
+          you earn.
         </Text>
       ) : (
         <QueryView
@@ -41,7 +52,13 @@ export function SplitCard({ offer, pricingModel, retailPrice }: SplitCardProps):
   );
 }
 
-function SplitRows({ split, currency }: { split: Schemas['PriceSplit']; currency: Currency }): ReactElement {
+function SplitRows({
+  split,
+  currency,
+}: {
+  split: Schemas['PriceSplit'];
+  currency: Currency;
+}): ReactElement {
   const { retailPrice, wholesaleOwed, prepaidCost, platformFee, institutionShare, loss } = split;
   const share = formatMoney(institutionShare, currency);
   return (
@@ -56,10 +73,20 @@ function SplitRows({ split, currency }: { split: Schemas['PriceSplit']; currency
       />
       <Column gap="sm">
         <DetailRow label="Candidate pays" value={formatAmount(retailPrice, currency)} />
-        <DetailRow label="Wholesale cost" value={wholesaleOwed ? formatAmount(-wholesaleOwed, currency) : 'Prepaid'} />
-        <DetailRow label={`Platform fee (${split.feePercent}%)`} value={formatAmount(-platformFee, currency)} />
+        <DetailRow
+          label="Wholesale cost"
+          value={wholesaleOwed ? formatAmount(-wholesaleOwed, currency) : 'Prepaid'}
+        />
+        <DetailRow
+          label={`Platform fee (${split.feePercent}%)`}
+          value={formatAmount(-platformFee, currency)}
+        />
       </Column>
-      <TotalRow label="You earn" value={share} valueColor={institutionShare < 0 ? 'danger' : 'success'} />
+      <TotalRow
+        label="You earn"
+        value={share}
+        valueColor={institutionShare < 0 ? 'danger' : 'success'}
+      />
       {loss > 0 && (
         <Banner
           tone="warning"

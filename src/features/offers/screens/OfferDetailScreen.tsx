@@ -1,7 +1,16 @@
 import type { ReactElement } from 'react';
 
 import type { Schemas } from '@/api/types';
-import { Button, DetailSkeleton, HelpButton, QueryFallback, Screen, ScreenHeader, ScrollBody, StaleDataBanner } from '@/components';
+import {
+  Button,
+  DetailSkeleton,
+  HelpButton,
+  QueryFallback,
+  Screen,
+  ScreenHeader,
+  ScrollBody,
+  StaleDataBanner,
+} from '@/components';
 import { ProductHeading } from '@/components/money/ProductHeading';
 import type { Query } from '@/hooks/api/useApiQuery';
 import { useOffer, useSavePriceTerms } from '@/hooks/api/useOffers';
@@ -36,7 +45,13 @@ export function OfferDetailScreen(): ReactElement {
   );
 }
 
-function OfferForm({ offer, query }: { offer: Schemas['OfferDetail']; query: Query<unknown> }): ReactElement {
+function OfferForm({
+  offer,
+  query,
+}: {
+  offer: Schemas['OfferDetail'];
+  query: Query<unknown>;
+}): ReactElement {
   const { title, category, subscription } = offer;
   const navigation = useStackNavigation();
   const savePriceTerms = useSavePriceTerms(offer);
@@ -45,20 +60,30 @@ function OfferForm({ offer, query }: { offer: Schemas['OfferDetail']; query: Que
 
   const submitForm = handleSubmit(values =>
     savePriceTerms.mutate(
-      { pricingModel: values.pricingModel, retailPrice: parseValidAmount(values.price, offer.currency) },
+      {
+        pricingModel: values.pricingModel,
+        retailPrice: parseValidAmount(values.price, offer.currency),
+      },
       { onSuccess: () => reset(values) },
     ),
   );
 
   return (
     <Screen
-      header={<ScreenHeader title={title} actions={<HelpButton title="How pricing works" steps={HELP_STEPS} />} />}
+      header={
+        <ScreenHeader
+          title={title}
+          actions={<HelpButton title="How pricing works" steps={HELP_STEPS} />}
+        />
+      }
       footer={
         subscription && !formState.isDirty ? (
           <Button
             label="Assign to candidates"
             icon="clipboard-plus-outline"
-            onPress={() => navigation.navigate('AssignmentBuilder', { subscriptionId: subscription.id })}
+            onPress={() =>
+              navigation.navigate('AssignmentBuilder', { subscriptionId: subscription.id })
+            }
           />
         ) : (
           <Button
@@ -74,7 +99,11 @@ function OfferForm({ offer, query }: { offer: Schemas['OfferDetail']; query: Que
         <ProductHeading
           title={title}
           category={category}
-          facts={[category, `${offer.durationMin} min${offer.isTimed ? ', timed' : ''}`, formatCount(offer.itemCount, 'question')]}
+          facts={[
+            category,
+            `${offer.durationMin} min${offer.isTimed ? ', timed' : ''}`,
+            formatCount(offer.itemCount, 'question'),
+          ]}
         />
         {subscription && <AllowanceCard subscription={subscription} isOnSale={offer.isOnSale} />}
         <PriceFields offer={offer} control={control} />

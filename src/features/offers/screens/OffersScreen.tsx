@@ -1,18 +1,34 @@
 import { type ReactElement, useState } from 'react';
 
 import {
-  Card, Column, EmptyState, FilterChips, IconCircle, PagedList, Row, Screen, SearchField, TabHeader, Text,
+  Card,
+  Column,
+  EmptyState,
+  FilterChips,
+  IconCircle,
+  PagedList,
+  Row,
+  Screen,
+  SearchField,
+  TabHeader,
+  Text,
 } from '@/components';
 import { type OfferFilter, useOfferFacets, useOffers } from '@/hooks/api/useOffers';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 
 import { OfferRow } from '../components/OfferRow';
 
-function listFilterOptions(categories: string[]): { value: string; label: string; filter: OfferFilter }[] {
+function listFilterOptions(
+  categories: string[],
+): { value: string; label: string; filter: OfferFilter }[] {
   return [
     { value: 'all', label: 'All', filter: {} },
     { value: 'subscribed', label: 'Subscribed', filter: { isSubscribed: true } },
-    ...categories.map(category => ({ value: `category:${category}`, label: category, filter: { category } })),
+    ...categories.map(category => ({
+      value: `category:${category}`,
+      label: category,
+      filter: { category },
+    })),
   ];
 }
 
@@ -55,7 +71,11 @@ export function OffersScreen(): ReactElement {
               action={{ label: 'Show all assessments', onPress: clearFilters }}
             />
           ) : (
-            <EmptyState icon="view-grid-outline" title="The catalog is empty" message="Assessments appear here as soon as they are published." />
+            <EmptyState
+              icon="view-grid-outline"
+              title="The catalog is empty"
+              message="Assessments appear here as soon as they are published."
+            />
           )
         }
       />

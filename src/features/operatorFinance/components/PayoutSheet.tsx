@@ -29,17 +29,30 @@ export function PayoutSheet({ payout, onClose }: PayoutSheetProps): ReactElement
   if (isRejecting) {
     return (
       <Sheet title={institutionName} onClose={onClose}>
-        <SingleFieldForm field={REASON_FIELD} submitLabel="Reject the payout" isDestructive mutation={rejectPayout} onSuccess={onClose} />
+        <SingleFieldForm
+          field={REASON_FIELD}
+          submitLabel="Reject the payout"
+          isDestructive
+          mutation={rejectPayout}
+          onSuccess={onClose}
+        />
       </Sheet>
     );
   }
   return (
     <Sheet title={institutionName} onClose={onClose}>
-      {destination && <DestinationCard destination={destination} amount={amount} currency={currency} />}
+      {destination && (
+        <DestinationCard destination={destination} amount={amount} currency={currency} />
+      )}
       {status === 'requested' ? (
         <Button label="Approve" isBusy={approvePayout.isPending} onPress={approvePayout.mutate} />
       ) : (
-        <SingleFieldForm field={TRANSFER_REFERENCE_FIELD} submitLabel="Mark as paid" mutation={markPaid} onSuccess={onClose} />
+        <SingleFieldForm
+          field={TRANSFER_REFERENCE_FIELD}
+          submitLabel="Mark as paid"
+          mutation={markPaid}
+          onSuccess={onClose}
+        />
       )}
       <Button label="Reject" variant="dangerOutline" onPress={() => setIsRejecting(true)} />
     </Sheet>

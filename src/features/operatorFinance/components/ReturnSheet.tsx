@@ -22,7 +22,8 @@ export function ReturnSheet({ transfer, onClose }: ReturnSheetProps): ReactEleme
   async function confirmDismissal(): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Dismiss this record?',
-      message: 'Do this only if the money never arrived, as when one transfer was recorded under two IDs.',
+      message:
+        'Do this only if the money never arrived, as when one transfer was recorded under two IDs.',
       confirmLabel: 'Dismiss',
       isDestructive: true,
     });
@@ -38,8 +39,18 @@ export function ReturnSheet({ transfer, onClose }: ReturnSheetProps): ReactEleme
         <DetailRow label="Reference" value={transfer.paymentReference} />
         <DetailRow label="Transaction" value={transfer.transactionKey} />
       </Card>
-      <SingleFieldForm field={TRANSFER_REFERENCE_FIELD} submitLabel="Mark as returned" mutation={completeReturn} onSuccess={onClose} />
-      <Button label="Recorded by mistake" variant="secondary" isBusy={dismissReturn.isPending} onPress={confirmDismissal} />
+      <SingleFieldForm
+        field={TRANSFER_REFERENCE_FIELD}
+        submitLabel="Mark as returned"
+        mutation={completeReturn}
+        onSuccess={onClose}
+      />
+      <Button
+        label="Recorded by mistake"
+        variant="secondary"
+        isBusy={dismissReturn.isPending}
+        onPress={confirmDismissal}
+      />
     </Sheet>
   );
 }

@@ -23,9 +23,20 @@ interface SingleFieldFormProps {
 }
 
 /** One required text and the button that sends it. */
-export function SingleFieldForm({ field, submitLabel, isDestructive, mutation, onSuccess }: SingleFieldFormProps): ReactElement {
-  const schema = object({ text: createTextSchema(`Enter the ${field.label.toLowerCase()}`, field.maxLength) });
-  const { control, handleSubmit } = useForm({ resolver: yupResolver(schema), defaultValues: { text: '' } });
+export function SingleFieldForm({
+  field,
+  submitLabel,
+  isDestructive,
+  mutation,
+  onSuccess,
+}: SingleFieldFormProps): ReactElement {
+  const schema = object({
+    text: createTextSchema(`Enter the ${field.label.toLowerCase()}`, field.maxLength),
+  });
+  const { control, handleSubmit } = useForm({
+    resolver: yupResolver(schema),
+    defaultValues: { text: '' },
+  });
   return (
     <>
       <FormTextField control={control} name="text" {...field} />

@@ -20,12 +20,22 @@ export function TransferSheet({ payment, onClose }: TransferSheetProps): ReactEl
   const confirmPayment = useConfirmPayment(payment.id);
   const schema = object({
     externalRef: createTextSchema('Enter the transaction ID'),
-    amount: createAmountSchema(currency).test('positive', 'Enter an amount above zero', text => parseAmount(text, currency) !== 0),
+    amount: createAmountSchema(currency).test(
+      'positive',
+      'Enter an amount above zero',
+      text => parseAmount(text, currency) !== 0,
+    ),
   });
-  const { control, handleSubmit, setFocus } = useForm({ resolver: yupResolver(schema), defaultValues: { externalRef: '', amount: '' } });
+  const { control, handleSubmit, setFocus } = useForm({
+    resolver: yupResolver(schema),
+    defaultValues: { externalRef: '', amount: '' },
+  });
 
   const submitForm = handleSubmit(({ externalRef, amount }) =>
-    confirmPayment.mutate({ externalRef, amount: parseValidAmount(amount, currency) }, { onSuccess: onClose }),
+    confirmPayment.mutate(
+      { externalRef, amount: parseValidAmount(amount, currency) },
+      { onSuccess: onClose },
+    ),
   );
 
   return (

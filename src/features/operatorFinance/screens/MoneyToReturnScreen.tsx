@@ -1,7 +1,16 @@
 import { type ReactElement, useState } from 'react';
 
 import type { Schemas } from '@/api/types';
-import { type BadgeProps, EmptyState, FilterChips, IconCircle, ListRow, PagedList, Screen, ScreenHeader } from '@/components';
+import {
+  type BadgeProps,
+  EmptyState,
+  FilterChips,
+  IconCircle,
+  ListRow,
+  PagedList,
+  Screen,
+  ScreenHeader,
+} from '@/components';
 import { AmountWithBadge } from '@/components/money/AmountWithBadge';
 import { useReturns } from '@/hooks/api/useOperatorPayments';
 import { formatDate } from '@/utils/dates';
@@ -28,7 +37,9 @@ export function MoneyToReturnScreen(): ReactElement {
         items={query.data}
         getKey={transfer => transfer.id}
         getSectionTitle={transfer => formatDate(transfer.createdAt)}
-        header={<FilterChips options={RESOLUTION_OPTIONS} value={isResolved} onChange={setIsResolved} />}
+        header={
+          <FilterChips options={RESOLUTION_OPTIONS} value={isResolved} onChange={setIsResolved} />
+        }
         renderRow={transfer => (
           <ListRow
             title={transfer.payerName ?? 'Deleted user'}
@@ -46,7 +57,9 @@ export function MoneyToReturnScreen(): ReactElement {
           />
         }
       />
-      {selectedTransfer && <ReturnSheet transfer={selectedTransfer} onClose={() => setSelectedTransfer(null)} />}
+      {selectedTransfer && (
+        <ReturnSheet transfer={selectedTransfer} onClose={() => setSelectedTransfer(null)} />
+      )}
     </Screen>
   );
 }

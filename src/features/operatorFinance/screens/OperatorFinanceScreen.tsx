@@ -2,7 +2,18 @@ import { addMonths, format } from 'date-fns';
 import { type ReactElement, useState } from 'react';
 
 import {
-  DetailSkeleton, EmptyState, HeroStats, IconButton, layout, QueryView, QuickActions, Row, Screen, ScrollBody, TabHeader, Text,
+  DetailSkeleton,
+  EmptyState,
+  HeroStats,
+  IconButton,
+  layout,
+  QueryView,
+  QuickActions,
+  Row,
+  Screen,
+  ScrollBody,
+  TabHeader,
+  Text,
 } from '@/components';
 import { useMonthlySummaries, useOperatorQueues } from '@/hooks/api/useOperatorFinance';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
@@ -19,10 +30,20 @@ const QUEUES = [
 ] as const;
 
 const SHORTCUTS = [
-  { label: 'Pending payments', icon: 'clock-check-outline', tone: 'warning', screen: 'PendingPayments' },
-  { label: 'Import statement', icon: 'file-import-outline', tone: 'success', screen: 'StatementImport' },
+  {
+    label: 'Pending payments',
+    icon: 'clock-check-outline',
+    tone: 'warning',
+    screen: 'PendingPayments',
+  },
+  {
+    label: 'Import statement',
+    icon: 'file-import-outline',
+    tone: 'success',
+    screen: 'StatementImport',
+  },
   { label: 'Payout queue', icon: 'bank-transfer-out', tone: 'accent', screen: 'PayoutQueue' },
-  { label: 'Refunds', icon: 'cash-refund', tone: 'brand', screen: 'AllPayments' },
+  { label: 'Refunds', icon: 'cash-refund', tone: 'brand', screen: 'RefundablePayments' },
   { label: 'Money to return', icon: 'arrow-u-left-top', tone: 'danger', screen: 'MoneyToReturn' },
   { label: 'Currencies', icon: 'swap-horizontal', tone: 'muted', screen: 'Currencies' },
 ] as const;
@@ -49,20 +70,44 @@ export function OperatorFinanceScreen(): ReactElement {
       }
     >
       <ScrollBody onRefresh={() => Promise.all([queues.refetch(), summaries.refetch()])}>
-        <QuickActions actions={SHORTCUTS.map(({ screen, ...action }) => ({ ...action, onPress: () => navigation.navigate(screen) }))} />
+        <QuickActions
+          actions={SHORTCUTS.map(({ screen, ...action }) => ({
+            ...action,
+            onPress: () => navigation.navigate(screen),
+          }))}
+        />
         <Row>
-          <IconButton icon="chevron-left" label="Previous month" onPress={() => setMonthOffset(monthOffset - 1)} />
+          <IconButton
+            icon="chevron-left"
+            label="Previous month"
+            onPress={() => setMonthOffset(monthOffset - 1)}
+          />
           <Text role="heading" variant="title" align="center" style={layout.fill}>
             {formatInstant(month, { month: 'long', year: 'numeric' })}
           </Text>
-          <IconButton icon="chevron-right" label="Next month" isDisabled={monthOffset === 0} onPress={() => setMonthOffset(monthOffset + 1)} />
+          <IconButton
+            icon="chevron-right"
+            label="Next month"
+            isDisabled={monthOffset === 0}
+            onPress={() => setMonthOffset(monthOffset + 1)}
+          />
         </Row>
         <QueryView
           query={summaries}
           skeleton={<DetailSkeleton />}
-          empty={<EmptyState icon="scale-balance" title="No money moved yet" message="A summary appears for each currency from its first confirmed payment." />}
+          empty={
+            <EmptyState
+              icon="scale-balance"
+              title="No money moved yet"
+              message="A summary appears for each currency from its first confirmed payment."
+            />
+          }
         >
-          {items => items.map(summary => <MonthlySummaryCard key={summary.currency.code} summary={summary} />)}
+          {items =>
+            items.map(summary => (
+              <MonthlySummaryCard key={summary.currency.code} summary={summary} />
+            ))
+          }
         </QueryView>
       </ScrollBody>
     </Screen>

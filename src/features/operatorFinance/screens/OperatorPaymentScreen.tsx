@@ -1,9 +1,18 @@
 import { type ReactElement, useState } from 'react';
 
 import type { Schemas } from '@/api/types';
-import { Badge, Button, Column, EqualRow, QueryBody, Screen, ScreenHeader, Text } from '@/components';
-import { getPayerName, getPaymentBadge } from '@/components/money/labels';
+import {
+  Badge,
+  Button,
+  Column,
+  EqualRow,
+  QueryBody,
+  Screen,
+  ScreenHeader,
+  Text,
+} from '@/components';
 import { PaymentDetails } from '@/components/money/PaymentDetails';
+import { getPayerName, getPaymentBadge } from '@/components/money/labels';
 import { useOperatorPayment, useRefundPayment } from '@/hooks/api/useOperatorPayments';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useRouteParams } from '@/hooks/useRouteParams';
@@ -20,7 +29,10 @@ const REFUND_EFFECTS: Record<Schemas['PaymentPurpose'], string> = {
 export function OperatorPaymentScreen(): ReactElement {
   const query = useOperatorPayment(useRouteParams<'OperatorPayment'>().paymentId);
   return (
-    <Screen header={<ScreenHeader title="Payment" />} footer={query.data && <PaymentActions payment={query.data} />}>
+    <Screen
+      header={<ScreenHeader title="Payment" />}
+      footer={query.data && <PaymentActions payment={query.data} />}
+    >
       <QueryBody query={query}>
         {payment => (
           <>
@@ -69,7 +81,12 @@ function PaymentActions({ payment }: { payment: Schemas['PaymentView'] }): React
           onPress={() => setIsSheetOpen(true)}
         />
         {payment.status === 'succeeded' && (
-          <Button label="Refund" variant="dangerOutline" isBusy={refundPayment.isPending} onPress={confirmRefund} />
+          <Button
+            label="Refund"
+            variant="dangerOutline"
+            isBusy={refundPayment.isPending}
+            onPress={confirmRefund}
+          />
         )}
       </EqualRow>
       {isSheetOpen && <TransferSheet payment={payment} onClose={() => setIsSheetOpen(false)} />}

@@ -1,7 +1,15 @@
 import { type ReactElement, useState } from 'react';
 
 import type { Schemas } from '@/api/types';
-import { EmptyState, FilterChips, IconButton, PagedList, Screen, ScreenHeader, SearchField } from '@/components';
+import {
+  EmptyState,
+  FilterChips,
+  IconButton,
+  PagedList,
+  Screen,
+  ScreenHeader,
+  SearchField,
+} from '@/components';
 import { PaymentRow } from '@/components/money/PaymentRow';
 import { useOperatorPayments } from '@/hooks/api/useOperatorPayments';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
@@ -34,7 +42,13 @@ function PaymentList({ initialStatus }: { initialStatus: Schemas['PaymentStatus'
       header={
         <ScreenHeader
           title="Payments"
-          actions={<IconButton icon="file-import-outline" label="Import statement" onPress={() => navigation.navigate('StatementImport')} />}
+          actions={
+            <IconButton
+              icon="file-import-outline"
+              label="Import statement"
+              onPress={() => navigation.navigate('StatementImport')}
+            />
+          }
         />
       }
     >
@@ -50,14 +64,20 @@ function PaymentList({ initialStatus }: { initialStatus: Schemas['PaymentStatus'
           </>
         }
         renderRow={payment => (
-          <PaymentRow payment={payment} showsPayer onPress={() => navigation.navigate('OperatorPayment', { paymentId: payment.id })} />
+          <PaymentRow
+            payment={payment}
+            showsPayer
+            onPress={() => navigation.navigate('OperatorPayment', { paymentId: payment.id })}
+          />
         )}
         empty={
           <EmptyState
             icon={search ? 'magnify' : 'check-all'}
             title={search ? 'Nothing matches' : 'No payments here'}
             message="A payment for a closed or cancelled assessment is listed only under All."
-            action={status ? { label: 'Show all payments', onPress: () => setStatus(null) } : undefined}
+            action={
+              status ? { label: 'Show all payments', onPress: () => setStatus(null) } : undefined
+            }
           />
         }
       />

@@ -19,7 +19,9 @@ export function PayoutQueueScreen(): ReactElement {
         query={query}
         items={query.data}
         getKey={payout => payout.id}
-        header={<FilterChips options={RESOLUTION_OPTIONS} value={isResolved} onChange={setIsResolved} />}
+        header={
+          <FilterChips options={RESOLUTION_OPTIONS} value={isResolved} onChange={setIsResolved} />
+        }
         renderRow={payout => (
           <WithdrawalRow
             withdrawal={payout}
@@ -35,7 +37,9 @@ export function PayoutQueueScreen(): ReactElement {
           />
         }
       />
-      {selectedPayout && !isResolved && <PayoutSheet payout={selectedPayout} onClose={() => setSelectedId(null)} />}
+      {selectedPayout && !isResolved && (
+        <PayoutSheet payout={selectedPayout} onClose={() => setSelectedId(null)} />
+      )}
     </Screen>
   );
 }

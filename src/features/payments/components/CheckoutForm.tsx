@@ -2,7 +2,16 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 
 import type { Schemas } from '@/api/types';
 import {
-  Banner, Button, IconCircle, ListCard, ListRow, QueryBody, Screen, ScreenHeader, Section, SelectionMark,
+  Banner,
+  Button,
+  IconCircle,
+  ListCard,
+  ListRow,
+  QueryBody,
+  Screen,
+  ScreenHeader,
+  Section,
+  SelectionMark,
 } from '@/components';
 import { PAYMENT_METHODS } from '@/components/money/labels';
 import type { Query } from '@/hooks/api/useApiQuery';
@@ -19,11 +28,9 @@ interface CheckoutFormProps<Checkout> {
   children(checkout: Checkout): ReactNode;
 }
 
-export function CheckoutForm<Checkout extends Pick<Schemas['AttemptCheckout'], 'amount' | 'options'>>({
-  query,
-  product,
-  children,
-}: CheckoutFormProps<Checkout>): ReactElement {
+export function CheckoutForm<
+  Checkout extends Pick<Schemas['AttemptCheckout'], 'amount' | 'options'>,
+>({ query, product, children }: CheckoutFormProps<Checkout>): ReactElement {
   const navigation = useStackNavigation();
   const { currency, status } = useInstitution();
   const createPayment = useCreatePayment();

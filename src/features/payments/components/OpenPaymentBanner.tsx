@@ -8,7 +8,10 @@ interface OpenPaymentBannerProps {
   message: string;
 }
 
-export function OpenPaymentBanner({ paymentId, message }: OpenPaymentBannerProps): ReactElement | null {
+export function OpenPaymentBanner({
+  paymentId,
+  message,
+}: OpenPaymentBannerProps): ReactElement | null {
   const navigation = useStackNavigation();
   if (!paymentId) {
     return null;
@@ -18,7 +21,10 @@ export function OpenPaymentBanner({ paymentId, message }: OpenPaymentBannerProps
       tone="warning"
       icon="clock-outline"
       message={message}
-      action={{ label: 'See status', onPress: () => navigation.replace('PaymentProgress', { paymentId }) }}
+      action={{
+        label: 'See status',
+        onPress: () => navigation.replace('PaymentProgress', { paymentId }),
+      }}
     />
   );
 }

@@ -33,7 +33,8 @@ export function PayerActions({ payment }: { payment: Schemas['PaymentView'] }): 
   async function cancelOrder(): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Cancel this order?',
-      message: 'If you already sent the money, keep the order. Money for a cancelled order is returned.',
+      message:
+        'If you already sent the money, keep the order. Money for a cancelled order is returned.',
       confirmLabel: 'Cancel the order',
       cancelLabel: 'Keep it',
       isDestructive: true,
@@ -51,7 +52,12 @@ export function PayerActions({ payment }: { payment: Schemas['PaymentView'] }): 
       {attemptId ? (
         <Button label="Change method" variant="secondary" onPress={reopenCheckout} />
       ) : (
-        <Button label="Cancel order" variant="dangerOutline" isBusy={cancelPayment.isPending} onPress={cancelOrder} />
+        <Button
+          label="Cancel order"
+          variant="dangerOutline"
+          isBusy={cancelPayment.isPending}
+          onPress={cancelOrder}
+        />
       )}
       <Button label="Check payment" isBusy={collectPayment.isPending} onPress={checkPayment} />
     </EqualRow>

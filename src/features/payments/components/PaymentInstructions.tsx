@@ -8,7 +8,11 @@ import { useServices } from '@/hooks/useRuntime';
 import { useToast } from '@/hooks/useToast';
 import { formatAmountInput, formatMoney } from '@/utils/money';
 
-export function PaymentInstructions({ payment }: { payment: Schemas['PaymentDetail'] }): ReactElement {
+export function PaymentInstructions({
+  payment,
+}: {
+  payment: Schemas['PaymentDetail'];
+}): ReactElement {
   const { amount, currency, reference, method, option } = payment;
   const toast = useToast();
   const paymentUrl = option?.paymentUrl;
@@ -16,7 +20,11 @@ export function PaymentInstructions({ payment }: { payment: Schemas['PaymentDeta
   return (
     <>
       <Card>
-        <CopyableValue name="Amount" text={formatMoney(amount, currency)} copiedText={formatAmountInput(amount, currency)} />
+        <CopyableValue
+          name="Amount"
+          text={formatMoney(amount, currency)}
+          copiedText={formatAmountInput(amount, currency)}
+        />
         <Divider />
         <CopyableValue name="Reference" text={reference} copiedText={reference} />
       </Card>
@@ -30,7 +38,11 @@ export function PaymentInstructions({ payment }: { payment: Schemas['PaymentDeta
           <Button
             label="Open payment page"
             icon="open-in-new"
-            onPress={() => Linking.openURL(paymentUrl).catch(() => toast.showError('No browser could open the payment page.'))}
+            onPress={() =>
+              Linking.openURL(paymentUrl).catch(() =>
+                toast.showError('No browser could open the payment page.'),
+              )
+            }
           />
         ) : null}
         <Text variant="caption" color="muted">

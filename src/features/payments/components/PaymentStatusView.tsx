@@ -20,7 +20,11 @@ interface PaymentStatusViewProps {
   backKind: 'back' | 'close';
 }
 
-export function PaymentStatusView({ query, billingProgress, backKind }: PaymentStatusViewProps): ReactElement {
+export function PaymentStatusView({
+  query,
+  billingProgress,
+  backKind,
+}: PaymentStatusViewProps): ReactElement {
   const { role } = useIdentity();
 
   function isOwnPayment(payment: Payment): boolean {
@@ -41,7 +45,11 @@ export function PaymentStatusView({ query, billingProgress, backKind }: PaymentS
     if (stage === 'pending' && !isOwnPayment(payment)) {
       return (
         <>
-          <Banner tone="warning" icon="clock-outline" message="This candidate’s money is not confirmed yet." />
+          <Banner
+            tone="warning"
+            icon="clock-outline"
+            message="This candidate’s money is not confirmed yet."
+          />
           <PaymentDetails payment={payment} />
         </>
       );
@@ -49,13 +57,20 @@ export function PaymentStatusView({ query, billingProgress, backKind }: PaymentS
     return (
       <>
         <StageHeading stage={stage} />
-        {stage === 'pending' ? <PaymentInstructions payment={payment} /> : <PaymentDetails payment={payment} />}
+        {stage === 'pending' ? (
+          <PaymentInstructions payment={payment} />
+        ) : (
+          <PaymentDetails payment={payment} />
+        )}
       </>
     );
   }
 
   return (
-    <Screen header={<ScreenHeader title="Payment" backKind={backKind} />} footer={query.data && renderFooter(query.data)}>
+    <Screen
+      header={<ScreenHeader title="Payment" backKind={backKind} />}
+      footer={query.data && renderFooter(query.data)}
+    >
       <QueryBody query={query}>{renderContent}</QueryBody>
     </Screen>
   );

@@ -14,12 +14,21 @@ export function ReceiptActions({ payment }: { payment: Schemas['PaymentView'] })
   const { sharing } = useServices();
   const { primaryColor } = useBranding();
   const shareReceipt = useApiMutation(
-    () => sharing.sharePdf({ baseName: `Receipt ${payment.reference}`, html: buildReceiptHtml(payment, primaryColor) }),
+    () =>
+      sharing.sharePdf({
+        baseName: `Receipt ${payment.reference}`,
+        html: buildReceiptHtml(payment, primaryColor),
+      }),
     { isReadOnly: true },
   );
   return (
     <EqualRow>
-      <Button label="Share receipt" variant="secondary" isBusy={shareReceipt.isPending} onPress={shareReceipt.mutate} />
+      <Button
+        label="Share receipt"
+        variant="secondary"
+        isBusy={shareReceipt.isPending}
+        onPress={shareReceipt.mutate}
+      />
       <Button label="Done" onPress={navigation.goBack} />
     </EqualRow>
   );

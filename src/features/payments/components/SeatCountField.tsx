@@ -4,7 +4,10 @@ import { Column, FilterChips, TextField } from '@/components';
 import { formatNumber } from '@/utils/text';
 
 const MAX_SEAT_COUNT = 100_000;
-const PACKAGE_OPTIONS = ['10', '25', '50', '100', '250', '500'].map(size => ({ value: size, label: size }));
+const PACKAGE_OPTIONS = ['10', '25', '50', '100', '250', '500'].map(size => ({
+  value: size,
+  label: size,
+}));
 
 /** Returns null for text that is not a number of seats that can be ordered. */
 export function parseSeatCount(text: string): number | null {
@@ -26,7 +29,11 @@ export function SeatCountField({ text, onChange }: SeatCountFieldProps): ReactEl
         inputMode="numeric"
         selectTextOnFocus
         value={text}
-        error={parseSeatCount(text) ? undefined : `Enter a number from 1 to ${formatNumber(MAX_SEAT_COUNT)}`}
+        error={
+          parseSeatCount(text)
+            ? undefined
+            : `Enter a number from 1 to ${formatNumber(MAX_SEAT_COUNT)}`
+        }
         onChangeText={onChange}
       />
       <FilterChips options={PACKAGE_OPTIONS} value={text} onChange={onChange} />

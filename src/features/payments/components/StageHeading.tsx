@@ -10,8 +10,15 @@ import type { PaymentStage } from '../paymentStage';
 
 const ICON_SIZE = 72;
 
-const HEADINGS: Record<PaymentStage, { icon?: IconName; tone: Tone; title: string; message: string }> = {
-  processing: { tone: 'brand', title: 'Processing your payment', message: 'This takes a few seconds.' },
+const HEADINGS: Record<
+  PaymentStage,
+  { icon?: IconName; tone: Tone; title: string; message: string }
+> = {
+  processing: {
+    tone: 'brand',
+    title: 'Processing your payment',
+    message: 'This takes a few seconds.',
+  },
   hanging: {
     icon: 'timer-sand',
     tone: 'warning',
@@ -24,14 +31,24 @@ const HEADINGS: Record<PaymentStage, { icon?: IconName; tone: Tone; title: strin
     title: 'Waiting for your payment',
     message: 'This screen updates when the money is confirmed. You can leave: we also email you.',
   },
-  succeeded: { icon: 'check', tone: 'success', title: 'Payment received', message: 'The receipt stays under Payments in the menu.' },
+  succeeded: {
+    icon: 'check',
+    tone: 'success',
+    title: 'Payment received',
+    message: 'The receipt stays under Payments in the menu.',
+  },
   failed: {
     icon: 'close',
     tone: 'danger',
     title: 'Payment not completed',
     message: 'It was declined or cancelled, and nothing was charged.',
   },
-  refunded: { icon: 'cash-refund', tone: 'accent', title: 'Payment refunded', message: 'The whole amount goes back to the payer.' },
+  refunded: {
+    icon: 'cash-refund',
+    tone: 'accent',
+    title: 'Payment refunded',
+    message: 'The whole amount goes back to the payer.',
+  },
   closed: {
     icon: 'calendar-remove-outline',
     tone: 'muted',

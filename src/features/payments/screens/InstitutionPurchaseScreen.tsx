@@ -2,9 +2,9 @@ import { parseISO } from 'date-fns';
 import { type ReactElement, useState } from 'react';
 
 import { Card, DetailRow } from '@/components';
-import { describeAllowance } from '@/components/money/subscriptionLabels';
 import { ProductHeading } from '@/components/money/ProductHeading';
 import { TotalRow } from '@/components/money/TotalRow';
+import { describeAllowance } from '@/components/money/subscriptionLabels';
 import { usePurchaseCheckout } from '@/hooks/api/usePayments';
 import { useRouteParams } from '@/hooks/useRouteParams';
 import { formatDate } from '@/utils/dates';
@@ -18,7 +18,9 @@ const DEFAULT_SEAT_COUNT = 50;
 
 export function InstitutionPurchaseScreen(): ReactElement {
   const { subscriptionId, missingSeatCount } = useRouteParams<'InstitutionPurchase'>();
-  const [seatCountText, setSeatCountText] = useState(String(missingSeatCount || DEFAULT_SEAT_COUNT));
+  const [seatCountText, setSeatCountText] = useState(
+    String(missingSeatCount || DEFAULT_SEAT_COUNT),
+  );
   const seatCount = parseSeatCount(seatCountText);
   const query = usePurchaseCheckout(subscriptionId, seatCount ?? DEFAULT_SEAT_COUNT);
   const isPriced = seatCount !== null && !query.isPlaceholderData;
@@ -45,7 +47,10 @@ export function InstitutionPurchaseScreen(): ReactElement {
               </>
             ) : (
               <>
-                <DetailRow label="Price per seat" value={formatMoney(offer.wholesaleCost, offer.currency)} />
+                <DetailRow
+                  label="Price per seat"
+                  value={formatMoney(offer.wholesaleCost, offer.currency)}
+                />
                 <DetailRow label="Seats expire" value="Never" />
               </>
             )}

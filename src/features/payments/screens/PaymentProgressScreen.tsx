@@ -22,5 +22,11 @@ export function PaymentProgressScreen(): ReactElement {
   }, [collectPayment, isIdle, payment]);
 
   const activeProgress = hasTimedOut ? 'hanging' : 'processing';
-  return <PaymentStatusView query={query} billingProgress={isIdle || isPending ? activeProgress : 'idle'} backKind="close" />;
+  return (
+    <PaymentStatusView
+      query={query}
+      billingProgress={isIdle || isPending ? activeProgress : 'idle'}
+      backKind="close"
+    />
+  );
 }

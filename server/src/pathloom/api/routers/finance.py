@@ -1,10 +1,10 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Depends
-from fastapi.responses import PlainTextResponse
 
 from pathloom.api.dependencies import CurrentTime, DbSession, PageQuery
 from pathloom.api.policies import Admin
+from pathloom.api.responses import CsvResponse
 from pathloom.core.pagination import Page
 from pathloom.domain.finance import earnings, entries
 from pathloom.domain.finance.schemas import Earnings, FinanceSummary, LedgerEntryView, LedgerPeriod
@@ -12,10 +12,6 @@ from pathloom.domain.finance.schemas import Earnings, FinanceSummary, LedgerEntr
 router = APIRouter()
 
 PeriodQuery = Annotated[LedgerPeriod, Depends()]
-
-
-class CsvResponse(PlainTextResponse):
-    media_type = "text/csv"
 
 
 @router.get("/finance/summary")

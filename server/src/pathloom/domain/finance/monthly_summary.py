@@ -57,16 +57,20 @@ def _build_summary(
 ) -> MonthlySummary:
     wholesale_income = monthly["wholesale"] - monthly["refunded_wholesale"]
     fee_income = monthly["fee"] - monthly["refunded_fee"]
+    platform_income = wholesale_income + fee_income
+    paid_out = monthly["refunded"] + monthly["withdrawal_paid"]
+    owed_change = _calculate_owed(monthly)
     return MonthlySummary(
         currency=Currency.model_validate(currency),
         received=monthly["received"],
         refunded=monthly["refunded"],
         withdrawn=monthly["withdrawal_paid"],
-        paid_out=monthly["refunded"] + monthly["withdrawal_paid"],
+        paid_out=paid_out,
         wholesale_income=wholesale_income,
         fee_income=fee_income,
-        platform_income=wholesale_income + fee_income,
-        owed_change=_calculate_owed(monthly),
+        platform_income=platform_income,
+        owed_change=owed_change,
+        difference=monthly["received"] - paid_out - platform_income - owed_change,
         owed_at_month_end=_calculate_owed(cumulative),
         held_for_return=cumulative["unapplied"] - cumulative["returned"],
     )

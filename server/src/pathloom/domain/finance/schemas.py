@@ -92,6 +92,8 @@ class MonthlySummary(Schema):
     platform_income: int
     owed_change: int
     """The change in balances and pending withdrawals."""
+    difference: int
+    """By how much the two sides differ. Anything but 0 is a fault."""
     owed_at_month_end: int
     held_for_return: int
     """Money that funded no payment and was not yet sent back. It is in no other figure."""

@@ -21,7 +21,12 @@ from pathloom.domain.payments.orders import (
     find_open_payment,
 )
 from pathloom.domain.payments.queries import get_payment
-from pathloom.domain.payments.schemas import PaymentDetail, AttemptCheckout, PaymentOption, PurchaseCheckout
+from pathloom.domain.payments.schemas import (
+    AttemptCheckout,
+    PaymentDetail,
+    PaymentOption,
+    PurchaseCheckout,
+)
 from pathloom.domain.subscriptions.models import Subscription
 from pathloom.domain.subscriptions.offers import build_subscription_view, get_offer
 
