@@ -2,30 +2,19 @@ import { type ReactElement, useState } from 'react';
 
 import { Button, EmptyState, QueryBody, Screen, ScreenHeader, SelectField } from '@/components';
 import { useCurrencySettings } from '@/hooks/api/useOperatorFinance';
-import type { Statement } from '@/hooks/api/useStatements';
-import { useServices } from '@/hooks/useRuntime';
-import { useToast } from '@/hooks/useToast';
+import { usePickDocument } from '@/hooks/usePickDocument';
+import type { UploadFile } from '@/types/files';
 
 import { StatementReview } from '../components/StatementReview';
 
 export function StatementImportScreen(): ReactElement {
-  const { pickers } = useServices();
-  const toast = useToast();
   const currencies = useCurrencySettings();
   const [currency, setCurrency] = useState<string>();
-  const [statement, setStatement] = useState<Statement | null>(null);
+  const [file, setFile] = useState<UploadFile | null>(null);
+  const pickFile = usePickDocument('csv', setFile);
 
-  async function pickStatement(): Promise<void> {
-    const file = await pickers
-      .pickDocument('csv')
-      .catch(() => toast.showError('This file could not be opened.'));
-    if (file && currency) {
-      setStatement({ file, currency });
-    }
-  }
-
-  if (statement) {
-    return <StatementReview statement={statement} onChangeFile={() => setStatement(null)} />;
+  if (file && currency) {
+    return <StatementReview statement={{ file, currency }} onChangeFile={() => setFile(null)} />;
   }
   return (
     <Screen
@@ -35,7 +24,7 @@ export function StatementImportScreen(): ReactElement {
           label="Choose a CSV file"
           icon="file-upload-outline"
           isDisabled={!currency}
-          onPress={pickStatement}
+          onPress={pickFile}
         />
       }
     >
