@@ -17,7 +17,7 @@ class ConnectionStatus(StrEnum):
 
 
 class Connection(IdMixin, TenantMixin, Base):
-    """The one row of a mentor and a candidate. Every write that concerns the pair locks it."""
+    """The one row of a mentor and a candidate. Their sessions and messages refer to it."""
 
     __tablename__ = "connections"
     __table_args__ = (UniqueConstraint("mentor_id", "candidate_id"),)
@@ -26,3 +26,11 @@ class Connection(IdMixin, TenantMixin, Base):
     candidate_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id"), index=True)
     status: Mapped[ConnectionStatus]
     status_changed_at: Mapped[datetime]
+
+    @property
+    def participant_ids(self) -> tuple[UUID, UUID]:
+        return self.mentor_id, self.candidate_id
+
+    def set_status(self, status: ConnectionStatus, current_time: datetime) -> None:
+        self.status = status
+        self.status_changed_at = current_time

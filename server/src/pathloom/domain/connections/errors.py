@@ -1,0 +1,5 @@
+from pathloom.core.errors import ConflictError
+
+
+class ConnectionBlockedError(ConflictError):
+    code = "connection_blocked"

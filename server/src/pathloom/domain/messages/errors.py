@@ -1,0 +1,5 @@
+from pathloom.core.errors import ConflictError
+
+
+class ConversationClosedError(ConflictError):
+    code = "conversation_closed"

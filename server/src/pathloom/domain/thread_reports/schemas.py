@@ -1,0 +1,20 @@
+from datetime import datetime
+from uuid import UUID
+
+from pathloom.core.schemas import OptionalLongText, Schema
+from pathloom.domain.connections.schemas import Participant
+from pathloom.domain.thread_reports.models import ThreadReportStatus
+
+
+class NewThreadReport(Schema):
+    reason: OptionalLongText = ""
+
+
+class ThreadReportDetail(Schema):
+    id: UUID
+    mentor: Participant
+    candidate: Participant
+    reporter_id: UUID
+    reason: str
+    status: ThreadReportStatus
+    created_at: datetime
