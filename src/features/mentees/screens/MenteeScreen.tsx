@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+
+import { hasErrorCode } from '@/api/errors';
+import { Button, DetailSkeleton, IconButton, QueryFallback, Screen, ScreenHeader, ScrollBody } from '@/components';
+import { useEndConnection, useMentorConnection } from '@/hooks/api/useMentorConnections';
+import { useRouteParams } from '@/hooks/useRouteParams';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
+import { getFirstName } from '@/utils/text';
+
+import { MenteeOverview } from '../components/MenteeOverview';
+
+export function MenteeScreen(): ReactElement {
+  const { connectionId } = useRouteParams<'Mentee'>();
+  const navigation = useStackNavigation();
+  const query = useMentorConnection(connectionId);
+  const endConnection = useEndConnection(navigation.goBack);
+
+  if (!query.data || hasErrorCode(query.error, 'not_found')) {
+    return (
+      <Screen header={<ScreenHeader title="Candidate" />}>
+        <ScrollBody>
+          <QueryFallback query={query} skeleton={<DetailSkeleton />} />
+        </ScrollBody>
+      </Screen>
+    );
+  }
+  const { fullName } = query.data.candidate;
+  return (
+    <Screen
+      header={<ScreenHeader title="Candidate" actions={<IconButton icon="account-remove-outline" label="End connection" onPress={() => endConnection(connectionId, fullName)} />} />}
+      footer={<Button label={`Message ${getFirstName(fullName)}`} icon="message-text-outline" onPress={() => navigation.navigate('Conversation', { connectionId })} />}
+    >
+      <MenteeOverview connection={query.data} />
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { useQueryClient } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { DetailSkeleton, HeroStats, QueryView, QuickActions, Screen, ScrollBody, TabHeader } from '@/components';
+import { InstitutionStatusBanner } from '@/components/institution/InstitutionStatusBanner';
+import { useMentorDashboard } from '@/hooks/api/useMentors';
+import { useOpenTab } from '@/hooks/useOpenTab';
+import { useIdentity } from '@/hooks/useSession';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
+import { formatNumber, getFirstName } from '@/utils/text';
+
+import { MentorAgenda } from '../components/MentorAgenda';
+import { MentorSetupCard } from '../components/MentorSetupCard';
+
+const SHORTCUTS = [
+  { screen: 'MentorAvailability', label: 'My hours', icon: 'calendar-clock-outline', tone: 'brand' },
+  { screen: 'MentorProfile', label: 'My profile', icon: 'card-account-details-outline', tone: 'accent' },
+  { screen: 'Support', label: 'Support', icon: 'lifebuoy', tone: 'muted' },
+] as const;
+
+export function MentorHomeScreen(): ReactElement {
+  const navigation = useStackNavigation();
+  const openTab = useOpenTab();
+  const queryClient = useQueryClient();
+  const { user } = useIdentity();
+  const query = useMentorDashboard();
+  const dashboard = query.data;
+  return (
+    <Screen
+      header={
+        <TabHeader title={`Hi, ${getFirstName(user.fullName)}`}>
+          <HeroStats
+            stats={[
+              { label: 'Candidates', value: formatFigure(dashboard?.menteeCount), onPress: () => openTab('Candidates') },
+              { label: 'Requests', value: formatFigure(dashboard?.requestCount), onPress: () => navigation.navigate('MentorSessionList', { view: 'requested' }) },
+              { label: 'Unread', value: formatFigure(dashboard?.unreadMessageCount), onPress: () => openTab('Messages') },
+            ]}
+          />
+        </TabHeader>
+      }
+    >
+      <ScrollBody onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+        <InstitutionStatusBanner />
+        <QueryView query={query} skeleton={<DetailSkeleton />}>
+          {() => (
+            <>
+              <MentorSetupCard />
+              <QuickActions actions={SHORTCUTS.map(({ screen, ...action }) => ({ ...action, onPress: () => navigation.navigate(screen) }))} />
+              <MentorAgenda />
+            </>
+          )}
+        </QueryView>
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+function formatFigure(count: number | undefined): string {
+  return count === undefined ? '–' : formatNumber(count);
+}

@@ -1,0 +1,37 @@
+import type { Schemas } from '@/api/types';
+
+import { type Mutation, useApiMutation } from './useApiMutation';
+import { type PagedQuery, type Query, useApiPages, useApiQuery } from './useApiQuery';
+
+export type Conversation = Schemas['Conversation'];
+export type ThreadMessage = Schemas['ThreadMessage'];
+
+// A thread opens and closes with its requests and its connection, which raise notifications.
+const liveEvents = ['message.created', 'notification.created'] as const;
+
+export function useConversations(): PagedQuery<Conversation> {
+  return useApiPages('/conversations', { liveEvents });
+}
+
+export function useConversation(connectionId: string): Query<Conversation> {
+  return useApiQuery('/conversations/{connection_id}', { path: { connection_id: connectionId }, liveEvents });
+}
+
+export function useConversationMessages(connectionId: string): PagedQuery<ThreadMessage> {
+  return useApiPages('/conversations/{connection_id}/messages', { path: { connection_id: connectionId }, liveEvents: ['message.created'] });
+}
+
+/** Takes the position of the last message shown. A failure only leaves the messages unread. */
+export function useMarkConversationRead(connectionId: string): Mutation<number> {
+  return useApiMutation(
+    (api, position) => api.post('/conversations/{connection_id}/read', { path: { connection_id: connectionId }, body: { position } }),
+    { hasInlineError: true },
+  );
+}
+
+export function useReportConversation(connectionId: string): Mutation<string> {
+  return useApiMutation(
+    (api, reason) => api.post('/conversations/{connection_id}/report', { path: { connection_id: connectionId }, body: { reason } }),
+    { successMessage: 'Reported. An administrator will review it.' },
+  );
+}
