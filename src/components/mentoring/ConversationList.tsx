@@ -25,7 +25,13 @@ export function ConversationList({ header }: { header?: ReactNode }): ReactEleme
       header={header}
       getKey={conversation => conversation.connectionId}
       renderRow={conversation => <ConversationRow conversation={conversation} />}
-      empty={<EmptyState icon="message-text-outline" title="No conversations yet" message="A conversation opens here as soon as a session is requested or a mentor is assigned." />}
+      empty={
+        <EmptyState
+          icon="message-text-outline"
+          title="No conversations yet"
+          message="A conversation opens here as soon as a session is requested or a mentor is assigned."
+        />
+      }
     />
   );
 }
@@ -41,15 +47,24 @@ function ConversationRow({ conversation }: { conversation: Conversation }): Reac
         <Avatar name={partner.fullName} size={44} />
         <Column isFilling gap="xs">
           <Row gap="sm">
-            <Text variant="subtitle" numberOfLines={1} style={layout.fill}>{partner.fullName}</Text>
+            <Text variant="subtitle" numberOfLines={1} style={layout.fill}>
+              {partner.fullName}
+            </Text>
             {lastMessage && (
               <Text variant="small" color={isUnread ? 'brand' : 'muted'}>
-                {isSameDay(lastMessage.sentAt, clock.getCurrentTime()) ? formatTime(lastMessage.sentAt) : formatDay(lastMessage.sentAt)}
+                {isSameDay(lastMessage.sentAt, clock.getCurrentTime())
+                  ? formatTime(lastMessage.sentAt)
+                  : formatDay(lastMessage.sentAt)}
               </Text>
             )}
           </Row>
           <Row gap="sm">
-            <Text variant={isUnread ? 'label' : 'caption'} color={isUnread ? 'text' : 'muted'} numberOfLines={1} style={layout.fill}>
+            <Text
+              variant={isUnread ? 'label' : 'caption'}
+              color={isUnread ? 'text' : 'muted'}
+              numberOfLines={1}
+              style={layout.fill}
+            >
               {formatPreview(conversation)}
             </Text>
             {isUnread && <Badge label={`${unreadCount} new`} tone="brand" />}

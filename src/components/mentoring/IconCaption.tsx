@@ -17,7 +17,9 @@ export function IconCaption({ icon, text, color = 'muted' }: IconCaptionProps): 
   return (
     <Row gap="xs" align="flex-start">
       <Icon name={icon} size={15} color={color} />
-      <Text variant="small" color={color} style={layout.shrink}>{text}</Text>
+      <Text variant="small" color={color} style={layout.shrink}>
+        {text}
+      </Text>
     </Row>
   );
 }

@@ -30,11 +30,24 @@ export function NoteForm<Data>(props: NoteFormProps<Data>): ReactElement {
   return (
     <Screen
       header={<ScreenHeader title={title} backKind="close" />}
-      footer={<Button label={submitLabel} variant={isDestructive ? 'danger' : 'primary'} isBusy={mutation.isPending} onPress={() => mutation.mutate(note, { onSuccess: () => leaveScreen() })} />}
+      footer={
+        <Button
+          label={submitLabel}
+          variant={isDestructive ? 'danger' : 'primary'}
+          isBusy={mutation.isPending}
+          onPress={() => mutation.mutate(note, { onSuccess: () => leaveScreen() })}
+        />
+      }
     >
       <ScrollBody>
         {children}
-        <TextField {...fieldProps} multiline maxLength={MAX_LONG_TEXT_LENGTH} value={note} onChangeText={setNote} />
+        <TextField
+          {...fieldProps}
+          multiline
+          maxLength={MAX_LONG_TEXT_LENGTH}
+          value={note}
+          onChangeText={setNote}
+        />
       </ScrollBody>
     </Screen>
   );

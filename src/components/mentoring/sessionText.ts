@@ -1,6 +1,12 @@
 import type { Role, Schemas } from '@/api/types';
 import type { MentorSession } from '@/hooks/api/useMentorSessions';
-import { formatInstant, formatTime, formatTimeZone, getDeviceTimeZone, type Instant } from '@/utils/dates';
+import {
+  formatInstant,
+  formatTime,
+  formatTimeZone,
+  getDeviceTimeZone,
+  type Instant,
+} from '@/utils/dates';
 
 import type { BadgeProps } from '../common/Badge';
 
@@ -12,7 +18,7 @@ export const SESSION_BADGES: Record<MentorSession['state'], BadgeProps> = {
   done: { label: 'Done', tone: 'brand' },
 };
 
-export function getPartner(session: MentorSession, role: Role | null): Schemas['Participant'] {
+export function getPartner(session: MentorSession, role: Role | null): Schemas['MentoringParticipant'] {
   return role === 'mentor' ? session.candidate : session.mentor;
 }
 

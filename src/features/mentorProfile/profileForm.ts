@@ -21,7 +21,11 @@ export const profileSchema = object({
     .required()
     .min(1, 'Choose at least one')
     .max(MAX_INTEREST_COUNT, `Choose at most ${MAX_INTEREST_COUNT}`),
-  menteeLimit: string().defined().test('range', `Enter a number from 1 to ${MAX_MENTEE_LIMIT}`, text => isWithinLimit(Number(text), MAX_MENTEE_LIMIT)),
+  menteeLimit: string()
+    .defined()
+    .test('range', `Enter a number from 1 to ${MAX_MENTEE_LIMIT}`, text =>
+      isWithinLimit(Number(text), MAX_MENTEE_LIMIT),
+    ),
   sessionLengthMin: number().required(),
   location: createTextSchema('Enter a place or a meeting link', MAX_LOCATION_LENGTH),
 });
@@ -41,11 +45,18 @@ export function createProfileValues(profile: MentorProfile | null | undefined): 
 }
 
 export function createProfileRequest(values: ProfileValues): Schemas['MentorProfileFields'] {
-  return { ...values, languages: parseLanguages(values.languages), menteeLimit: Number(values.menteeLimit) };
+  return {
+    ...values,
+    languages: parseLanguages(values.languages),
+    menteeLimit: Number(values.menteeLimit),
+  };
 }
 
 function parseLanguages(text: string): string[] {
-  return text.split(',').map(language => language.trim()).filter(Boolean);
+  return text
+    .split(',')
+    .map(language => language.trim())
+    .filter(Boolean);
 }
 
 function isWithinLimit(count: number, limit: number): boolean {

@@ -11,7 +11,10 @@ test('a window joins every window that it touches', () => {
 });
 
 test('the same hours on another weekday stay separate', () => {
-  expect(mergeWindow([createWindow(1, 9, 11)], createWindow(0, 9, 11))).toEqual([createWindow(0, 9, 11), createWindow(1, 9, 11)]);
+  expect(mergeWindow([createWindow(1, 9, 11)], createWindow(0, 9, 11))).toEqual([
+    createWindow(0, 9, 11),
+    createWindow(1, 9, 11),
+  ]);
 });
 
 test('an end at midnight closes the day', () => {

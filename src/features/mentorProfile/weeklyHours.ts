@@ -24,17 +24,28 @@ export function readEndMinute(time: Date): number {
 }
 
 export function formatWeekday(weekday: number, style: 'long' | 'short' = 'long'): string {
-  return formatInstant(createWallClockTime(0, weekday), { weekday: style, timeZone: WALL_CLOCK_ZONE });
+  return formatInstant(createWallClockTime(0, weekday), {
+    weekday: style,
+    timeZone: WALL_CLOCK_ZONE,
+  });
 }
 
 export function formatWindow({ startMinute, endMinute }: AvailabilityWindow): string {
-  return [startMinute, endMinute].map(minute => formatTime(createWallClockTime(minute), WALL_CLOCK_ZONE)).join(' – ');
+  return [startMinute, endMinute]
+    .map(minute => formatTime(createWallClockTime(minute), WALL_CLOCK_ZONE))
+    .join(' – ');
 }
 
 /** Adds `addedWindow`, joined with the windows of its weekday that it touches. */
-export function mergeWindow(windows: readonly AvailabilityWindow[], addedWindow: AvailabilityWindow): AvailabilityWindow[] {
+export function mergeWindow(
+  windows: readonly AvailabilityWindow[],
+  addedWindow: AvailabilityWindow,
+): AvailabilityWindow[] {
   const joinedWindows = [...windows, addedWindow].filter(
-    ({ weekday, startMinute, endMinute }) => weekday === addedWindow.weekday && startMinute <= addedWindow.endMinute && addedWindow.startMinute <= endMinute,
+    ({ weekday, startMinute, endMinute }) =>
+      weekday === addedWindow.weekday &&
+      startMinute <= addedWindow.endMinute &&
+      addedWindow.startMinute <= endMinute,
   );
   const mergedWindow = {
     weekday: addedWindow.weekday,

@@ -6,15 +6,27 @@ export interface DirectoryEntry {
 }
 
 /** Lists each mentor once: the candidate's own, then the suggestions, then the rest. */
-export function buildDirectoryEntries(mentors: MentorListing[], suggestions: MentorListing[]): DirectoryEntry[] {
+export function buildDirectoryEntries(
+  mentors: MentorListing[],
+  suggestions: MentorListing[],
+): DirectoryEntry[] {
   const others = mentors.filter(mentor => !suggestions.some(({ id }) => id === mentor.id));
   return [
-    ...createEntries('Your mentors', others.filter(mentor => mentor.isConnected)),
+    ...createEntries(
+      'Your mentors',
+      others.filter(mentor => mentor.isConnected),
+    ),
     ...createEntries('Suggested for you', suggestions),
-    ...createEntries('More mentors', others.filter(mentor => !mentor.isConnected)),
+    ...createEntries(
+      'More mentors',
+      others.filter(mentor => !mentor.isConnected),
+    ),
   ];
 }
 
-function createEntries(section: DirectoryEntry['section'], mentors: MentorListing[]): DirectoryEntry[] {
+function createEntries(
+  section: DirectoryEntry['section'],
+  mentors: MentorListing[],
+): DirectoryEntry[] {
   return mentors.map(mentor => ({ mentor, section }));
 }

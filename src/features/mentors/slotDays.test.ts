@@ -7,7 +7,10 @@ function createLocalTime(day: number, hour: number): string {
 test('slots are split at midnight on the phone', () => {
   const [evening, night] = [createLocalTime(1, 23), createLocalTime(2, 0)];
 
-  expect(groupSlotsByDay([evening, night]).map(day => day.startTimes)).toEqual([[evening], [night]]);
+  expect(groupSlotsByDay([evening, night]).map(day => day.startTimes)).toEqual([
+    [evening],
+    [night],
+  ]);
 });
 
 test('a day without slots stays between its neighbors', () => {

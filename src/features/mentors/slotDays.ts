@@ -13,7 +13,9 @@ export function groupSlotsByDay(startTimes: readonly string[]): SlotDay[] {
   if (!start || !end) {
     return [];
   }
-  const timesByDay = new Map<number, string[]>(eachDayOfInterval({ start, end }).map(day => [day.getTime(), []]));
+  const timesByDay = new Map<number, string[]>(
+    eachDayOfInterval({ start, end }).map(day => [day.getTime(), []]),
+  );
   for (const startTime of startTimes) {
     timesByDay.get(startOfDay(startTime).getTime())?.push(startTime);
   }

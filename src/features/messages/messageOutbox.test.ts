@@ -38,7 +38,9 @@ test('another member on the same phone sends nothing of the first', async () => 
 
 test('a retry after a lost response repeats the idempotency key', async () => {
   const outbox = await createOutboxWith(['one']);
-  const sendMessage = jest.fn<Promise<void>, [OutgoingMessage]>().mockRejectedValueOnce(new NetworkError('timeout'));
+  const sendMessage = jest
+    .fn<Promise<void>, [OutgoingMessage]>()
+    .mockRejectedValueOnce(new NetworkError('timeout'));
 
   await outbox.flushMessages(sendMessage);
   await outbox.flushMessages(sendMessage);
@@ -47,18 +49,25 @@ test('a retry after a lost response repeats the idempotency key', async () => {
   expect(keys).toEqual([keys[0], keys[0]]);
 });
 
-test.each(['rate_limited', 'unauthenticated'] as const)('%s keeps the messages in order', async code => {
-  const outbox = await createOutboxWith(['one', 'two']);
+test.each(['rate_limited', 'unauthenticated'] as const)(
+  '%s keeps the messages in order',
+  async code => {
+    const outbox = await createOutboxWith(['one', 'two']);
 
-  await outbox.flushMessages(jest.fn().mockRejectedValueOnce(createApiError(code)));
+    await outbox.flushMessages(jest.fn().mockRejectedValueOnce(createApiError(code)));
 
-  expect(await flushAndListBodies(outbox)).toEqual(['one', 'two']);
-});
+    expect(await flushAndListBodies(outbox)).toEqual(['one', 'two']);
+  },
+);
 
 test('a refused message stays with its reason while later ones are sent', async () => {
   const outbox = await createOutboxWith(['refused', 'accepted']);
 
-  await outbox.flushMessages(jest.fn().mockRejectedValueOnce(createApiError('conversation_closed')));
+  await outbox.flushMessages(
+    jest.fn().mockRejectedValueOnce(createApiError('conversation_closed')),
+  );
 
-  expect(outbox.store.getState().messages).toMatchObject([{ body: 'refused', refusal: 'This conversation is closed.' }]);
+  expect(outbox.store.getState().messages).toMatchObject([
+    { body: 'refused', refusal: 'This conversation is closed.' },
+  ]);
 });

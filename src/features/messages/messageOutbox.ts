@@ -34,7 +34,9 @@ export function createMessageOutbox(storage: KeyValueStorage, membershipId: stri
   );
   const hydration = store.persist.rehydrate();
 
-  async function updateMessages(update: (messages: OutgoingMessage[]) => OutgoingMessage[]): Promise<void> {
+  async function updateMessages(
+    update: (messages: OutgoingMessage[]) => OutgoingMessage[],
+  ): Promise<void> {
     await hydration;
     await store.setState(({ messages }) => ({ messages: update(messages) }));
   }
@@ -44,7 +46,9 @@ export function createMessageOutbox(storage: KeyValueStorage, membershipId: stri
   }
 
   function setRefusal(key: string, refusal: string | null): Promise<void> {
-    return updateMessages(messages => messages.map(message => (message.idempotencyKey === key ? { ...message, refusal } : message)));
+    return updateMessages(messages =>
+      messages.map(message => (message.idempotencyKey === key ? { ...message, refusal } : message)),
+    );
   }
 
   function findNextMessage(): OutgoingMessage | undefined {
@@ -54,7 +58,10 @@ export function createMessageOutbox(storage: KeyValueStorage, membershipId: stri
   return {
     store,
     addMessage: (connectionId, body) =>
-      updateMessages(messages => [...messages, { idempotencyKey: createIdempotencyKey(), connectionId, body, refusal: null }]),
+      updateMessages(messages => [
+        ...messages,
+        { idempotencyKey: createIdempotencyKey(), connectionId, body, refusal: null },
+      ]),
     retryMessage: key => setRefusal(key, null),
     removeMessage,
     async flushMessages(sendMessage) {
@@ -79,5 +86,8 @@ export function isPending(message: OutgoingMessage): boolean {
 }
 
 function isRefusal(error: unknown): boolean {
-  return error instanceof ApiError && !hasErrorCode(error, 'rate_limited', 'unauthenticated', 'mfa_required');
+  return (
+    error instanceof ApiError &&
+    !hasErrorCode(error, 'rate_limited', 'unauthenticated', 'mfa_required')
+  );
 }

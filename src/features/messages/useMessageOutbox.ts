@@ -14,7 +14,8 @@ export function useMessageOutbox(): MessageOutbox {
     throw new Error('useMessageOutbox was called without a membership');
   }
   const outboxes = outboxesByRuntime.get(runtime) ?? new Map<string, MessageOutbox>();
-  const outbox = outboxes.get(membershipId) ?? createMessageOutbox(runtime.services.storage, membershipId);
+  const outbox =
+    outboxes.get(membershipId) ?? createMessageOutbox(runtime.services.storage, membershipId);
   outboxesByRuntime.set(runtime, outboxes.set(membershipId, outbox));
   return outbox;
 }

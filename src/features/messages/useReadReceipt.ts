@@ -13,7 +13,9 @@ export function useReadReceipt(connectionId: string, messages: ThreadMessage[] =
   const isOnline = useIsOnline();
   const isScreenFocused = useIsFocused();
   const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
-  const position = messages.find(message => message.senderId !== membershipId && !message.readAt)?.position;
+  const position = messages.find(
+    message => message.senderId !== membershipId && !message.readAt,
+  )?.position;
 
   useEffect(() => {
     if (position && isOnline && isScreenFocused && isAppActive) {

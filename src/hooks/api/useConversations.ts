@@ -14,24 +14,38 @@ export function useConversations(): PagedQuery<Conversation> {
 }
 
 export function useConversation(connectionId: string): Query<Conversation> {
-  return useApiQuery('/conversations/{connection_id}', { path: { connection_id: connectionId }, liveEvents });
+  return useApiQuery('/conversations/{connection_id}', {
+    path: { connection_id: connectionId },
+    liveEvents,
+  });
 }
 
 export function useConversationMessages(connectionId: string): PagedQuery<ThreadMessage> {
-  return useApiPages('/conversations/{connection_id}/messages', { path: { connection_id: connectionId }, liveEvents: ['message.created'] });
+  return useApiPages('/conversations/{connection_id}/messages', {
+    path: { connection_id: connectionId },
+    liveEvents: ['message.created'],
+  });
 }
 
 /** Takes the position of the last message shown. A failure only leaves the messages unread. */
 export function useMarkConversationRead(connectionId: string): Mutation<number> {
   return useApiMutation(
-    (api, position) => api.post('/conversations/{connection_id}/read', { path: { connection_id: connectionId }, body: { position } }),
+    (api, position) =>
+      api.post('/conversations/{connection_id}/read', {
+        path: { connection_id: connectionId },
+        body: { position },
+      }),
     { hasInlineError: true },
   );
 }
 
 export function useReportConversation(connectionId: string): Mutation<string> {
   return useApiMutation(
-    (api, reason) => api.post('/conversations/{connection_id}/report', { path: { connection_id: connectionId }, body: { reason } }),
+    (api, reason) =>
+      api.post('/conversations/{connection_id}/report', {
+        path: { connection_id: connectionId },
+        body: { reason },
+      }),
     { successMessage: 'Reported. An administrator will review it.' },
   );
 }

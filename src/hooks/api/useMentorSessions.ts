@@ -23,28 +23,47 @@ export function useMentorSession(sessionId: string | undefined): Query<MentorSes
 }
 
 /** With `rescheduledSessionId`, the request replaces that session. */
-export function useRequestSession(mentorId: string, rescheduledSessionId: string | undefined): Mutation<Schemas['MentorSessionProposal'], MentorSession> {
+export function useRequestSession(
+  mentorId: string,
+  rescheduledSessionId: string | undefined,
+): Mutation<Schemas['MentorSessionProposal'], MentorSession> {
   return useApiMutation(
     (api, proposal) =>
       rescheduledSessionId
-        ? api.post('/mentor-sessions/{session_id}/reschedule', { path: { session_id: rescheduledSessionId }, body: proposal })
+        ? api.post('/mentor-sessions/{session_id}/reschedule', {
+            path: { session_id: rescheduledSessionId },
+            body: proposal,
+          })
         : api.post('/mentor-sessions', { body: { ...proposal, mentorId } }),
     { successMessage: 'Request sent', hasInlineError: true },
   );
 }
 
 export function useAcceptSession(sessionId: string): Mutation<void, MentorSession> {
-  return useApiMutation(api => api.post('/mentor-sessions/{session_id}/accept', { path: { session_id: sessionId } }), { successMessage: 'Session confirmed' });
+  return useApiMutation(
+    api => api.post('/mentor-sessions/{session_id}/accept', { path: { session_id: sessionId } }),
+    { successMessage: 'Session confirmed' },
+  );
 }
 
 export function useCancelSession(sessionId: string): Mutation<void, MentorSession> {
-  return useApiMutation(api => api.post('/mentor-sessions/{session_id}/cancel', { path: { session_id: sessionId } }), { successMessage: 'Session cancelled' });
+  return useApiMutation(
+    api => api.post('/mentor-sessions/{session_id}/cancel', { path: { session_id: sessionId } }),
+    { successMessage: 'Session cancelled' },
+  );
 }
 
 /** Takes the mentor's note. */
-export function useCloseSession(sessionId: string, action: 'decline' | 'complete'): Mutation<string, MentorSession> {
+export function useCloseSession(
+  sessionId: string,
+  action: 'decline' | 'complete',
+): Mutation<string, MentorSession> {
   return useApiMutation(
-    (api, note) => api.post(`/mentor-sessions/{session_id}/${action}`, { path: { session_id: sessionId }, body: { note } }),
+    (api, note) =>
+      api.post(`/mentor-sessions/{session_id}/${action}`, {
+        path: { session_id: sessionId },
+        body: { note },
+      }),
     { successMessage: action === 'decline' ? 'Request declined' : 'Session marked done' },
   );
 }

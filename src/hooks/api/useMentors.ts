@@ -10,7 +10,11 @@ export type MentorLoad = Schemas['MentorLoad'];
 export type MentorProfile = Schemas['OwnMentorProfile'];
 
 export function useMentors(search: string): PagedQuery<MentorListing> {
-  return useApiPages('/mentors', { query: { search }, keepsPreviousData: true, liveEvents: ['notification.created'] });
+  return useApiPages('/mentors', {
+    query: { search },
+    keepsPreviousData: true,
+    liveEvents: ['notification.created'],
+  });
 }
 
 export function useMentor(mentorId: string): Query<MentorListing> {
@@ -38,15 +42,21 @@ export function useMentorProfile(): Query<MentorProfile | null> {
 }
 
 export function useSaveMentorProfile(): Mutation<Schemas['MentorProfileFields']> {
-  return useApiMutation((api, body) => api.put('/mentor-profile', { body }), { successMessage: 'Profile saved' });
+  return useApiMutation((api, body) => api.put('/mentor-profile', { body }), {
+    successMessage: 'Profile saved',
+  });
 }
 
 export function useSaveMentorAvailability(): Mutation<Schemas['MentorAvailability']> {
-  return useApiMutation((api, body) => api.put('/mentor-profile/availability', { body }), { successMessage: 'Availability saved' });
+  return useApiMutation((api, body) => api.put('/mentor-profile/availability', { body }), {
+    successMessage: 'Availability saved',
+  });
 }
 
 export function useMentorDashboard(): Query<Schemas['MentorDashboard']> {
-  return useApiQuery('/mentor-dashboard', { liveEvents: ['notification.created', 'message.created'] });
+  return useApiQuery('/mentor-dashboard', {
+    liveEvents: ['notification.created', 'message.created'],
+  });
 }
 
 export function useMentorLoads(search: string): PagedQuery<MentorLoad> {

@@ -18,9 +18,15 @@ export function useReportedMessages(reportId: string): PagedQuery<Schemas['Threa
 }
 
 export function useUpholdReport(reportId: string): Mutation {
-  return useApiMutation(api => api.post('/thread-reports/{report_id}/uphold', { path: { report_id: reportId } }), { successMessage: 'Contact stays blocked' });
+  return useApiMutation(
+    api => api.post('/thread-reports/{report_id}/uphold', { path: { report_id: reportId } }),
+    { successMessage: 'Contact stays blocked' },
+  );
 }
 
 export function useRestoreConnection(reportId: string): Mutation {
-  return useApiMutation(api => api.post('/thread-reports/{report_id}/restore', { path: { report_id: reportId } }), { successMessage: 'Contact restored' });
+  return useApiMutation(
+    api => api.post('/thread-reports/{report_id}/restore', { path: { report_id: reportId } }),
+    { successMessage: 'Contact restored' },
+  );
 }

@@ -34,11 +34,17 @@ async def test_editing_the_profile_keeps_the_availability(mentor_client):
 
     await mentor_client.put("/mentor-profile", json=edited_profile)
 
-    assert read_json(await mentor_client.get("/mentor-profile")) == edited_profile | TUESDAY_MORNINGS
+    assert (
+        read_json(await mentor_client.get("/mentor-profile")) == edited_profile | TUESDAY_MORNINGS
+    )
 
 
-async def test_slots_follow_the_daylight_saving_of_the_mentor(mentor, mentor_client, candidate_client):
-    await put_availability(mentor_client, timeZone="America/New_York", windows=[build_window(6, 13, 13.5)])
+async def test_slots_follow_the_daylight_saving_of_the_mentor(
+    mentor, mentor_client, candidate_client
+):
+    await put_availability(
+        mentor_client, timeZone="America/New_York", windows=[build_window(6, 13, 13.5)]
+    )
 
     start_times = await list_start_times(candidate_client, mentor, "Africa/Nairobi")
 

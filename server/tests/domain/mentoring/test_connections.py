@@ -14,7 +14,9 @@ from tests.domain.mentoring.support import (
 )
 
 
-async def test_mentor_reads_results_only_while_connected(mentor_client, candidate_client, create_result, requested_session):
+async def test_mentor_reads_results_only_while_connected(
+    mentor_client, candidate_client, create_result, requested_session
+):
     result_path = f"/attempts/{(await create_result(social=5)).id}/result"
     assert (await mentor_client.get(result_path)).status_code == 404
 
@@ -38,7 +40,9 @@ async def test_ending_a_connection_cancels_its_requests_and_sessions(
     assert [session["state"] for session in sessions] == ["cancelled", "cancelled"]
 
 
-async def test_ending_wins_a_race_with_acceptance(candidate_client, mentor_client, requested_session):
+async def test_ending_wins_a_race_with_acceptance(
+    candidate_client, mentor_client, requested_session
+):
     await asyncio.gather(
         post_action(mentor_client, requested_session, "accept"),
         candidate_client.post(f"/connections/{requested_session['connectionId']}/end"),
@@ -54,19 +58,25 @@ async def test_outsiders_cannot_end_a_connection(second_client, sign_in_elsewher
 
 
 async def test_connection_shows_its_next_session(mentor_client, accepted_session):
-    connection = read_json(await mentor_client.get(f"/connections/{accepted_session['connectionId']}"))
+    connection = read_json(
+        await mentor_client.get(f"/connections/{accepted_session['connectionId']}")
+    )
 
     assert connection["nextSessionAt"] == accepted_session["startsAt"]
 
 
 @pytest.mark.usefixtures("connection_id")
-async def test_assignment_skips_connected_candidates(admin_client, mentor, candidate, second_candidate):
+async def test_assignment_skips_connected_candidates(
+    admin_client, mentor, candidate, second_candidate
+):
     response = await post_assignment(admin_client, mentor, candidate, second_candidate)
 
     assert read_json(response) == {"connectedCount": 1}
 
 
-async def test_assignment_above_the_limit_connects_nobody(admin_client, mentor_client, mentor, candidate, second_candidate):
+async def test_assignment_above_the_limit_connects_nobody(
+    admin_client, mentor_client, mentor, candidate, second_candidate
+):
     await save_profile(mentor_client, menteeLimit=1)
 
     response = await post_assignment(admin_client, mentor, candidate, second_candidate)

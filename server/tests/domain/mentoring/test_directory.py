@@ -8,8 +8,12 @@ async def list_suggested_names(client):
 
 
 @pytest.mark.parametrize("search", ["darko", "laboratory", "twi", "investigative"])
-async def test_search_covers_name_headline_language_and_interest(candidate_client, mentor, create_mentor, search):
-    await create_mentor("Abena Owusu", headline="Architect", languages=["Ga"], interestAreas=["artistic"])
+async def test_search_covers_name_headline_language_and_interest(
+    candidate_client, mentor, create_mentor, search
+):
+    await create_mentor(
+        "Abena Owusu", headline="Architect", languages=["Ga"], interestAreas=["artistic"]
+    )
 
     [listing] = await list_items(candidate_client, "/mentors", search=search)
 
@@ -36,14 +40,20 @@ async def test_mentors_of_another_institution_are_not_listed(sign_in_elsewhere):
     assert await list_suggested_names(client) == []
 
 
-async def test_suggestions_rank_shared_interests_then_capacity(candidate_client, create_mentor, create_result):
+async def test_suggestions_rank_shared_interests_then_capacity(
+    candidate_client, create_mentor, create_result
+):
     await create_result(investigative=5, artistic=4, social=3)
     await create_mentor("None shared", interestAreas=["realistic"], menteeLimit=50)
     await create_mentor("One shared, limit 2", interestAreas=["social"], menteeLimit=2)
     await create_mentor("One shared, limit 9", interestAreas=["artistic"], menteeLimit=9)
     await create_mentor("Two shared", interestAreas=["social", "artistic"], menteeLimit=1)
 
-    assert await list_suggested_names(candidate_client) == ["Two shared", "One shared, limit 9", "One shared, limit 2"]
+    assert await list_suggested_names(candidate_client) == [
+        "Two shared",
+        "One shared, limit 9",
+        "One shared, limit 2",
+    ]
 
 
 @pytest.mark.usefixtures("mentor")
@@ -66,8 +76,12 @@ async def test_flat_profile_shares_no_interests(candidate_client, create_result)
     assert suggestion["sharedInterests"] == []
 
 
-async def test_full_mentor_is_not_suggested(candidate_client, admin_client, create_mentor, second_candidate):
-    await post_assignment(admin_client, await create_mentor("Full", menteeLimit=1), second_candidate)
+async def test_full_mentor_is_not_suggested(
+    candidate_client, admin_client, create_mentor, second_candidate
+):
+    await post_assignment(
+        admin_client, await create_mentor("Full", menteeLimit=1), second_candidate
+    )
     await create_mentor("Free", menteeLimit=1)
 
     assert await list_suggested_names(candidate_client) == ["Free"]

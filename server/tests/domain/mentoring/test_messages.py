@@ -5,7 +5,13 @@ from sqlalchemy import func, select
 from pathloom.core.events import MemberEvent
 from pathloom.domain.messages.service import MAX_MESSAGES_PER_MINUTE
 from pathloom.domain.notifications.models import Notification
-from tests.domain.mentoring.support import list_items, post_action, post_message, read_error, read_json
+from tests.domain.mentoring.support import (
+    list_items,
+    post_action,
+    post_message,
+    read_error,
+    read_json,
+)
 
 
 async def list_bodies(client, connection_id, **params):
@@ -19,7 +25,9 @@ async def test_open_request_allows_messages(candidate_client, mentor_client, req
     assert await list_bodies(mentor_client, requested_session["connectionId"]) == ["A <b>& Co"]
 
 
-async def test_declining_the_only_request_closes_the_thread(candidate_client, mentor_client, requested_session):
+async def test_declining_the_only_request_closes_the_thread(
+    candidate_client, mentor_client, requested_session
+):
     await post_action(mentor_client, requested_session, "decline")
 
     response = await post_message(candidate_client, requested_session["connectionId"])
@@ -28,13 +36,17 @@ async def test_declining_the_only_request_closes_the_thread(candidate_client, me
 
 
 async def test_message_sent_twice_at_once_arrives_once(candidate_client, connection_id):
-    responses = await asyncio.gather(*(post_message(candidate_client, connection_id) for _ in range(2)))
+    responses = await asyncio.gather(
+        *(post_message(candidate_client, connection_id) for _ in range(2))
+    )
 
     assert read_json(responses[0]) == read_json(responses[1])
     assert await list_bodies(candidate_client, connection_id) == ["Hello"]
 
 
-async def test_simultaneous_messages_get_distinct_positions(candidate_client, mentor_client, connection_id):
+async def test_simultaneous_messages_get_distinct_positions(
+    candidate_client, mentor_client, connection_id
+):
     responses = await asyncio.gather(
         post_message(candidate_client, connection_id), post_message(mentor_client, connection_id)
     )
@@ -42,7 +54,9 @@ async def test_simultaneous_messages_get_distinct_positions(candidate_client, me
     assert sorted(read_json(response)["position"] for response in responses) == [1, 2]
 
 
-async def test_retry_of_a_stored_message_succeeds_after_the_thread_closes(candidate_client, mentor_client, connection_id):
+async def test_retry_of_a_stored_message_succeeds_after_the_thread_closes(
+    candidate_client, mentor_client, connection_id
+):
     message = read_json(await post_message(candidate_client, connection_id))
     await mentor_client.post(f"/connections/{connection_id}/end")
 
@@ -52,14 +66,20 @@ async def test_retry_of_a_stored_message_succeeds_after_the_thread_closes(candid
 async def test_new_message_does_not_shift_the_next_page(candidate_client, connection_id):
     for body in "123":
         await post_message(candidate_client, connection_id, body)
-    first_page = read_json(await candidate_client.get(f"/conversations/{connection_id}/messages?limit=2"))
+    first_page = read_json(
+        await candidate_client.get(f"/conversations/{connection_id}/messages?limit=2")
+    )
 
     await post_message(candidate_client, connection_id, "4")
 
-    assert await list_bodies(candidate_client, connection_id, cursor=first_page["nextCursor"]) == ["1"]
+    assert await list_bodies(candidate_client, connection_id, cursor=first_page["nextCursor"]) == [
+        "1"
+    ]
 
 
-async def test_messages_after_the_read_position_stay_unread(candidate_client, mentor_client, connection_id):
+async def test_messages_after_the_read_position_stay_unread(
+    candidate_client, mentor_client, connection_id
+):
     for body in "123":
         await post_message(candidate_client, connection_id, body)
 
@@ -78,10 +98,14 @@ async def test_own_message_is_not_unread(candidate_client, connection_id):
     assert (conversation["lastMessage"]["body"], conversation["unreadCount"]) == ("Hello", 0)
 
 
-async def test_live_event_reaches_only_the_pair(candidate_client, connection_id, mentor, candidate, adapters):
+async def test_live_event_reaches_only_the_pair(
+    candidate_client, connection_id, mentor, candidate, adapters
+):
     await post_message(candidate_client, connection_id)
 
-    assert adapters.event_publisher.events[-1] == MemberEvent("message.created", (mentor.id, candidate.id))
+    assert adapters.event_publisher.events[-1] == MemberEvent(
+        "message.created", (mentor.id, candidate.id)
+    )
 
 
 async def test_consecutive_messages_notify_once(candidate_client, connection_id, begin_transaction):

@@ -27,7 +27,12 @@ async def test_request_does_not_reveal_the_meeting_link(requested_session):
 
 @pytest.mark.parametrize(
     "starts_at",
-    ["2027-03-02T11:45:00Z", "2027-03-03T10:00:00Z", "2027-02-23T10:00:00Z", "2027-06-01T10:00:00Z"],
+    [
+        "2027-03-02T11:45:00Z",
+        "2027-03-03T10:00:00Z",
+        "2027-02-23T10:00:00Z",
+        "2027-06-01T10:00:00Z",
+    ],
     ids=["ends after the window", "other weekday", "past", "beyond the horizon"],
 )
 async def test_request_outside_the_availability_is_refused(candidate_client, mentor, starts_at):
@@ -38,19 +43,28 @@ async def test_request_outside_the_availability_is_refused(candidate_client, men
 
 @pytest.mark.usefixtures("accepted_session")
 async def test_request_that_overlaps_an_accepted_session_is_refused(second_client, mentor):
-    assert read_error(await post_request(second_client, mentor, "10:15")) == (409, "slot_unavailable")
+    assert read_error(await post_request(second_client, mentor, "10:15")) == (
+        409,
+        "slot_unavailable",
+    )
 
 
-async def test_candidate_cannot_request_two_mentors_for_one_time(candidate_client, mentor, create_mentor):
+async def test_candidate_cannot_request_two_mentors_for_one_time(
+    candidate_client, mentor, create_mentor
+):
     mentors = [mentor, await create_mentor("Abena Owusu")]
 
-    responses = await asyncio.gather(*(post_request(candidate_client, member) for member in mentors))
+    responses = await asyncio.gather(
+        *(post_request(candidate_client, member) for member in mentors)
+    )
 
     assert sorted(response.status_code for response in responses) == [201, 409]
 
 
 @pytest.mark.usefixtures("connection_id")
-async def test_full_mentor_takes_requests_only_from_mentees(mentor, mentor_client, candidate_client, second_client):
+async def test_full_mentor_takes_requests_only_from_mentees(
+    mentor, mentor_client, candidate_client, second_client
+):
     await save_profile(mentor_client, menteeLimit=1)
 
     assert read_error(await post_request(second_client, mentor)) == (409, "mentor_full")
@@ -73,18 +87,25 @@ async def test_requests_are_limited_per_day(candidate_client, mentor):
         session = read_json(await post_request(candidate_client, mentor))
         await post_action(candidate_client, session, "cancel")
 
-    assert read_error(await post_request(candidate_client, mentor)) == (429, "session_request_limit")
+    assert read_error(await post_request(candidate_client, mentor)) == (
+        429,
+        "session_request_limit",
+    )
 
 
 async def test_rescheduling_replaces_the_session_with_a_request(candidate_client, accepted_session):
-    await post_action(candidate_client, accepted_session, "reschedule", startsAt="2027-03-09T10:00:00Z")
+    await post_action(
+        candidate_client, accepted_session, "reschedule", startsAt="2027-03-09T10:00:00Z"
+    )
 
     [session] = await list_items(candidate_client, "/mentor-sessions", view="upcoming")
     assert (session["state"], session["startsAt"]) == ("requested", "2027-03-09T10:00:00Z")
 
 
 async def test_refused_rescheduling_keeps_the_session(candidate_client, accepted_session):
-    response = await post_action(candidate_client, accepted_session, "reschedule", startsAt="2027-03-03T10:00:00Z")
+    response = await post_action(
+        candidate_client, accepted_session, "reschedule", startsAt="2027-03-03T10:00:00Z"
+    )
 
     assert read_error(response) == (409, "slot_unavailable")
     assert await get_state(candidate_client, accepted_session) == "accepted"

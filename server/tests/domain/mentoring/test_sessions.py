@@ -17,11 +17,15 @@ from tests.domain.mentoring.support import (
 
 
 async def accept_concurrently(client, *sessions):
-    responses = await asyncio.gather(*(post_action(client, session, "accept") for session in sessions))
+    responses = await asyncio.gather(
+        *(post_action(client, session, "accept") for session in sessions)
+    )
     return sorted(response.json().get("code", "accepted") for response in responses)
 
 
-async def test_overlapping_request_cannot_be_accepted(mentor, mentor_client, second_client, requested_session):
+async def test_overlapping_request_cannot_be_accepted(
+    mentor, mentor_client, second_client, requested_session
+):
     overlapping_request = read_json(await post_request(second_client, mentor, "10:15"))
     await post_action(mentor_client, requested_session, "accept")
 
@@ -34,10 +38,15 @@ async def test_overlapping_request_cannot_be_accepted(mentor, mentor_client, sec
 async def test_adjacent_request_can_be_accepted(mentor, mentor_client, second_client):
     adjacent_request = read_json(await post_request(second_client, mentor, "10:30"))
 
-    assert read_json(await post_action(mentor_client, adjacent_request, "accept"))["state"] == "accepted"
+    assert (
+        read_json(await post_action(mentor_client, adjacent_request, "accept"))["state"]
+        == "accepted"
+    )
 
 
-async def test_one_of_two_racing_overlapping_acceptances_wins(mentor, mentor_client, second_client, requested_session):
+async def test_one_of_two_racing_overlapping_acceptances_wins(
+    mentor, mentor_client, second_client, requested_session
+):
     overlapping_request = read_json(await post_request(second_client, mentor, "10:15"))
 
     outcomes = await accept_concurrently(mentor_client, requested_session, overlapping_request)
@@ -45,7 +54,9 @@ async def test_one_of_two_racing_overlapping_acceptances_wins(mentor, mentor_cli
     assert outcomes == ["accepted", "session_overlap"]
 
 
-async def test_racing_acceptances_respect_the_mentee_limit(mentor, mentor_client, second_client, requested_session):
+async def test_racing_acceptances_respect_the_mentee_limit(
+    mentor, mentor_client, second_client, requested_session
+):
     await save_profile(mentor_client, menteeLimit=1)
     later_request = read_json(await post_request(second_client, mentor, "11:00"))
 
@@ -54,7 +65,9 @@ async def test_racing_acceptances_respect_the_mentee_limit(mentor, mentor_client
     assert outcomes == ["accepted", "mentor_full"]
 
 
-async def test_cancellation_wins_a_race_with_acceptance(mentor_client, candidate_client, requested_session):
+async def test_cancellation_wins_a_race_with_acceptance(
+    mentor_client, candidate_client, requested_session
+):
     await asyncio.gather(
         post_action(candidate_client, requested_session, "cancel"),
         post_action(mentor_client, requested_session, "accept"),
@@ -64,7 +77,9 @@ async def test_cancellation_wins_a_race_with_acceptance(mentor_client, candidate
 
 
 @pytest.mark.usefixtures("requested_session")
-async def test_database_refuses_overlapping_accepted_sessions(mentor, second_client, begin_transaction):
+async def test_database_refuses_overlapping_accepted_sessions(
+    mentor, second_client, begin_transaction
+):
     await post_request(second_client, mentor, "10:15")
 
     with pytest.raises(IntegrityError, match="ex_mentor_sessions_accepted_overlap"):
@@ -87,7 +102,9 @@ async def test_request_whose_time_has_passed_is_declined(mentor_client, requeste
     assert await get_state(mentor_client, requested_session) == "declined"
 
 
-async def test_candidate_reads_why_a_request_was_declined(mentor_client, candidate_client, requested_session):
+async def test_candidate_reads_why_a_request_was_declined(
+    mentor_client, candidate_client, requested_session
+):
     await post_action(mentor_client, requested_session, "decline", note="Try next week")
 
     [session] = await list_items(candidate_client, "/mentor-sessions", view="past")
@@ -100,7 +117,9 @@ async def test_session_cannot_be_done_before_it_starts(mentor_client, accepted_s
     assert read_error(response) == (409, "session_state_changed")
 
 
-async def test_done_session_counts_in_the_load_of_the_mentor(mentor_client, admin_client, accepted_session, create_mentor, clock):
+async def test_done_session_counts_in_the_load_of_the_mentor(
+    mentor_client, admin_client, accepted_session, create_mentor, clock
+):
     await create_mentor("Abena Owusu")
     clock.advance_time(days=2)
 

@@ -24,7 +24,9 @@ async def report_path(candidate_client, mentor_client, admin_client, connection_
     return f"/thread-reports/{report['id']}"
 
 
-async def test_report_ends_the_connection_and_its_sessions(candidate_client, mentor_client, accepted_session):
+async def test_report_ends_the_connection_and_its_sessions(
+    candidate_client, mentor_client, accepted_session
+):
     await post_report(candidate_client, accepted_session["connectionId"])
 
     assert await list_items(mentor_client, "/connections") == []
@@ -39,12 +41,20 @@ async def test_report_is_mailed_to_the_admins(admin, deliver_mails):
 
 
 @pytest.mark.usefixtures("report_path")
-async def test_reported_pair_has_no_way_to_reconnect(candidate_client, mentor_client, admin_client, mentor, candidate, connection_id):
+async def test_reported_pair_has_no_way_to_reconnect(
+    candidate_client, mentor_client, admin_client, mentor, candidate, connection_id
+):
     await mentor_client.post(f"/connections/{connection_id}/end")
 
-    assert read_error(await post_message(mentor_client, connection_id)) == (409, "conversation_closed")
+    assert read_error(await post_message(mentor_client, connection_id)) == (
+        409,
+        "conversation_closed",
+    )
     assert read_error(await post_request(candidate_client, mentor)) == (409, "connection_blocked")
-    assert read_error(await post_assignment(admin_client, mentor, candidate)) == (409, "connection_blocked")
+    assert read_error(await post_assignment(admin_client, mentor, candidate)) == (
+        409,
+        "connection_blocked",
+    )
 
 
 async def test_admin_reads_a_thread_only_until_it_is_restored(admin_client, report_path):
@@ -62,7 +72,9 @@ async def test_restoring_reconnects_the_pair(admin_client, report_path, connecti
     assert [row["id"] for row in await list_items(admin_client, "/connections")] == [connection_id]
 
 
-async def test_restoring_does_not_connect_a_pair_that_had_only_a_request(admin_client, mentor_client, requested_session):
+async def test_restoring_does_not_connect_a_pair_that_had_only_a_request(
+    admin_client, mentor_client, requested_session
+):
     await post_report(mentor_client, requested_session["connectionId"])
     [report] = await list_items(admin_client, "/thread-reports")
 
@@ -71,7 +83,9 @@ async def test_restoring_does_not_connect_a_pair_that_had_only_a_request(admin_c
     assert await list_items(admin_client, "/connections") == []
 
 
-async def test_upheld_report_keeps_the_pair_blocked(admin_client, mentor_client, report_path, connection_id):
+async def test_upheld_report_keeps_the_pair_blocked(
+    admin_client, mentor_client, report_path, connection_id
+):
     await admin_client.post(f"{report_path}/uphold")
 
     assert read_json(await admin_client.get(report_path))["status"] == "upheld"
@@ -79,14 +93,18 @@ async def test_upheld_report_keeps_the_pair_blocked(admin_client, mentor_client,
 
 
 @pytest.mark.usefixtures("report_path")
-async def test_each_participant_files_one_report(admin_client, candidate_client, mentor_client, connection_id):
+async def test_each_participant_files_one_report(
+    admin_client, candidate_client, mentor_client, connection_id
+):
     await post_report(candidate_client, connection_id)
     await post_report(mentor_client, connection_id)
 
     assert len(await list_items(admin_client, "/thread-reports")) == 2
 
 
-async def test_reported_mentor_cannot_restore_as_an_admin(factory, institution, sign_in, mentor, report_path):
+async def test_reported_mentor_cannot_restore_as_an_admin(
+    factory, institution, sign_in, mentor, report_path
+):
     user = User(id=mentor.user_id, email=mentor.email, full_name=mentor.full_name)
     client = await sign_in(await factory.create_member(institution, "admin", user=user))
 

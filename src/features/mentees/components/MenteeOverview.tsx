@@ -22,17 +22,43 @@ export function MenteeOverview({ connection }: { connection: MentorConnection })
       header={
         <>
           <Card>
-            <PersonHeading fullName={fullName} caption={`Connected since ${formatDate(connection.connectedAt)}`} />
+            <PersonHeading
+              fullName={fullName}
+              caption={`Connected since ${formatDate(connection.connectedAt)}`}
+            />
           </Card>
           <ListCard>
-            <ListRow title="Action plan" subtitle="Follow their steps and add your own" leading={<IconCircle icon="format-list-checks" tone="success" />} onPress={() => navigation.navigate('ActionPlan', { candidateId })} />
-            <ListRow title="Saved careers" subtitle="What they are considering" leading={<IconCircle icon="bookmark-outline" tone="accent" />} onPress={() => navigation.navigate('SavedCareers', { candidateId })} />
-            <ListRow title="Sessions and notes" subtitle={describeSessionHistory(connection)} leading={<IconCircle icon="calendar-month-outline" />} onPress={() => navigation.navigate('MentorSessionList', { connectionId: connection.id })} />
+            <ListRow
+              title="Action plan"
+              subtitle="Follow their steps and add your own"
+              leading={<IconCircle icon="format-list-checks" tone="success" />}
+              onPress={() => navigation.navigate('ActionPlan', { candidateId })}
+            />
+            <ListRow
+              title="Saved careers"
+              subtitle="What they are considering"
+              leading={<IconCircle icon="bookmark-outline" tone="accent" />}
+              onPress={() => navigation.navigate('SavedCareers', { candidateId })}
+            />
+            <ListRow
+              title="Sessions and notes"
+              subtitle={describeSessionHistory(connection)}
+              leading={<IconCircle icon="calendar-month-outline" />}
+              onPress={() =>
+                navigation.navigate('MentorSessionList', { connectionId: connection.id })
+              }
+            />
           </ListCard>
           <Section title="Results" />
         </>
       }
-      empty={<EmptyState icon="chart-box-outline" title="No results yet." message="Results appear here as soon as this candidate finishes an assessment." />}
+      empty={
+        <EmptyState
+          icon="chart-box-outline"
+          title="No results yet."
+          message="Results appear here as soon as this candidate finishes an assessment."
+        />
+      }
     />
   );
 }

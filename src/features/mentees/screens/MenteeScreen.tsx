@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { hasErrorCode } from '@/api/errors';
-import { Button, DetailSkeleton, IconButton, QueryFallback, Screen, ScreenHeader, ScrollBody } from '@/components';
+import { getAccessibleData } from '@/hooks/api/getAccessibleData';
+import {
+  Button,
+  DetailSkeleton,
+  IconButton,
+  QueryFallback,
+  Screen,
+  ScreenHeader,
+  ScrollBody,
+} from '@/components';
 import { useEndConnection, useMentorConnection } from '@/hooks/api/useMentorConnections';
 import { useRouteParams } from '@/hooks/useRouteParams';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
@@ -13,9 +21,10 @@ export function MenteeScreen(): ReactElement {
   const { connectionId } = useRouteParams<'Mentee'>();
   const navigation = useStackNavigation();
   const query = useMentorConnection(connectionId);
+  const connection = getAccessibleData(query);
   const endConnection = useEndConnection(navigation.goBack);
 
-  if (!query.data || hasErrorCode(query.error, 'not_found')) {
+  if (!connection) {
     return (
       <Screen header={<ScreenHeader title="Candidate" />}>
         <ScrollBody>
@@ -24,13 +33,30 @@ export function MenteeScreen(): ReactElement {
       </Screen>
     );
   }
-  const { fullName } = query.data.candidate;
+  const { fullName } = connection.candidate;
   return (
     <Screen
-      header={<ScreenHeader title="Candidate" actions={<IconButton icon="account-remove-outline" label="End connection" onPress={() => endConnection(connectionId, fullName)} />} />}
-      footer={<Button label={`Message ${getFirstName(fullName)}`} icon="message-text-outline" onPress={() => navigation.navigate('Conversation', { connectionId })} />}
+      header={
+        <ScreenHeader
+          title="Candidate"
+          actions={
+            <IconButton
+              icon="account-remove-outline"
+              label="End connection"
+              onPress={() => endConnection(connectionId, fullName)}
+            />
+          }
+        />
+      }
+      footer={
+        <Button
+          label={`Message ${getFirstName(fullName)}`}
+          icon="message-text-outline"
+          onPress={() => navigation.navigate('Conversation', { connectionId })}
+        />
+      }
     >
-      <MenteeOverview connection={query.data} />
+      <MenteeOverview connection={connection} />
     </Screen>
   );
 }

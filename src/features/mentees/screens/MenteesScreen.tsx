@@ -1,6 +1,14 @@
 import { type ReactElement, useState } from 'react';
 
-import { Avatar, EmptyState, ListRow, PagedList, Screen, SearchField, TabHeader } from '@/components';
+import {
+  Avatar,
+  EmptyState,
+  ListRow,
+  PagedList,
+  Screen,
+  SearchField,
+  TabHeader,
+} from '@/components';
 import { describeSessionHistory } from '@/components/mentoring/connectionText';
 import { useMentorConnections } from '@/hooks/api/useMentorConnections';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';

@@ -45,7 +45,12 @@ export function MentorLoadList({ header, isSelected, onPress }: MentorLoadListPr
         search ? (
           <EmptyState icon="magnify" title="No mentor matches" message="Try another name or job." />
         ) : (
-          <EmptyState icon="account-heart-outline" title="No mentors yet" message="Invite a member of staff as a mentor. They appear here once they accept." action={{ label: 'Invite a mentor', onPress: () => navigation.navigate('Staff') }} />
+          <EmptyState
+            icon="account-heart-outline"
+            title="No mentors yet"
+            message="Invite a member of staff as a mentor. They appear here once they accept."
+            action={{ label: 'Invite a mentor', onPress: () => navigation.navigate('Staff') }}
+          />
         )
       }
     />

@@ -19,11 +19,20 @@ export function ThreadReportList({ header }: { header: ReactNode }): ReactElemen
         <ListRow
           title={describeReportedPair(report)}
           subtitle={describeReporter(report)}
-          leading={<IconCircle icon="flag-outline" tone={report.status === 'open' ? 'danger' : 'muted'} />}
+          leading={
+            <IconCircle icon="flag-outline" tone={report.status === 'open' ? 'danger' : 'muted'} />
+          }
           onPress={() => navigation.navigate('ThreadReport', { reportId: report.id })}
         />
       )}
-      empty={<EmptyState icon="shield-check-outline" tone="success" title="Nothing reported" message="Conversations are private. You can read one only when a mentor or a candidate reports it." />}
+      empty={
+        <EmptyState
+          icon="shield-check-outline"
+          tone="success"
+          title="Nothing reported"
+          message="Conversations are private. You can read one only when a mentor or a candidate reports it."
+        />
+      }
     />
   );
 }

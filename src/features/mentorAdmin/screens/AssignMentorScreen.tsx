@@ -18,17 +18,36 @@ export function AssignMentorScreen(): ReactElement {
 
   function assignMentor(): void {
     if (mentor) {
-      assignment.mutate({ mentorId: mentor.id, candidateIds }, { onSuccess: () => navigation.goBack() });
+      assignment.mutate(
+        { mentorId: mentor.id, candidateIds },
+        { onSuccess: () => navigation.goBack() },
+      );
     }
   }
 
   return (
     <Screen
       header={<ScreenHeader title="Assign a mentor" backKind="close" />}
-      footer={<Button label={mentor ? `Assign ${getFirstName(mentor.fullName)} to ${candidateCountText}` : 'Choose a mentor'} isDisabled={!mentor} isBusy={assignment.isPending} onPress={assignMentor} />}
+      footer={
+        <Button
+          label={
+            mentor
+              ? `Assign ${getFirstName(mentor.fullName)} to ${candidateCountText}`
+              : 'Choose a mentor'
+          }
+          isDisabled={!mentor}
+          isBusy={assignment.isPending}
+          onPress={assignMentor}
+        />
+      }
     >
       <MentorLoadList
-        header={<Banner icon="eye-outline" message={`The mentor will see the results of ${candidateCountText} and can message them.`} />}
+        header={
+          <Banner
+            icon="eye-outline"
+            message={`The mentor will see the results of ${candidateCountText} and can message them.`}
+          />
+        }
         isSelected={({ id }) => id === mentor?.id}
         onPress={setMentor}
       />

@@ -1,10 +1,26 @@
 import { type ReactElement, useState } from 'react';
 
-import { Avatar, Banner, Button, Card, EmptyState, IconButton, ListRow, PagedList, Screen, ScreenHeader, Section } from '@/components';
+import {
+  Avatar,
+  Banner,
+  Button,
+  Card,
+  EmptyState,
+  IconButton,
+  ListRow,
+  PagedList,
+  Screen,
+  ScreenHeader,
+  Section,
+} from '@/components';
 import { CandidatesField } from '@/components/groups/CandidatesField';
 import { PersonHeading } from '@/components/mentoring/PersonHeading';
 import { describeSessionHistory } from '@/components/mentoring/connectionText';
-import { useAssignMentor, useEndConnection, useMentorConnections } from '@/hooks/api/useMentorConnections';
+import {
+  useAssignMentor,
+  useEndConnection,
+  useMentorConnections,
+} from '@/hooks/api/useMentorConnections';
 import { useMentorLoad } from '@/hooks/api/useMentors';
 import { useRouteParams } from '@/hooks/useRouteParams';
 import { formatCount } from '@/utils/text';
@@ -17,7 +33,10 @@ export function MentorLoadScreen(): ReactElement {
   const query = useMentorConnections({ mentorId });
   const endConnection = useEndConnection();
   return (
-    <Screen header={<ScreenHeader title="Mentor" />} footer={<AssignmentForm mentorId={mentorId} />}>
+    <Screen
+      header={<ScreenHeader title="Mentor" />}
+      footer={<AssignmentForm mentorId={mentorId} />}
+    >
       <PagedList
         query={query}
         items={query.data}
@@ -26,9 +45,18 @@ export function MentorLoadScreen(): ReactElement {
           load && (
             <>
               <Card>
-                <PersonHeading fullName={load.fullName} caption={load.headline ?? 'No profile yet'} />
+                <PersonHeading
+                  fullName={load.fullName}
+                  caption={load.headline ?? 'No profile yet'}
+                />
                 <MentorLoadBar load={load} />
-                {load.requestCount > 0 && <Banner tone="warning" icon="timer-sand" message={`${formatCount(load.requestCount, 'request')} waiting for an answer`} />}
+                {load.requestCount > 0 && (
+                  <Banner
+                    tone="warning"
+                    icon="timer-sand"
+                    message={`${formatCount(load.requestCount, 'request')} waiting for an answer`}
+                  />
+                )}
               </Card>
               <Section title="Candidates" />
             </>
@@ -41,11 +69,24 @@ export function MentorLoadScreen(): ReactElement {
               title={fullName}
               subtitle={describeSessionHistory(connection)}
               leading={<Avatar name={fullName} />}
-              accessory={<IconButton icon="account-remove-outline" label={`End connection with ${fullName}`} color="muted" onPress={() => endConnection(connection.id, fullName)} />}
+              accessory={
+                <IconButton
+                  icon="account-remove-outline"
+                  label={`End connection with ${fullName}`}
+                  color="muted"
+                  onPress={() => endConnection(connection.id, fullName)}
+                />
+              }
             />
           );
         }}
-        empty={<EmptyState icon="account-group-outline" title="No candidates yet" message="Add some below, or select candidates in a group and assign this mentor." />}
+        empty={
+          <EmptyState
+            icon="account-group-outline"
+            title="No candidates yet"
+            message="Add some below, or select candidates in a group and assign this mentor."
+          />
+        }
       />
     </Screen>
   );
@@ -58,7 +99,13 @@ function AssignmentForm({ mentorId }: { mentorId: string }): ReactElement {
     <>
       <CandidatesField label="Add candidates" value={candidateIds} onChange={setCandidateIds} />
       {candidateIds.length > 0 && (
-        <Button label={`Assign ${formatCount(candidateIds.length, 'candidate')}`} isBusy={assignment.isPending} onPress={() => assignment.mutate({ mentorId, candidateIds }, { onSuccess: () => setCandidateIds([]) })} />
+        <Button
+          label={`Assign ${formatCount(candidateIds.length, 'candidate')}`}
+          isBusy={assignment.isPending}
+          onPress={() =>
+            assignment.mutate({ mentorId, candidateIds }, { onSuccess: () => setCandidateIds([]) })
+          }
+        />
       )}
     </>
   );

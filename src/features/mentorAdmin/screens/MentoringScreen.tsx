@@ -26,7 +26,10 @@ export function MentoringScreen(): ReactElement {
   return (
     <Screen header={<ScreenHeader title="Mentoring" />}>
       {view === 'mentors' ? (
-        <MentorLoadList header={viewChips} onPress={mentor => navigation.navigate('MentorLoad', { mentorId: mentor.id })} />
+        <MentorLoadList
+          header={viewChips}
+          onPress={mentor => navigation.navigate('MentorLoad', { mentorId: mentor.id })}
+        />
       ) : (
         <ThreadReportList header={viewChips} />
       )}

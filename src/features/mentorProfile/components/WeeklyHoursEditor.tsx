@@ -5,7 +5,13 @@ import { Chip, IconButton, ListCard, Row, Section, Text } from '@/components';
 import { spacing } from '@/theme/tokens';
 
 import { WindowSheet } from './WindowSheet';
-import { type AvailabilityWindow, formatWeekday, formatWindow, mergeWindow, WEEKDAYS } from '../weeklyHours';
+import {
+  type AvailabilityWindow,
+  formatWeekday,
+  formatWindow,
+  mergeWindow,
+  WEEKDAYS,
+} from '../weeklyHours';
 
 const DEFAULT_HOURS = { startMinute: 14 * 60, endMinute: 17 * 60 };
 
@@ -15,7 +21,11 @@ interface WeeklyHoursEditorProps {
   onChange(windows: AvailabilityWindow[]): void;
 }
 
-export function WeeklyHoursEditor({ windows, sessionLengthMin, onChange }: WeeklyHoursEditorProps): ReactElement {
+export function WeeklyHoursEditor({
+  windows,
+  sessionLengthMin,
+  onChange,
+}: WeeklyHoursEditorProps): ReactElement {
   const [editedWindow, setEditedWindow] = useState<AvailabilityWindow | null>(null);
 
   function replaceEditedWindow(replacements: AvailabilityWindow[]): void {
@@ -31,17 +41,39 @@ export function WeeklyHoursEditor({ windows, sessionLengthMin, onChange }: Weekl
           const dayWindows = windows.filter(window => window.weekday === weekday);
           return (
             <Row key={weekday} gap="sm" style={styles.day}>
-              <Text variant="subtitle" style={styles.dayName}>{formatWeekday(weekday, 'short')}</Text>
+              <Text variant="subtitle" style={styles.dayName}>
+                {formatWeekday(weekday, 'short')}
+              </Text>
               <Row isFilling isWrapping style={styles.windows}>
-                {dayWindows.map(window => <Chip key={window.startMinute} label={formatWindow(window)} isSelected onPress={() => setEditedWindow(window)} />)}
+                {dayWindows.map(window => (
+                  <Chip
+                    key={window.startMinute}
+                    label={formatWindow(window)}
+                    isSelected
+                    onPress={() => setEditedWindow(window)}
+                  />
+                ))}
                 {dayWindows.length === 0 && <Text color="muted">Not available</Text>}
               </Row>
-              <IconButton icon="plus" label={`Add hours on ${formatWeekday(weekday)}`} color="brand" onPress={() => setEditedWindow({ weekday, ...DEFAULT_HOURS })} />
+              <IconButton
+                icon="plus"
+                label={`Add hours on ${formatWeekday(weekday)}`}
+                color="brand"
+                onPress={() => setEditedWindow({ weekday, ...DEFAULT_HOURS })}
+              />
             </Row>
           );
         })}
       </ListCard>
-      {editedWindow && <WindowSheet window={editedWindow} isNew={!windows.includes(editedWindow)} sessionLengthMin={sessionLengthMin} onSave={replaceEditedWindow} onClose={() => setEditedWindow(null)} />}
+      {editedWindow && (
+        <WindowSheet
+          window={editedWindow}
+          isNew={!windows.includes(editedWindow)}
+          sessionLengthMin={sessionLengthMin}
+          onSave={replaceEditedWindow}
+          onClose={() => setEditedWindow(null)}
+        />
+      )}
     </Section>
   );
 }

@@ -1,9 +1,17 @@
 import { type ReactElement, useState } from 'react';
 
 import { Banner, Button, Chip, DateField, EqualRow, Field, Row, Sheet } from '@/components';
-import { toggleItem } from '@/utils/selection';
+import { toggleId } from '@/utils/selection';
 
-import { type AvailabilityWindow, createWallClockTime, formatWeekday, readEndMinute, readStartMinute, WALL_CLOCK_ZONE, WEEKDAYS } from '../weeklyHours';
+import {
+  type AvailabilityWindow,
+  createWallClockTime,
+  formatWeekday,
+  readEndMinute,
+  readStartMinute,
+  WALL_CLOCK_ZONE,
+  WEEKDAYS,
+} from '../weeklyHours';
 
 interface WindowSheetProps {
   window: AvailabilityWindow;
@@ -14,7 +22,13 @@ interface WindowSheetProps {
   onClose(): void;
 }
 
-export function WindowSheet({ window, isNew, sessionLengthMin, onSave, onClose }: WindowSheetProps): ReactElement {
+export function WindowSheet({
+  window,
+  isNew,
+  sessionLengthMin,
+  onSave,
+  onClose,
+}: WindowSheetProps): ReactElement {
   const [startMinute, setStartMinute] = useState(window.startMinute);
   const [endMinute, setEndMinute] = useState(window.endMinute);
   const [weekdays, setWeekdays] = useState([window.weekday]);
@@ -22,20 +36,46 @@ export function WindowSheet({ window, isNew, sessionLengthMin, onSave, onClose }
   return (
     <Sheet title={isNew ? 'Add hours' : 'Edit hours'} onClose={onClose}>
       <EqualRow>
-        <DateField label="From" mode="time" timeZone={WALL_CLOCK_ZONE} value={createWallClockTime(startMinute)} onChange={time => setStartMinute(readStartMinute(time))} />
-        <DateField label="Until" mode="time" timeZone={WALL_CLOCK_ZONE} value={createWallClockTime(endMinute)} onChange={time => setEndMinute(readEndMinute(time))} />
+        <DateField
+          label="From"
+          mode="time"
+          timeZone={WALL_CLOCK_ZONE}
+          value={createWallClockTime(startMinute)}
+          onChange={time => setStartMinute(readStartMinute(time))}
+        />
+        <DateField
+          label="Until"
+          mode="time"
+          timeZone={WALL_CLOCK_ZONE}
+          value={createWallClockTime(endMinute)}
+          onChange={time => setEndMinute(readEndMinute(time))}
+        />
       </EqualRow>
-      {isTooShort && <Banner tone="danger" message={`End at least ${sessionLengthMin} minutes after the start, so that a session fits.`} />}
+      {isTooShort && (
+        <Banner
+          tone="danger"
+          message={`End at least ${sessionLengthMin} minutes after the start, so that a session fits.`}
+        />
+      )}
       <Field label="On these days">
         <Row gap="xs" isWrapping>
           {WEEKDAYS.map(weekday => (
-            <Chip key={weekday} label={formatWeekday(weekday, 'short')} isSelected={weekdays.includes(weekday)} onPress={() => setWeekdays(toggleItem(weekdays, weekday))} />
+            <Chip
+              key={weekday}
+              label={formatWeekday(weekday, 'short')}
+              isSelected={weekdays.includes(weekday)}
+              onPress={() => setWeekdays(toggleId(weekdays, weekday))}
+            />
           ))}
         </Row>
       </Field>
       <EqualRow>
         {!isNew && <Button label="Remove" variant="dangerOutline" onPress={() => onSave([])} />}
-        <Button label="Apply" isDisabled={isTooShort || weekdays.length === 0} onPress={() => onSave(weekdays.map(weekday => ({ weekday, startMinute, endMinute })))} />
+        <Button
+          label="Apply"
+          isDisabled={isTooShort || weekdays.length === 0}
+          onPress={() => onSave(weekdays.map(weekday => ({ weekday, startMinute, endMinute })))}
+        />
       </EqualRow>
     </Sheet>
   );

@@ -2,12 +2,16 @@ import { type ReactElement, useState } from 'react';
 
 import type { Schemas } from '@/api/types';
 import { Button, DetailSkeleton, EmptyState, QueryBody, Screen, ScreenHeader } from '@/components';
-import { TimeZoneField } from '@/components/institution/TimeZoneField';
-import { type MentorProfile, useMentorProfile, useSaveMentorAvailability } from '@/hooks/api/useMentors';
+import {
+  type MentorProfile,
+  useMentorProfile,
+  useSaveMentorAvailability,
+} from '@/hooks/api/useMentors';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 
 import { BlockedDatesEditor } from '../components/BlockedDatesEditor';
+import { TimeZoneField } from '../components/TimeZoneField';
 import { WeeklyHoursEditor } from '../components/WeeklyHoursEditor';
 
 export function MentorAvailabilityScreen(): ReactElement {
@@ -24,9 +28,19 @@ export function MentorAvailabilityScreen(): ReactElement {
     }
     return (
       <>
-        <TimeZoneField hint="Candidates see your hours in their own time zone." value={timeZone} onChange={value => updateDraft({ timeZone: value })} />
-        <WeeklyHoursEditor windows={windows} sessionLengthMin={profile.sessionLengthMin} onChange={value => updateDraft({ windows: value })} />
-        <BlockedDatesEditor dates={blockedDates} onChange={value => updateDraft({ blockedDates: value })} />
+        <TimeZoneField
+          value={timeZone}
+          onChange={value => updateDraft({ timeZone: value })}
+        />
+        <WeeklyHoursEditor
+          windows={windows}
+          sessionLengthMin={profile.sessionLengthMin}
+          onChange={value => updateDraft({ windows: value })}
+        />
+        <BlockedDatesEditor
+          dates={blockedDates}
+          onChange={value => updateDraft({ blockedDates: value })}
+        />
       </>
     );
   }
@@ -35,15 +49,31 @@ export function MentorAvailabilityScreen(): ReactElement {
   const missingProfile = query.isFetching ? (
     <DetailSkeleton />
   ) : (
-    <EmptyState icon="card-account-details-outline" title="Start with your profile" message="It sets the length of your sessions. Your hours come next." action={{ label: 'Create your profile', onPress: () => navigation.replace('MentorProfile') }} />
+    <EmptyState
+      icon="card-account-details-outline"
+      title="Start with your profile"
+      message="It sets the length of your sessions. Your hours come next."
+      action={{ label: 'Create your profile', onPress: () => navigation.replace('MentorProfile') }}
+    />
   );
 
   return (
     <Screen
       header={<ScreenHeader title="Availability" backKind="close" />}
-      footer={query.data && <Button label="Save availability" isDisabled={!draft} isBusy={save.isPending} onPress={() => draft && save.mutate(draft, { onSuccess: () => leaveScreen() })} />}
+      footer={
+        query.data && (
+          <Button
+            label="Save availability"
+            isDisabled={!draft}
+            isBusy={save.isPending}
+            onPress={() => draft && save.mutate(draft, { onSuccess: () => leaveScreen() })}
+          />
+        )
+      }
     >
-      <QueryBody query={query}>{profile => (profile ? renderEditor(profile) : missingProfile)}</QueryBody>
+      <QueryBody query={query}>
+        {profile => (profile ? renderEditor(profile) : missingProfile)}
+      </QueryBody>
     </Screen>
   );
 }

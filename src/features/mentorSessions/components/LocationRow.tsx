@@ -9,7 +9,13 @@ const WEB_LINK_PATTERN = /^https?:\/\/\S+$/i;
 export function LocationRow({ location }: { location: string }): ReactElement {
   const toast = useToast();
   if (!WEB_LINK_PATTERN.test(location)) {
-    return <ListRow title="Where to meet" subtitle={location} leading={<IconCircle icon="map-marker-outline" tone="success" />} />;
+    return (
+      <ListRow
+        title="Where to meet"
+        subtitle={location}
+        leading={<IconCircle icon="map-marker-outline" tone="success" />}
+      />
+    );
   }
   return (
     <ListRow
@@ -17,7 +23,9 @@ export function LocationRow({ location }: { location: string }): ReactElement {
       subtitle={location}
       leading={<IconCircle icon="video-outline" tone="success" />}
       trailing={<Icon name="open-in-new" size={20} color="muted" />}
-      onPress={() => Linking.openURL(location).catch(() => toast.showError('This link could not be opened.'))}
+      onPress={() =>
+        Linking.openURL(location).catch(() => toast.showError('This link could not be opened.'))
+      }
     />
   );
 }

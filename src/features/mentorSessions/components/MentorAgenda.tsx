@@ -31,7 +31,11 @@ export function MentorAgenda(): ReactElement {
           <TodaySection sessions={sessions.filter(session => !isAfterToday(session))} />
           <PreviewSection title="Requests" view="requested" sessions={requests} />
           <PreviewSection title="To mark done" view="overdue" sessions={overdueSessions} />
-          <PreviewSection title="Coming up" view="confirmed" sessions={sessions.filter(isAfterToday)} />
+          <PreviewSection
+            title="Coming up"
+            view="confirmed"
+            sessions={sessions.filter(isAfterToday)}
+          />
           <TimeZoneNote />
         </>
       )}
@@ -43,8 +47,15 @@ function TodaySection({ sessions }: { sessions: MentorSession[] }): ReactElement
   return (
     <Section title="Today">
       <ListCard>
-        {sessions.map(session => <SessionRow key={session.id} session={session} />)}
-        {sessions.length === 0 && <ListRow title="No more sessions today" leading={<IconCircle icon="coffee-outline" tone="muted" />} />}
+        {sessions.map(session => (
+          <SessionRow key={session.id} session={session} />
+        ))}
+        {sessions.length === 0 && (
+          <ListRow
+            title="No more sessions today"
+            leading={<IconCircle icon="coffee-outline" tone="muted" />}
+          />
+        )}
       </ListCard>
     </Section>
   );
@@ -63,11 +74,21 @@ function PreviewSection({ title, view, sessions }: PreviewSectionProps): ReactEl
     return null;
   }
   return (
-    <Section title={title} action={{ label: 'See all', onPress: () => navigation.navigate('MentorSessionList', { view }) }}>
+    <Section
+      title={title}
+      action={{
+        label: 'See all',
+        onPress: () => navigation.navigate('MentorSessionList', { view }),
+      }}
+    >
       {view === 'requested' ? (
         preview.map(session => <RequestCard key={session.id} session={session} />)
       ) : (
-        <ListCard>{preview.map(session => <SessionRow key={session.id} session={session} />)}</ListCard>
+        <ListCard>
+          {preview.map(session => (
+            <SessionRow key={session.id} session={session} />
+          ))}
+        </ListCard>
       )}
     </Section>
   );

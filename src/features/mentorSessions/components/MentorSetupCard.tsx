@@ -34,7 +34,9 @@ export function MentorSetupCard(): ReactElement | null {
         <IconCircle icon={step.icon} size={48} />
         <Column isFilling>
           <Text variant="title">{step.title}</Text>
-          <Text variant="caption" color="muted">{step.message}</Text>
+          <Text variant="caption" color="muted">
+            {step.message}
+          </Text>
         </Column>
       </Row>
       <Button label={step.actionLabel} onPress={() => navigation.navigate(step.screen)} />

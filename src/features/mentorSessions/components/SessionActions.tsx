@@ -33,12 +33,30 @@ export function SessionActions({ session }: { session: MentorSession }): ReactEl
   }
   return (
     <EqualRow>
-      <Button label="Cancel" variant="dangerOutline" isBusy={cancellation.isPending} onPress={confirmCancellation} />
+      <Button
+        label="Cancel"
+        variant="dangerOutline"
+        isBusy={cancellation.isPending}
+        onPress={confirmCancellation}
+      />
       {actions.includes('reschedule') && (
-        <Button label="Reschedule" onPress={() => navigation.navigate('MentorBooking', { mentorId: session.mentor.id, rescheduledSessionId: sessionId })} />
+        <Button
+          label="Reschedule"
+          onPress={() =>
+            navigation.navigate('MentorBooking', {
+              mentorId: session.mentor.id,
+              rescheduledSessionId: sessionId,
+            })
+          }
+        />
       )}
       {actions.includes('complete') && (
-        <Button label="Mark done" onPress={() => navigation.navigate('MentorSessionNote', { sessionId, action: 'complete' })} />
+        <Button
+          label="Mark done"
+          onPress={() =>
+            navigation.navigate('MentorSessionNote', { sessionId, action: 'complete' })
+          }
+        />
       )}
     </EqualRow>
   );

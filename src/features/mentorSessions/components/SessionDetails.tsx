@@ -1,9 +1,27 @@
 import type { ReactElement } from 'react';
 
-import { Badge, Banner, Card, Column, Divider, IconCircle, layout, ListCard, ListRow, Row, Section, Text } from '@/components';
+import {
+  Badge,
+  Banner,
+  Card,
+  Column,
+  Divider,
+  IconCircle,
+  layout,
+  ListCard,
+  ListRow,
+  Row,
+  Section,
+  Text,
+} from '@/components';
 import { PersonHeading } from '@/components/mentoring/PersonHeading';
 import { TimeZoneNote } from '@/components/mentoring/TimeZoneNote';
-import { formatLongDay, formatSessionHours, getPartner, SESSION_BADGES } from '@/components/mentoring/sessionText';
+import {
+  formatLongDay,
+  formatSessionHours,
+  getPartner,
+  SESSION_BADGES,
+} from '@/components/mentoring/sessionText';
 import { useConversation } from '@/hooks/api/useConversations';
 import type { MentorSession } from '@/hooks/api/useMentorSessions';
 import { useIdentity } from '@/hooks/useSession';
@@ -26,7 +44,9 @@ export function SessionDetails({ session }: { session: MentorSession }): ReactEl
         <Divider />
         <Column gap="xs">
           <Row>
-            <Text variant="subtitle" style={layout.fill}>{formatLongDay(session.startsAt)}</Text>
+            <Text variant="subtitle" style={layout.fill}>
+              {formatLongDay(session.startsAt)}
+            </Text>
             <Badge {...SESSION_BADGES[state]} />
           </Row>
           <Text variant="heading">{formatSessionHours(session)}</Text>
@@ -37,19 +57,34 @@ export function SessionDetails({ session }: { session: MentorSession }): ReactEl
       <ListCard>
         {state === 'accepted' && location && <LocationRow location={location} />}
         <ListRow
-          title={conversation?.canSend === false ? 'Earlier messages' : `Message ${getFirstName(fullName)}`}
+          title={
+            conversation?.canSend === false
+              ? 'Earlier messages'
+              : `Message ${getFirstName(fullName)}`
+          }
           leading={<IconCircle icon="message-text-outline" />}
           onPress={() => navigation.navigate('Conversation', { connectionId })}
         />
         {isMentor && conversation?.connectionStatus === 'active' && (
-          <ListRow title="Results and plan" leading={<IconCircle icon="chart-box-outline" tone="accent" />} onPress={() => navigation.navigate('Mentee', { connectionId })} />
+          <ListRow
+            title="Results and plan"
+            leading={<IconCircle icon="chart-box-outline" tone="accent" />}
+            onPress={() => navigation.navigate('Mentee', { connectionId })}
+          />
         )}
         {!isMentor && (
-          <ListRow title="Your action plan" leading={<IconCircle icon="format-list-checks" tone="accent" />} onPress={() => navigation.navigate('ActionPlan')} />
+          <ListRow
+            title="Your action plan"
+            leading={<IconCircle icon="format-list-checks" tone="accent" />}
+            onPress={() => navigation.navigate('ActionPlan')}
+          />
         )}
       </ListCard>
       <NoteSection title="To talk about" note={session.note} />
-      <NoteSection title={isMentor ? 'Your note' : 'Note from your mentor'} note={session.mentorNote} />
+      <NoteSection
+        title={isMentor ? 'Your note' : 'Note from your mentor'}
+        note={session.mentorNote}
+      />
     </>
   );
 }
@@ -59,7 +94,10 @@ function WaitingNotice({ session }: { session: MentorSession }): ReactElement {
   return session.hasConflict ? (
     <Banner tone="warning" message={`${firstName} is no longer free then. Choose another time.`} />
   ) : (
-    <Banner icon="timer-sand" message={`Waiting for ${firstName} to answer. We will let you know.`} />
+    <Banner
+      icon="timer-sand"
+      message={`Waiting for ${firstName} to answer. We will let you know.`}
+    />
   );
 }
 

@@ -1,7 +1,15 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { DetailSkeleton, HeroStats, QueryView, QuickActions, Screen, ScrollBody, TabHeader } from '@/components';
+import {
+  DetailSkeleton,
+  HeroStats,
+  QueryView,
+  QuickActions,
+  Screen,
+  ScrollBody,
+  TabHeader,
+} from '@/components';
 import { InstitutionStatusBanner } from '@/components/institution/InstitutionStatusBanner';
 import { useMentorDashboard } from '@/hooks/api/useMentors';
 import { useOpenTab } from '@/hooks/useOpenTab';
@@ -13,8 +21,18 @@ import { MentorAgenda } from '../components/MentorAgenda';
 import { MentorSetupCard } from '../components/MentorSetupCard';
 
 const SHORTCUTS = [
-  { screen: 'MentorAvailability', label: 'My hours', icon: 'calendar-clock-outline', tone: 'brand' },
-  { screen: 'MentorProfile', label: 'My profile', icon: 'card-account-details-outline', tone: 'accent' },
+  {
+    screen: 'MentorAvailability',
+    label: 'My hours',
+    icon: 'calendar-clock-outline',
+    tone: 'brand',
+  },
+  {
+    screen: 'MentorProfile',
+    label: 'My profile',
+    icon: 'card-account-details-outline',
+    tone: 'accent',
+  },
   { screen: 'Support', label: 'Support', icon: 'lifebuoy', tone: 'muted' },
 ] as const;
 
@@ -31,9 +49,21 @@ export function MentorHomeScreen(): ReactElement {
         <TabHeader title={`Hi, ${getFirstName(user.fullName)}`}>
           <HeroStats
             stats={[
-              { label: 'Candidates', value: formatFigure(dashboard?.menteeCount), onPress: () => openTab('Candidates') },
-              { label: 'Requests', value: formatFigure(dashboard?.requestCount), onPress: () => navigation.navigate('MentorSessionList', { view: 'requested' }) },
-              { label: 'Unread', value: formatFigure(dashboard?.unreadMessageCount), onPress: () => openTab('Messages') },
+              {
+                label: 'Candidates',
+                value: formatFigure(dashboard?.menteeCount),
+                onPress: () => openTab('Candidates'),
+              },
+              {
+                label: 'Requests',
+                value: formatFigure(dashboard?.requestCount),
+                onPress: () => navigation.navigate('MentorSessionList', { view: 'requested' }),
+              },
+              {
+                label: 'Unread',
+                value: formatFigure(dashboard?.unreadMessageCount),
+                onPress: () => openTab('Messages'),
+              },
             ]}
           />
         </TabHeader>
@@ -45,7 +75,12 @@ export function MentorHomeScreen(): ReactElement {
           {() => (
             <>
               <MentorSetupCard />
-              <QuickActions actions={SHORTCUTS.map(({ screen, ...action }) => ({ ...action, onPress: () => navigation.navigate(screen) }))} />
+              <QuickActions
+                actions={SHORTCUTS.map(({ screen, ...action }) => ({
+                  ...action,
+                  onPress: () => navigation.navigate(screen),
+                }))}
+              />
               <MentorAgenda />
             </>
           )}

@@ -8,8 +8,16 @@ import { useRouteParams } from '@/hooks/useRouteParams';
 import { formatDateTime } from '@/utils/dates';
 
 const FORM_TEXTS = {
-  decline: { title: 'Decline', placeholder: 'Suggest a better time, or another mentor.', submitLabel: 'Decline request' },
-  complete: { title: 'Mark done', placeholder: 'What did you cover, and what did you agree on?', submitLabel: 'Mark session done' },
+  decline: {
+    title: 'Decline',
+    placeholder: 'Suggest a better time, or another mentor.',
+    submitLabel: 'Decline request',
+  },
+  complete: {
+    title: 'Mark done',
+    placeholder: 'What did you cover, and what did you agree on?',
+    submitLabel: 'Mark session done',
+  },
 };
 
 export function MentorSessionNoteScreen(): ReactElement {
@@ -17,10 +25,19 @@ export function MentorSessionNoteScreen(): ReactElement {
   const { data: session } = useMentorSession(sessionId);
   const mutation = useCloseSession(sessionId, action);
   return (
-    <NoteForm {...FORM_TEXTS[action]} label="Note" hint="Optional. The candidate can read it." isDestructive={action === 'decline'} mutation={mutation}>
+    <NoteForm
+      {...FORM_TEXTS[action]}
+      label="Note"
+      hint="Optional. The candidate can read it."
+      isDestructive={action === 'decline'}
+      mutation={mutation}
+    >
       {session && (
         <Card>
-          <PersonHeading fullName={session.candidate.fullName} caption={formatDateTime(session.startsAt)} />
+          <PersonHeading
+            fullName={session.candidate.fullName}
+            caption={formatDateTime(session.startsAt)}
+          />
         </Card>
       )}
     </NoteForm>

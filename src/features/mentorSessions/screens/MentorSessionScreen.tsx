@@ -11,7 +11,10 @@ export function MentorSessionScreen(): ReactElement {
   const { sessionId } = useRouteParams<'MentorSession'>();
   const query = useMentorSession(sessionId);
   return (
-    <Screen header={<ScreenHeader title="Session" />} footer={query.data?.actions.length ? <SessionActions session={query.data} /> : null}>
+    <Screen
+      header={<ScreenHeader title="Session" />}
+      footer={query.data?.actions.length ? <SessionActions session={query.data} /> : null}
+    >
       <QueryBody query={query}>{session => <SessionDetails session={session} />}</QueryBody>
     </Screen>
   );

@@ -15,7 +15,10 @@ export function MentorSessionsScreen(): ReactElement {
   const [view, setView] = useState<(typeof VIEW_OPTIONS)[number]['value']>('upcoming');
   return (
     <Screen header={<TabHeader title="Sessions" />}>
-      <SessionList filter={{ view }} header={<FilterChips options={VIEW_OPTIONS} value={view} onChange={setView} />} />
+      <SessionList
+        filter={{ view }}
+        header={<FilterChips options={VIEW_OPTIONS} value={view} onChange={setView} />}
+      />
     </Screen>
   );
 }

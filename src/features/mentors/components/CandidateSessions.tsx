@@ -14,10 +14,11 @@ export function CandidateSessions({ header, onFindMentor }: CandidateSessionsPro
   const upcomingQuery = useMentorSessions({ view: 'upcoming' });
   const pastQuery = useMentorSessions({ view: 'past' });
   const hasAllUpcoming = upcomingQuery.isSuccess && !upcomingQuery.hasNextPage;
-  const entries = upcomingQuery.data && pastQuery.data && [
-    ...upcomingQuery.data.map(session => ({ session, section: 'Upcoming' })),
-    ...pastQuery.data.map(session => ({ session, section: 'Past' })),
-  ];
+  const entries = upcomingQuery.data &&
+    pastQuery.data && [
+      ...upcomingQuery.data.map(session => ({ session, section: 'Upcoming' })),
+      ...pastQuery.data.map(session => ({ session, section: 'Past' })),
+    ];
   return (
     <PagedList
       query={hasAllUpcoming ? pastQuery : upcomingQuery}
@@ -31,7 +32,14 @@ export function CandidateSessions({ header, onFindMentor }: CandidateSessionsPro
           {!!entries?.length && <TimeZoneNote />}
         </>
       }
-      empty={<EmptyState icon="calendar-heart" title="No sessions yet" message="Choose a mentor and a time to talk about your results and your next steps." action={{ label: 'Find a mentor', onPress: onFindMentor }} />}
+      empty={
+        <EmptyState
+          icon="calendar-heart"
+          title="No sessions yet"
+          message="Choose a mentor and a time to talk about your results and your next steps."
+          action={{ label: 'Find a mentor', onPress: onFindMentor }}
+        />
+      }
     />
   );
 }

@@ -19,7 +19,13 @@ interface DayStripProps {
 export function DayStrip({ days, selectedDay, onSelect }: DayStripProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.strip} contentContainerStyle={styles.days}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.days}
+    >
       {days.map(day => {
         const isSelected = day === selectedDay;
         const isDisabled = day.startTimes.length === 0;
@@ -40,8 +46,12 @@ export function DayStrip({ days, selectedDay, onSelect }: DayStripProps): ReactE
               },
             ]}
           >
-            <Text variant="caption" color={color}>{formatInstant(day.dayStart, { weekday: 'short' })}</Text>
-            <Text variant="title" color={color} isTabular>{new Date(day.dayStart).getDate()}</Text>
+            <Text variant="caption" color={color}>
+              {formatInstant(day.dayStart, { weekday: 'short' })}
+            </Text>
+            <Text variant="title" color={color} isTabular>
+              {new Date(day.dayStart).getDate()}
+            </Text>
           </Touchable>
         );
       })}
@@ -52,6 +62,12 @@ export function DayStrip({ days, selectedDay, onSelect }: DayStripProps): ReactE
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginHorizontal: -spacing.lg },
   days: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  day: { alignItems: 'center', borderRadius: radius.card, borderWidth: 1, minWidth: 60, padding: spacing.sm },
+  day: {
+    alignItems: 'center',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    minWidth: 60,
+    padding: spacing.sm,
+  },
   disabledDay: { opacity: 0.4 },
 });

@@ -15,7 +15,11 @@ export function MentorCard({ mentor }: { mentor: MentorListing }): ReactElement 
       {mentor.sharedInterests.length > 0 ? (
         <Banner tone="success" icon="star-four-points-outline" message={describeMatch(mentor)} />
       ) : (
-        <Banner tone="muted" icon="compass-outline" message={`Knows ${formatList(mentor.interestAreas)} careers`} />
+        <Banner
+          tone="muted"
+          icon="compass-outline"
+          message={`Knows ${formatList(mentor.interestAreas)} careers`}
+        />
       )}
     </Card>
   );

@@ -19,19 +19,33 @@ export function MentorDirectory({ header }: { header: ReactNode }): ReactElement
       items={query.data && buildDirectoryEntries(query.data, search ? [] : suggestions)}
       getKey={({ mentor }) => mentor.id}
       getSectionTitle={search ? undefined : ({ section }) => section}
-      renderRow={({ mentor, section }) => <MentorRow mentor={mentor} isSuggested={section === 'Suggested for you'} />}
+      renderRow={({ mentor, section }) => (
+        <MentorRow mentor={mentor} isSuggested={section === 'Suggested for you'} />
+      )}
       header={
         <>
           {header}
-          <SearchField label="Search name, job or language" value={searchText} onChange={setSearchText} />
+          <SearchField
+            label="Search name, job or language"
+            value={searchText}
+            onChange={setSearchText}
+          />
           {!search && <NextSessionCard />}
         </>
       }
       empty={
         search ? (
-          <EmptyState icon="magnify" title="No mentor matches" message="Try a name, a job, a language or an interest." />
+          <EmptyState
+            icon="magnify"
+            title="No mentor matches"
+            message="Try a name, a job, a language or an interest."
+          />
         ) : (
-          <EmptyState icon="account-heart-outline" title="No mentors yet" message="Mentors appear here once they have set up their profile. Check back soon." />
+          <EmptyState
+            icon="account-heart-outline"
+            title="No mentors yet"
+            message="Mentors appear here once they have set up their profile. Check back soon."
+          />
         )
       }
     />

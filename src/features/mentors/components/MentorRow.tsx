@@ -7,7 +7,13 @@ import { useStackNavigation } from '@/hooks/useStackNavigation';
 
 import { describeMatch, describeMentor, describeNextFreeTime } from '../mentorText';
 
-export function MentorRow({ mentor, isSuggested }: { mentor: MentorListing; isSuggested: boolean }): ReactElement {
+export function MentorRow({
+  mentor,
+  isSuggested,
+}: {
+  mentor: MentorListing;
+  isSuggested: boolean;
+}): ReactElement {
   const navigation = useStackNavigation();
   return (
     <ListRow
@@ -17,7 +23,13 @@ export function MentorRow({ mentor, isSuggested }: { mentor: MentorListing; isSu
       onPress={() => navigation.navigate('MentorBooking', { mentorId: mentor.id })}
     >
       <Column gap="xs">
-        {isSuggested && <IconCaption icon="star-four-points-outline" color="success" text={describeMatch(mentor)} />}
+        {isSuggested && (
+          <IconCaption
+            icon="star-four-points-outline"
+            color="success"
+            text={describeMatch(mentor)}
+          />
+        )}
         <IconCaption icon="clock-outline" text={describeNextFreeTime(mentor)} />
       </Column>
     </ListRow>

@@ -17,7 +17,11 @@ interface SlotPickerProps {
 }
 
 /** Memoized, because formatting four weeks of days on every keystroke of the note is slow. */
-export const SlotPicker = memo(function SlotPicker({ slots, value, onChange }: SlotPickerProps): ReactElement {
+export const SlotPicker = memo(function SlotPicker({
+  slots,
+  value,
+  onChange,
+}: SlotPickerProps): ReactElement {
   const { colors } = useTheme();
   const { haptics } = useServices();
   const [selectedDayStart, setSelectedDayStart] = useState<number>();
@@ -31,13 +35,23 @@ export const SlotPicker = memo(function SlotPicker({ slots, value, onChange }: S
   }
 
   if (!selectedDay) {
-    return <Banner tone="warning" icon="calendar-remove-outline" message="No free times in the next four weeks. Check again later, or choose another mentor." />;
+    return (
+      <Banner
+        tone="warning"
+        icon="calendar-remove-outline"
+        message="No free times in the next four weeks. Check again later, or choose another mentor."
+      />
+    );
   }
   return (
     <View style={styles.picker}>
       <Row>
-        <Text role="heading" variant="subtitle" weight="bold" style={layout.fill}>Choose a time</Text>
-        <Text variant="label" color="brand">{formatInstant(selectedDay.dayStart, { month: 'long' })}</Text>
+        <Text role="heading" variant="subtitle" weight="bold" style={layout.fill}>
+          Choose a time
+        </Text>
+        <Text variant="label" color="brand">
+          {formatInstant(selectedDay.dayStart, { month: 'long' })}
+        </Text>
       </Row>
       <DayStrip days={days} selectedDay={selectedDay} onSelect={day => selectTime(day.dayStart)} />
       <View role="radiogroup" aria-label="Free times" style={styles.grid}>
@@ -49,7 +63,9 @@ export const SlotPicker = memo(function SlotPicker({ slots, value, onChange }: S
               onPress={() => selectTime(selectedDay.dayStart, startsAt)}
               style={[layout.center, styles.slot, getChoiceColors(colors, startsAt === value)]}
             >
-              <Text variant="subtitle" color={startsAt === value ? 'brand' : 'text'} align="center">{formatTime(startsAt)}</Text>
+              <Text variant="subtitle" color={startsAt === value ? 'brand' : 'text'} align="center">
+                {formatTime(startsAt)}
+              </Text>
             </Touchable>
           </View>
         ))}

@@ -1,8 +1,24 @@
 import { type ReactElement, useState } from 'react';
 
-import { Banner, Button, ErrorBanner, IconButton, ListSkeleton, QueryBody, QueryView, Screen, ScreenHeader, Text, TextField } from '@/components';
+import {
+  Banner,
+  Button,
+  ErrorBanner,
+  IconButton,
+  ListSkeleton,
+  QueryBody,
+  QueryView,
+  Screen,
+  ScreenHeader,
+  Text,
+  TextField,
+} from '@/components';
 import { describeViewerTimeZone } from '@/components/mentoring/sessionText';
-import { type MentorSession, useMentorSession, useRequestSession } from '@/hooks/api/useMentorSessions';
+import {
+  type MentorSession,
+  useMentorSession,
+  useRequestSession,
+} from '@/hooks/api/useMentorSessions';
 import { type MentorListing, useMentor, useMentorSlots } from '@/hooks/api/useMentors';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useRouteParams } from '@/hooks/useRouteParams';
@@ -35,7 +51,10 @@ export function MentorBookingScreen(): ReactElement {
     if (startsAt) {
       request.mutate(
         { startsAt, note, timeZone: getDeviceTimeZone() },
-        { onSuccess: ({ id }) => leaveScreen(() => navigation.popTo('MentorSession', { sessionId: id })) },
+        {
+          onSuccess: ({ id }) =>
+            leaveScreen(() => navigation.popTo('MentorSession', { sessionId: id })),
+        },
       );
     }
   }
@@ -45,14 +64,27 @@ export function MentorBookingScreen(): ReactElement {
       header={
         <ScreenHeader
           title={rescheduledSessionId ? 'Reschedule' : 'Mentor'}
-          actions={connectionId && <IconButton icon="message-text-outline" label="Open conversation" onPress={() => navigation.navigate('Conversation', { connectionId })} />}
+          actions={
+            connectionId && (
+              <IconButton
+                icon="message-text-outline"
+                label="Open conversation"
+                onPress={() => navigation.navigate('Conversation', { connectionId })}
+              />
+            )
+          }
         />
       }
       footer={
         canRequest && (
           <>
             <ErrorBanner error={request.error} />
-            <Button label={startsAt ? `Request ${formatDateTime(startsAt)}` : 'Choose a time to request'} isDisabled={!startsAt} isBusy={request.isPending} onPress={sendRequest} />
+            <Button
+              label={startsAt ? `Request ${formatDateTime(startsAt)}` : 'Choose a time to request'}
+              isDisabled={!startsAt}
+              isBusy={request.isPending}
+              onPress={sendRequest}
+            />
           </>
         )
       }
@@ -66,12 +98,24 @@ export function MentorBookingScreen(): ReactElement {
                 {slots => <SlotPicker slots={slots} value={startsAt} onChange={setSelectedTime} />}
               </QueryView>
             ) : (
-              <Banner tone="warning" message="This mentor is not taking new candidates right now." />
+              <Banner
+                tone="warning"
+                message="This mentor is not taking new candidates right now."
+              />
             )}
             {canRequest && (
               <>
-                <Text variant="caption" color="muted">{`${mentor.sessionLengthMin} minutes · ${describeViewerTimeZone()}`}</Text>
-                <TextField label="What would you like to talk about?" multiline maxLength={MAX_LONG_TEXT_LENGTH} value={note} onChangeText={setEditedNote} />
+                <Text
+                  variant="caption"
+                  color="muted"
+                >{`${mentor.sessionLengthMin} minutes · ${describeViewerTimeZone()}`}</Text>
+                <TextField
+                  label="What would you like to talk about?"
+                  multiline
+                  maxLength={MAX_LONG_TEXT_LENGTH}
+                  value={note}
+                  onChangeText={setEditedNote}
+                />
                 <RequestNotice mentor={mentor} rescheduledSession={rescheduledSession} />
               </>
             )}
@@ -92,9 +136,20 @@ function RequestNotice({ mentor, rescheduledSession }: RequestNoticeProps): Reac
   return (
     <>
       {rescheduledSession && (
-        <Banner tone="warning" icon="calendar-sync-outline" message={`This gives up ${formatDateTime(rescheduledSession.startsAt)}. ${firstName} needs to accept the new time.`} />
+        <Banner
+          tone="warning"
+          icon="calendar-sync-outline"
+          message={`This gives up ${formatDateTime(rescheduledSession.startsAt)}. ${firstName} needs to accept the new time.`}
+        />
       )}
-      <Banner icon="eye-outline" message={mentor.isConnected ? `${firstName} can see your results, saved careers and plan.` : `${firstName} will see your results, saved careers and plan after accepting.`} />
+      <Banner
+        icon="eye-outline"
+        message={
+          mentor.isConnected
+            ? `${firstName} can see your results, saved careers and plan.`
+            : `${firstName} will see your results, saved careers and plan after accepting.`
+        }
+      />
     </>
   );
 }

@@ -12,7 +12,10 @@ type MentorsView = 'directory' | 'sessions' | 'messages';
 export function MentorsScreen(): ReactElement {
   const [view, setView] = useState<MentorsView>('directory');
   const { data: conversations = [] } = useConversations();
-  const unreadCount = conversations.reduce((sum, conversation) => sum + conversation.unreadCount, 0);
+  const unreadCount = conversations.reduce(
+    (sum, conversation) => sum + conversation.unreadCount,
+    0,
+  );
   const viewChips = (
     <FilterChips<MentorsView>
       value={view}
@@ -27,7 +30,9 @@ export function MentorsScreen(): ReactElement {
   return (
     <Screen header={<TabHeader title="Mentors" />}>
       {view === 'directory' && <MentorDirectory header={viewChips} />}
-      {view === 'sessions' && <CandidateSessions header={viewChips} onFindMentor={() => setView('directory')} />}
+      {view === 'sessions' && (
+        <CandidateSessions header={viewChips} onFindMentor={() => setView('directory')} />
+      )}
       {view === 'messages' && <ConversationList header={viewChips} />}
     </Screen>
   );

@@ -15,17 +15,51 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
   const isConnected = conversation.connectionStatus === 'active';
 
   const actions: (SheetAction | false)[] = [
-    conversation.canRequestSession && { label: 'Request a session', icon: 'calendar-plus', onPress: () => navigation.navigate('MentorBooking', { mentorId: partner.id }) },
-    role === 'mentor' && isConnected && { label: 'Results and plan', icon: 'chart-box-outline', onPress: () => navigation.navigate('Mentee', { connectionId }) },
-    { label: 'Sessions and notes', icon: 'calendar-month-outline', onPress: () => navigation.navigate('MentorSessionList', { connectionId }) },
-    isConnected && { label: 'End connection', icon: 'account-remove-outline', isDestructive: true, onPress: () => endConnection(connectionId, partner.fullName) },
-    { label: 'Report conversation', description: 'Tell an administrator that something is wrong', icon: 'flag-outline', isDestructive: true, onPress: () => navigation.navigate('ReportConversation', { connectionId }) },
+    conversation.canRequestSession && {
+      label: 'Request a session',
+      icon: 'calendar-plus',
+      onPress: () => navigation.navigate('MentorBooking', { mentorId: partner.id }),
+    },
+    role === 'mentor' &&
+      isConnected && {
+        label: 'Results and plan',
+        icon: 'chart-box-outline',
+        onPress: () => navigation.navigate('Mentee', { connectionId }),
+      },
+    {
+      label: 'Sessions and notes',
+      icon: 'calendar-month-outline',
+      onPress: () => navigation.navigate('MentorSessionList', { connectionId }),
+    },
+    isConnected && {
+      label: 'End connection',
+      icon: 'account-remove-outline',
+      isDestructive: true,
+      onPress: () => endConnection(connectionId, partner.fullName),
+    },
+    {
+      label: 'Report conversation',
+      description: 'Tell an administrator that something is wrong',
+      icon: 'flag-outline',
+      isDestructive: true,
+      onPress: () => navigation.navigate('ReportConversation', { connectionId }),
+    },
   ];
 
   return (
     <>
-      <IconButton icon="dots-vertical" label="Conversation options" onPress={() => setIsOpen(true)} />
-      {isOpen && <ActionSheet title={partner.fullName} actions={actions.filter(action => action !== false)} onClose={() => setIsOpen(false)} />}
+      <IconButton
+        icon="dots-vertical"
+        label="Conversation options"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <ActionSheet
+          title={partner.fullName}
+          actions={actions.filter(action => action !== false)}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -12,7 +12,12 @@ interface MessageBubbleProps {
   statusIcon?: IconName;
 }
 
-export function MessageBubble({ body, isOwn, caption, statusIcon }: MessageBubbleProps): ReactElement {
+export function MessageBubble({
+  body,
+  isOwn,
+  caption,
+  statusIcon,
+}: MessageBubbleProps): ReactElement {
   const { colors } = useTheme();
   const captionColor = isOwn ? 'onPrimary' : 'muted';
   return (
@@ -26,9 +31,13 @@ export function MessageBubble({ body, isOwn, caption, statusIcon }: MessageBubbl
         },
       ]}
     >
-      <Text selectable color={isOwn ? 'onPrimary' : 'text'}>{body}</Text>
+      <Text selectable color={isOwn ? 'onPrimary' : 'text'}>
+        {body}
+      </Text>
       <Row gap="xs" justify="flex-end">
-        <Text variant="small" weight="regular" color={captionColor}>{caption}</Text>
+        <Text variant="small" weight="regular" color={captionColor}>
+          {caption}
+        </Text>
         {statusIcon && <Icon name={statusIcon} size={14} color={captionColor} />}
       </Row>
     </View>
@@ -36,7 +45,15 @@ export function MessageBubble({ body, isOwn, caption, statusIcon }: MessageBubbl
 }
 
 const styles = StyleSheet.create({
-  bubble: { borderRadius: radius.sheet, borderWidth: 1, gap: 2, marginTop: spacing.sm, maxWidth: '84%', paddingHorizontal: 14, paddingVertical: spacing.sm },
+  bubble: {
+    borderRadius: radius.sheet,
+    borderWidth: 1,
+    gap: 2,
+    marginTop: spacing.sm,
+    maxWidth: '84%',
+    paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
+  },
   ownBubble: { alignSelf: 'flex-end', borderBottomRightRadius: spacing.xs },
   otherBubble: { alignSelf: 'flex-start', borderBottomLeftRadius: spacing.xs },
 });

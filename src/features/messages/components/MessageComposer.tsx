@@ -17,7 +17,10 @@ interface MessageComposerProps {
   conversation: Conversation | undefined;
 }
 
-export function MessageComposer({ connectionId, conversation }: MessageComposerProps): ReactElement {
+export function MessageComposer({
+  connectionId,
+  conversation,
+}: MessageComposerProps): ReactElement {
   const { colors } = useTheme();
   const outbox = useMessageOutbox();
   const toast = useToast();
@@ -27,25 +30,57 @@ export function MessageComposer({ connectionId, conversation }: MessageComposerP
 
   function sendDraft(): void {
     setDraft('');
-    outbox.addMessage(connectionId, body).catch(() => toast.showError('This phone could not save your message. Keep the app open until it is sent.'));
+    outbox
+      .addMessage(connectionId, body)
+      .catch(() =>
+        toast.showError(
+          'This phone could not save your message. Keep the app open until it is sent.',
+        ),
+      );
   }
 
   if (conversation?.connectionStatus === 'blocked') {
-    return <Banner tone="muted" icon="shield-lock-outline" message="This conversation was reported. It stays closed unless an administrator restores it." />;
+    return (
+      <Banner
+        tone="muted"
+        icon="shield-lock-outline"
+        message="This conversation was reported. It stays closed unless an administrator restores it."
+      />
+    );
   }
   if (conversation?.canSend === false) {
-    return <Banner tone="muted" icon="lock-outline" message="This conversation is closed. A new session request opens it again." />;
+    return (
+      <Banner
+        tone="muted"
+        icon="lock-outline"
+        message="This conversation is closed. A new session request opens it again."
+      />
+    );
   }
   return (
     <Row gap="sm" align="flex-end">
       <Column isFilling>
-        <TextField label="Message" isLabelHidden placeholder="Write a message" multiline maxLength={MAX_LONG_TEXT_LENGTH} value={draft} onChangeText={setDraft} style={styles.input} />
+        <TextField
+          label="Message"
+          isLabelHidden
+          placeholder="Write a message"
+          multiline
+          maxLength={MAX_LONG_TEXT_LENGTH}
+          value={draft}
+          onChangeText={setDraft}
+          style={styles.input}
+        />
       </Column>
       <Touchable
         aria-label="Send"
         disabled={!body}
         onPress={sendDraft}
-        style={[layout.center, styles.sendButton, { backgroundColor: colors.primary, borderColor: colors.primaryOutline }, !body && styles.disabled]}
+        style={[
+          layout.center,
+          styles.sendButton,
+          { backgroundColor: colors.primary, borderColor: colors.primaryOutline },
+          !body && styles.disabled,
+        ]}
       >
         <Icon name="send" size={20} color="onPrimary" />
       </Touchable>

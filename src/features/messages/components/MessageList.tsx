@@ -4,7 +4,7 @@ import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { hasErrorCode } from '@/api/errors';
+import { getAccessibleData } from '@/hooks/api/getAccessibleData';
 import { QueryFallback, ScrollBody, StaleDataBanner, Text } from '@/components';
 import { formatLongDay } from '@/components/mentoring/sessionText';
 import type { PagedQuery } from '@/hooks/api/useApiQuery';
@@ -23,10 +23,15 @@ interface MessageListProps {
 }
 
 /** A thread with its newest message at the bottom. Scrolling up loads earlier pages. */
-export function MessageList({ query, outgoingMessages = [], renderMessage, empty }: MessageListProps): ReactElement {
+export function MessageList({
+  query,
+  outgoingMessages = [],
+  renderMessage,
+  empty,
+}: MessageListProps): ReactElement {
   const insets = useSafeAreaInsets();
   const currentTime = useCurrentTime();
-  const messages = hasErrorCode(query.error, 'not_found') ? undefined : query.data;
+  const messages = getAccessibleData(query);
   const unacknowledgedMessages = outgoingMessages.filter(
     ({ idempotencyKey }) => !messages?.some(message => message.idempotencyKey === idempotencyKey),
   );
@@ -57,12 +62,24 @@ export function MessageList({ query, outgoingMessages = [], renderMessage, empty
         data={messages}
         keyExtractor={message => message.id}
         renderItem={renderItem}
-        renderScrollComponent={props => <KeyboardChatScrollView {...props} inverted offset={insets.bottom} />}
+        renderScrollComponent={props => (
+          <KeyboardChatScrollView {...props} inverted offset={insets.bottom} />
+        )}
         onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
-        ListHeaderComponent={<View>{unacknowledgedMessages.map(message => <OutgoingBubble key={message.idempotencyKey} message={message} />)}</View>}
-        ListFooterComponent={query.isFetchingNextPage ? <ActivityIndicator aria-label="Loading earlier messages" /> : null}
+        ListHeaderComponent={
+          <View>
+            {unacknowledgedMessages.map(message => (
+              <OutgoingBubble key={message.idempotencyKey} message={message} />
+            ))}
+          </View>
+        }
+        ListFooterComponent={
+          query.isFetchingNextPage ? (
+            <ActivityIndicator aria-label="Loading earlier messages" />
+          ) : null
+        }
       />
     </>
   );

@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { Button, EqualRow } from '@/components';
-import { type ThreadReport, useRestoreConnection, useUpholdReport } from '@/hooks/api/useThreadReports';
+import {
+  type ThreadReport,
+  useRestoreConnection,
+  useUpholdReport,
+} from '@/hooks/api/useThreadReports';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 
@@ -25,8 +29,19 @@ export function ReportReviewActions({ report }: { report: ThreadReport }): React
 
   return (
     <EqualRow>
-      <Button label="Restore" variant="secondary" isBusy={restoration.isPending} onPress={confirmRestoration} />
-      {report.status === 'open' && <Button label="Keep blocked" isBusy={upholding.isPending} onPress={() => upholding.mutate(undefined, callbacks)} />}
+      <Button
+        label="Restore"
+        variant="secondary"
+        isBusy={restoration.isPending}
+        onPress={confirmRestoration}
+      />
+      {report.status === 'open' && (
+        <Button
+          label="Keep blocked"
+          isBusy={upholding.isPending}
+          onPress={() => upholding.mutate(undefined, callbacks)}
+        />
+      )}
     </EqualRow>
   );
 }

@@ -27,20 +27,40 @@ export function ConversationScreen(): ReactElement {
     <Screen
       // A link can replace the parameter, and a draft must not move to another person's thread.
       key={connectionId}
-      header={<ScreenHeader title={conversation?.partner.fullName ?? 'Conversation'} actions={conversation && <ConversationMenu conversation={conversation} />} />}
-      footer={!hasErrorCode(error, 'not_found') && <MessageComposer connectionId={connectionId} conversation={conversation} />}
+      header={
+        <ScreenHeader
+          title={conversation?.partner.fullName ?? 'Conversation'}
+          actions={conversation && <ConversationMenu conversation={conversation} />}
+        />
+      }
+      footer={
+        !hasErrorCode(error, 'not_found') && (
+          <MessageComposer connectionId={connectionId} conversation={conversation} />
+        )
+      }
     >
       <MessageList
         query={messagesQuery}
         outgoingMessages={outgoingMessages.filter(message => message.connectionId === connectionId)}
         renderMessage={({ body, senderId, sentAt }) =>
           senderId === membershipId ? (
-            <MessageBubble isOwn body={body} caption={`Sent ${formatTime(sentAt)}`} statusIcon="check" />
+            <MessageBubble
+              isOwn
+              body={body}
+              caption={`Sent ${formatTime(sentAt)}`}
+              statusIcon="check"
+            />
           ) : (
             <MessageBubble isOwn={false} body={body} caption={formatTime(sentAt)} />
           )
         }
-        empty={<EmptyState icon="hand-wave-outline" title="No messages yet" message="Only the two of you can read this conversation, unless one of you reports it." />}
+        empty={
+          <EmptyState
+            icon="hand-wave-outline"
+            title="No messages yet"
+            message="Only the two of you can read this conversation, unless one of you reports it."
+          />
+        }
       />
     </Screen>
   );

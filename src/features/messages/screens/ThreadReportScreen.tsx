@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { hasErrorCode } from '@/api/errors';
+import { getAccessibleData } from '@/hooks/api/getAccessibleData';
 import { Banner, Column, Divider, EmptyState, Screen, ScreenHeader, Text } from '@/components';
 import { describeReportedPair, describeReporter } from '@/components/mentoring/reportText';
 import { useReportedMessages, useThreadReport } from '@/hooks/api/useThreadReports';
@@ -15,19 +15,27 @@ import { ReportReviewActions } from '../components/ReportReviewActions';
 
 export function ThreadReportScreen(): ReactElement {
   const { reportId } = useRouteParams<'ThreadReport'>();
-  const { data, error } = useThreadReport(reportId);
+  const report = getAccessibleData(useThreadReport(reportId));
   const messagesQuery = useReportedMessages(reportId);
-  const report = hasErrorCode(error, 'not_found') ? undefined : data;
   return (
-    <Screen header={<ScreenHeader title="Reported conversation" />} footer={report && <ReportReviewActions report={report} />}>
+    <Screen
+      header={<ScreenHeader title="Reported conversation" />}
+      footer={report && <ReportReviewActions report={report} />}
+    >
       {report && (
         <>
           <ScrollView style={styles.summary} contentContainerStyle={styles.summaryContent}>
             <Column>
               <Text variant="title">{describeReportedPair(report)}</Text>
-              <Text variant="caption" color="muted">{describeReporter(report)}</Text>
+              <Text variant="caption" color="muted">
+                {describeReporter(report)}
+              </Text>
             </Column>
-            <Banner tone="warning" icon="flag-outline" message={report.reason || 'No reason was given.'} />
+            <Banner
+              tone="warning"
+              icon="flag-outline"
+              message={report.reason || 'No reason was given.'}
+            />
           </ScrollView>
           <Divider />
         </>
@@ -37,9 +45,18 @@ export function ThreadReportScreen(): ReactElement {
         renderMessage={({ body, senderId, sentAt }) => {
           const isFromMentor = senderId === report?.mentor.id;
           const sender = report ? `${isFromMentor ? 'Mentor' : 'Candidate'} · ` : '';
-          return <MessageBubble body={body} isOwn={isFromMentor} caption={sender + formatTime(sentAt)} />;
+          return (
+            <MessageBubble body={body} isOwn={isFromMentor} caption={sender + formatTime(sentAt)} />
+          );
         }}
-        empty={<EmptyState icon="message-off-outline" tone="muted" title="No messages" message="These two never wrote to each other here." />}
+        empty={
+          <EmptyState
+            icon="message-off-outline"
+            tone="muted"
+            title="No messages"
+            message="These two never wrote to each other here."
+          />
+        }
       />
     </Screen>
   );

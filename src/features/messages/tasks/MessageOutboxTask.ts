@@ -41,7 +41,10 @@ export function MessageOutboxTask(): null {
   return null;
 }
 
-async function sendMessage({ api, queryClient }: Session, { connectionId, body, idempotencyKey }: OutgoingMessage): Promise<void> {
+async function sendMessage(
+  { api, queryClient }: Session,
+  { connectionId, body, idempotencyKey }: OutgoingMessage,
+): Promise<void> {
   const path = { connection_id: connectionId };
   await api.post(MESSAGES_ROUTE, { path, body: { body, idempotencyKey } });
   // The open thread holds the stored message before the pending one is removed.

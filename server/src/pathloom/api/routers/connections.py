@@ -25,9 +25,15 @@ router = APIRouter(prefix="/connections")
 
 @router.get("")
 async def list_connections(
-    filters: Annotated[ConnectionFilter, Depends()], db_session: DbSession, principal: ParticipantOrAdmin, page_request: PageQuery, current_time: CurrentTime
+    filters: Annotated[ConnectionFilter, Depends()],
+    db_session: DbSession,
+    principal: ParticipantOrAdmin,
+    page_request: PageQuery,
+    current_time: CurrentTime,
 ) -> Page[ActiveConnection]:
-    return await queries.list_active_connections(db_session, principal, filters, page_request, current_time)
+    return await queries.list_active_connections(
+        db_session, principal, filters, page_request, current_time
+    )
 
 
 @router.post("")
@@ -39,13 +45,19 @@ async def assign_mentor(
 
 @router.get("/{connection_id}")
 async def get_connection(
-    connection_id: UUID, db_session: DbSession, principal: ParticipantOrAdmin, current_time: CurrentTime
+    connection_id: UUID,
+    db_session: DbSession,
+    principal: ParticipantOrAdmin,
+    current_time: CurrentTime,
 ) -> ActiveConnection:
     return await queries.get_active_connection(db_session, principal, connection_id, current_time)
 
 
 @router.post("/{connection_id}/end", status_code=204)
 async def end_connection(
-    connection_id: UUID, db_session: DbSession, principal: ParticipantOrAdmin, current_time: CurrentTime
+    connection_id: UUID,
+    db_session: DbSession,
+    principal: ParticipantOrAdmin,
+    current_time: CurrentTime,
 ) -> None:
     await termination.end_connection(db_session, principal, connection_id, current_time)

@@ -24,21 +24,30 @@ router = APIRouter(prefix="/conversations")
 
 @router.get("")
 async def list_conversations(
-    db_session: DbSession, principal: CandidateOrMentor, page_request: PageQuery, current_time: CurrentTime
+    db_session: DbSession,
+    principal: CandidateOrMentor,
+    page_request: PageQuery,
+    current_time: CurrentTime,
 ) -> Page[Conversation]:
     return await conversations.list_conversations(db_session, principal, page_request, current_time)
 
 
 @router.get("/{connection_id}")
 async def get_conversation(
-    connection_id: UUID, db_session: DbSession, principal: CandidateOrMentor, current_time: CurrentTime
+    connection_id: UUID,
+    db_session: DbSession,
+    principal: CandidateOrMentor,
+    current_time: CurrentTime,
 ) -> Conversation:
     return await conversations.get_conversation(db_session, principal, connection_id, current_time)
 
 
 @router.get("/{connection_id}/messages")
 async def list_conversation_messages(
-    connection_id: UUID, db_session: DbSession, principal: CandidateOrMentor, page_request: PageQuery
+    connection_id: UUID,
+    db_session: DbSession,
+    principal: CandidateOrMentor,
+    page_request: PageQuery,
 ) -> Page[ThreadMessage]:
     connection = await get_connection(db_session, principal, connection_id)
     return await service.list_messages(db_session, connection, page_request)
@@ -46,20 +55,34 @@ async def list_conversation_messages(
 
 @router.post("/{connection_id}/messages", status_code=201)
 async def send_conversation_message(
-    connection_id: UUID, body: NewMessage, db_session: DbSession, principal: CandidateOrMentor, current_time: CurrentTime
+    connection_id: UUID,
+    body: NewMessage,
+    db_session: DbSession,
+    principal: CandidateOrMentor,
+    current_time: CurrentTime,
 ) -> ThreadMessage:
     return await service.send_message(db_session, principal, connection_id, body, current_time)
 
 
 @router.post("/{connection_id}/read", status_code=204)
 async def mark_conversation_read(
-    connection_id: UUID, body: ReadReceipt, db_session: DbSession, principal: Reader, current_time: CurrentTime
+    connection_id: UUID,
+    body: ReadReceipt,
+    db_session: DbSession,
+    principal: Reader,
+    current_time: CurrentTime,
 ) -> None:
-    await service.mark_messages_read(db_session, principal, connection_id, body.position, current_time)
+    await service.mark_messages_read(
+        db_session, principal, connection_id, body.position, current_time
+    )
 
 
 @router.post("/{connection_id}/report", status_code=204)
 async def report_conversation(
-    connection_id: UUID, body: NewThreadReport, db_session: DbSession, principal: CandidateOrMentor, current_time: CurrentTime
+    connection_id: UUID,
+    body: NewThreadReport,
+    db_session: DbSession,
+    principal: CandidateOrMentor,
+    current_time: CurrentTime,
 ) -> None:
     await report_thread(db_session, principal, connection_id, body.reason, current_time)

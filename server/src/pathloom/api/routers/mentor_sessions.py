@@ -20,14 +20,21 @@ router = APIRouter(prefix="/mentor-sessions")
 
 @router.get("")
 async def list_mentor_sessions(
-    filters: Annotated[MentorSessionFilter, Depends()], db_session: DbSession, principal: CandidateOrMentor, page_request: PageQuery, current_time: CurrentTime
+    filters: Annotated[MentorSessionFilter, Depends()],
+    db_session: DbSession,
+    principal: CandidateOrMentor,
+    page_request: PageQuery,
+    current_time: CurrentTime,
 ) -> Page[MentorSessionDetail]:
     return await queries.list_sessions(db_session, principal, filters, page_request, current_time)
 
 
 @router.post("", status_code=201)
 async def request_mentor_session(
-    body: MentorSessionRequest, db_session: DbSession, principal: Candidate, current_time: CurrentTime
+    body: MentorSessionRequest,
+    db_session: DbSession,
+    principal: Candidate,
+    current_time: CurrentTime,
 ) -> MentorSessionDetail:
     return await booking.request_session(db_session, principal, body.mentor_id, body, current_time)
 
@@ -48,16 +55,26 @@ async def accept_mentor_session(
 
 @router.post("/{session_id}/decline")
 async def decline_mentor_session(
-    session_id: UUID, body: MentorNote, db_session: DbSession, principal: Mentor, current_time: CurrentTime
+    session_id: UUID,
+    body: MentorNote,
+    db_session: DbSession,
+    principal: Mentor,
+    current_time: CurrentTime,
 ) -> MentorSessionDetail:
     return await service.decline_session(db_session, principal, session_id, body.note, current_time)
 
 
 @router.post("/{session_id}/complete")
 async def complete_mentor_session(
-    session_id: UUID, body: MentorNote, db_session: DbSession, principal: Mentor, current_time: CurrentTime
+    session_id: UUID,
+    body: MentorNote,
+    db_session: DbSession,
+    principal: Mentor,
+    current_time: CurrentTime,
 ) -> MentorSessionDetail:
-    return await service.complete_session(db_session, principal, session_id, body.note, current_time)
+    return await service.complete_session(
+        db_session, principal, session_id, body.note, current_time
+    )
 
 
 @router.post("/{session_id}/cancel")
@@ -69,6 +86,10 @@ async def cancel_mentor_session(
 
 @router.post("/{session_id}/reschedule", status_code=201)
 async def reschedule_mentor_session(
-    session_id: UUID, body: MentorSessionProposal, db_session: DbSession, principal: Candidate, current_time: CurrentTime
+    session_id: UUID,
+    body: MentorSessionProposal,
+    db_session: DbSession,
+    principal: Candidate,
+    current_time: CurrentTime,
 ) -> MentorSessionDetail:
     return await booking.reschedule_session(db_session, principal, session_id, body, current_time)

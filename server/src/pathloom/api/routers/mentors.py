@@ -24,7 +24,11 @@ router = APIRouter()
 
 @router.get("/mentors")
 async def list_mentors(
-    db_session: DbSession, principal: Candidate, page_request: PageQuery, current_time: CurrentTime, search: OptionalLine = ""
+    db_session: DbSession,
+    principal: Candidate,
+    page_request: PageQuery,
+    current_time: CurrentTime,
+    search: OptionalLine = "",
 ) -> Page[MentorListing]:
     return await directory.list_mentors(db_session, principal, search, page_request, current_time)
 
@@ -38,9 +42,15 @@ async def get_mentor(
 
 @router.get("/mentors/{mentor_id}/slots")
 async def list_mentor_slots(
-    mentor_id: UUID, db_session: DbSession, principal: Candidate, current_time: CurrentTime, cursor: Timestamp | None = None
+    mentor_id: UUID,
+    db_session: DbSession,
+    principal: Candidate,
+    current_time: CurrentTime,
+    cursor: Timestamp | None = None,
 ) -> Page[MentorSlot]:
-    return await slots.list_slots(db_session, principal, mentor_id, cursor=cursor, current_time=current_time)
+    return await slots.list_slots(
+        db_session, principal, mentor_id, cursor=cursor, current_time=current_time
+    )
 
 
 @router.get("/mentor-suggestions")
@@ -56,12 +66,16 @@ async def get_mentor_profile(db_session: DbSession, principal: Mentor) -> OwnMen
 
 
 @router.put("/mentor-profile", status_code=204)
-async def save_mentor_profile(body: MentorProfileFields, db_session: DbSession, principal: Mentor) -> None:
+async def save_mentor_profile(
+    body: MentorProfileFields, db_session: DbSession, principal: Mentor
+) -> None:
     await service.save_profile(db_session, principal, body)
 
 
 @router.put("/mentor-profile/availability", status_code=204)
-async def save_mentor_availability(body: MentorAvailability, db_session: DbSession, principal: Mentor) -> None:
+async def save_mentor_availability(
+    body: MentorAvailability, db_session: DbSession, principal: Mentor
+) -> None:
     await service.save_availability(db_session, principal, body)
 
 
@@ -74,7 +88,11 @@ async def get_mentor_dashboard(
 
 @router.get("/mentor-loads")
 async def list_mentor_loads(
-    db_session: DbSession, principal: Admin, page_request: PageQuery, current_time: CurrentTime, search: OptionalLine = ""
+    db_session: DbSession,
+    principal: Admin,
+    page_request: PageQuery,
+    current_time: CurrentTime,
+    search: OptionalLine = "",
 ) -> Page[MentorLoad]:
     return await loads.list_mentor_loads(db_session, principal, search, page_request, current_time)
 

@@ -20,7 +20,9 @@ async def list_thread_reports(
 
 
 @router.get("/{report_id}")
-async def get_thread_report(report_id: UUID, db_session: DbSession, principal: Admin) -> ThreadReportDetail:
+async def get_thread_report(
+    report_id: UUID, db_session: DbSession, principal: Admin
+) -> ThreadReportDetail:
     return await review.get_report(db_session, principal, report_id)
 
 

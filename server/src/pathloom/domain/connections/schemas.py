@@ -3,6 +3,6 @@ from uuid import UUID
 from pathloom.core.schemas import Schema
 
 
-class Participant(Schema):
+class MentoringParticipant(Schema):
     id: UUID
     full_name: str

@@ -3,11 +3,11 @@ from uuid import UUID
 
 from pydantic import Field
 
-from pathloom.domain.connections.schemas import Participant
 from pathloom.domain.careers.interests import Interest
+from pathloom.domain.connections.schemas import MentoringParticipant
 
 
-class MentorListing(Participant):
+class MentorListing(MentoringParticipant):
     """A mentor as the requesting candidate sees them."""
 
     headline: str

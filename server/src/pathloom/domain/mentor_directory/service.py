@@ -10,10 +10,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pathloom.core.errors import NotFoundError
 from pathloom.core.pagination import AnyRow, AnySelect, Page, PageRequest, fetch_page
 from pathloom.domain.access.principal import Principal
-from pathloom.domain.connections.models import Connection, ConnectionStatus
-from pathloom.domain.memberships.models import Membership
 from pathloom.domain.careers.interests import Interest, find_top_interests
 from pathloom.domain.careers.profiles import load_latest_profile
+from pathloom.domain.connections.models import Connection, ConnectionStatus
+from pathloom.domain.memberships.models import Membership
 from pathloom.domain.mentor_directory.schemas import MentorListing
 from pathloom.domain.mentor_sessions.slots import load_busy_intervals
 from pathloom.domain.mentors.availability import Interval, generate_slots
@@ -118,13 +118,18 @@ async def _build_listings(
     mentor_ids = [row.MentorProfile.mentor_id for row in rows]
     busy_intervals = await load_busy_intervals(db_session, mentor_ids, current_time)
     return [
-        _build_listing(row, top_interests, busy_intervals[row.MentorProfile.mentor_id], current_time)
+        _build_listing(
+            row, top_interests, busy_intervals[row.MentorProfile.mentor_id], current_time
+        )
         for row in rows
     ]
 
 
 def _build_listing(
-    row: AnyRow, top_interests: list[Interest], busy_intervals: list[Interval], current_time: datetime
+    row: AnyRow,
+    top_interests: list[Interest],
+    busy_intervals: list[Interval],
+    current_time: datetime,
 ) -> MentorListing:
     profile: MentorProfile = row.MentorProfile
     next_slot = next(generate_slots(profile, busy_intervals, current_time), None)

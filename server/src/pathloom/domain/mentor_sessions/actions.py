@@ -34,7 +34,9 @@ def list_actions(
             return [MentorSessionAction.COMPLETE, MentorSessionAction.CANCEL]
         case Role.MENTOR, MentorSessionState.ACCEPTED:
             return [MentorSessionAction.CANCEL]
-        case Role.CANDIDATE, MentorSessionState.REQUESTED | MentorSessionState.ACCEPTED if not has_started:
+        case Role.CANDIDATE, MentorSessionState.REQUESTED | MentorSessionState.ACCEPTED if (
+            not has_started
+        ):
             return [MentorSessionAction.RESCHEDULE, MentorSessionAction.CANCEL]
     return []
 

@@ -124,7 +124,9 @@ async def _require_free_slot(
     busy_intervals = await load_busy_intervals(db_session, [profile.mentor_id], current_time)
     is_taken = any(map(interval.overlaps, busy_intervals[profile.mentor_id]))
     if is_taken or not is_bookable(profile, interval, current_time):
-        raise SlotUnavailableError(f"mentor {profile.mentor_id} is not free at {interval.starts_at}")
+        raise SlotUnavailableError(
+            f"mentor {profile.mentor_id} is not free at {interval.starts_at}"
+        )
 
 
 async def _require_request_allowance(

@@ -63,7 +63,9 @@ async def list_sessions(
 async def get_session_detail(
     db_session: AsyncSession, principal: Principal, session_id: UUID, current_time: datetime
 ) -> MentorSessionDetail:
-    result = await db_session.execute(_select_sessions(principal).where(MentorSession.id == session_id))
+    result = await db_session.execute(
+        _select_sessions(principal).where(MentorSession.id == session_id)
+    )
     row = result.one_or_none()
     if row is None:
         raise NotFoundError(f"mentor session {session_id} does not exist")

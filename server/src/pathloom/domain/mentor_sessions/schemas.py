@@ -4,8 +4,8 @@ from uuid import UUID
 
 from pydantic import Field, field_validator
 
-from pathloom.core.schemas import OptionalLongText, Schema, Timestamp
-from pathloom.domain.connections.schemas import Participant
+from pathloom.core.schemas import OptionalLine, OptionalLongText, Schema, Timestamp
+from pathloom.domain.connections.schemas import MentoringParticipant
 from pathloom.domain.institutions.regions import validate_time_zone
 from pathloom.domain.mentor_sessions.actions import MentorSessionAction
 from pathloom.domain.mentor_sessions.models import MentorSessionState
@@ -60,8 +60,8 @@ class MentorSlot(Schema):
 class MentorSessionDetail(MentorSlot):
     id: UUID
     connection_id: UUID
-    mentor: Participant
-    candidate: Participant
+    mentor: MentoringParticipant
+    candidate: MentoringParticipant
     state: MentorSessionState
     note: str
     mentor_note: str

@@ -45,7 +45,11 @@ async def accept_session(
 
 
 async def decline_session(
-    db_session: AsyncSession, principal: Principal, session_id: UUID, note: str, current_time: datetime
+    db_session: AsyncSession,
+    principal: Principal,
+    session_id: UUID,
+    note: str,
+    current_time: datetime,
 ) -> MentorSessionDetail:
     session, _ = await lock_session(db_session, principal, session_id, current_time)
     if session.state is not MentorSessionState.DECLINED:
@@ -56,7 +60,11 @@ async def decline_session(
 
 
 async def complete_session(
-    db_session: AsyncSession, principal: Principal, session_id: UUID, note: str, current_time: datetime
+    db_session: AsyncSession,
+    principal: Principal,
+    session_id: UUID,
+    note: str,
+    current_time: datetime,
 ) -> MentorSessionDetail:
     session, _ = await lock_session(db_session, principal, session_id, current_time)
     if session.state is not MentorSessionState.DONE:

@@ -47,7 +47,10 @@ def _generate_windows(profile: MentorProfile, current_time: datetime) -> Iterato
     for day_offset in range(BOOKING_HORIZON_DAYS):
         local_date = today + timedelta(days=day_offset)
         for window in profile.windows:
-            if window["weekday"] == local_date.weekday() and local_date not in profile.blocked_dates:
+            if (
+                window["weekday"] == local_date.weekday()
+                and local_date not in profile.blocked_dates
+            ):
                 yield Interval(
                     _convert_to_utc(local_date, window["start_minute"], profile.time_zone),
                     _convert_to_utc(local_date, window["end_minute"], profile.time_zone),

@@ -11,8 +11,8 @@ from pathloom.core.schemas import (
     Schema,
     constrain_text,
 )
-from pathloom.domain.institutions.regions import TimeZoneId
 from pathloom.domain.careers.interests import Interest
+from pathloom.domain.institutions.regions import TimeZoneId
 
 MINUTES_PER_DAY = 24 * 60
 
@@ -23,9 +23,7 @@ class MentorProfileFields(Schema):
     headline: Name
     about: OptionalLongText
     languages: Annotated[list[Name], Field(min_length=1, max_length=8), WithoutDuplicates]
-    interest_areas: Annotated[
-        list[Interest], Field(min_length=1, max_length=3), WithoutDuplicates
-    ]
+    interest_areas: Annotated[list[Interest], Field(min_length=1, max_length=3), WithoutDuplicates]
     mentee_limit: int = Field(ge=1, le=500)
     session_length_min: int = Field(ge=15, le=120)
     location: Annotated[str, constrain_text(1, 500, SINGLE_LINE_PATTERN)]

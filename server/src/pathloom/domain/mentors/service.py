@@ -37,7 +37,9 @@ async def require_active_mentor(
     db_session: AsyncSession, principal: Principal, mentor_id: UUID
 ) -> None:
     found_id = await db_session.scalar(
-        select(Membership.id).where(Membership.id == mentor_id, build_active_mentor_filter(principal))
+        select(Membership.id).where(
+            Membership.id == mentor_id, build_active_mentor_filter(principal)
+        )
     )
     if found_id is None:
         raise NotFoundError(f"mentor {mentor_id} does not exist")

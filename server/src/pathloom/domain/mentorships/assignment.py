@@ -35,7 +35,10 @@ CANDIDATE_NOTIFICATION = NotificationContent(
 
 
 async def assign_mentor(
-    db_session: AsyncSession, principal: Principal, assignment: MentorAssignment, current_time: datetime
+    db_session: AsyncSession,
+    principal: Principal,
+    assignment: MentorAssignment,
+    current_time: datetime,
 ) -> MentorAssignmentResult:
     """Connect all of the candidates or none."""
     mentor_id = assignment.mentor_id

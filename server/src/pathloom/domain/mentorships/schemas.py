@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import Field
 
 from pathloom.core.schemas import OptionalLine, Schema
-from pathloom.domain.connections.schemas import Participant
+from pathloom.domain.connections.schemas import MentoringParticipant
 
 
 class MentorAssignment(Schema):
@@ -23,14 +23,14 @@ class ConnectionFilter(Schema):
 
 class ActiveConnection(Schema):
     id: UUID
-    mentor: Participant
-    candidate: Participant
+    mentor: MentoringParticipant
+    candidate: MentoringParticipant
     connected_at: datetime
     held_session_count: int
     next_session_at: datetime | None
 
 
-class MentorLoad(Participant):
+class MentorLoad(MentoringParticipant):
     headline: str | None
     mentee_limit: int | None = Field(description="Null until the mentor has a profile.")
     mentee_count: int

@@ -38,7 +38,10 @@ def build_unread_filter(principal: Principal) -> ColumnElement[bool]:
 
 
 async def list_conversations(
-    db_session: AsyncSession, principal: Principal, page_request: PageRequest, current_time: datetime
+    db_session: AsyncSession,
+    principal: Principal,
+    page_request: PageRequest,
+    current_time: datetime,
 ) -> Page[Conversation]:
     """List the threads that are open or hold a message, most recently active first."""
     return await fetch_page(
@@ -47,7 +50,10 @@ async def list_conversations(
             LastMessage.id.is_not(None) | _build_open_filter(current_time)
         ),
         page_request,
-        sort_columns=[func.coalesce(LastMessage.sent_at, Connection.status_changed_at), Connection.id],
+        sort_columns=[
+            func.coalesce(LastMessage.sent_at, Connection.status_changed_at),
+            Connection.id,
+        ],
         is_descending=True,
         build_item=lambda row: _build_conversation(row, principal),
     )

@@ -6,7 +6,7 @@ from pydantic import Field
 
 from pathloom.core.schemas import SINGLE_LINE_PATTERN, LongText, Schema, constrain_text
 from pathloom.domain.connections.models import ConnectionStatus
-from pathloom.domain.connections.schemas import Participant
+from pathloom.domain.connections.schemas import MentoringParticipant
 
 
 class NewMessage(Schema):
@@ -31,7 +31,7 @@ class ThreadMessage(Schema):
 class Conversation(Schema):
     connection_id: UUID
     connection_status: ConnectionStatus
-    partner: Participant
+    partner: MentoringParticipant
     can_send: bool
     can_request_session: bool
     unread_count: int

@@ -55,7 +55,9 @@ async def send_message(
 
     conversation = await get_conversation(db_session, principal, connection_id, current_time)
     if not conversation.can_send:
-        raise ConversationClosedError(f"connection {connection_id} is not active and has no open request")
+        raise ConversationClosedError(
+            f"connection {connection_id} is not active and has no open request"
+        )
     await _require_message_allowance(db_session, principal, current_time)
     await _notify_partner(db_session, principal, conversation, current_time)
     message = Message(

@@ -43,7 +43,9 @@ async def list_reports(
 async def get_report(
     db_session: AsyncSession, principal: Principal, report_id: UUID
 ) -> ThreadReportDetail:
-    return ThreadReportDetail.model_validate(await _get_report_row(db_session, principal, report_id))
+    return ThreadReportDetail.model_validate(
+        await _get_report_row(db_session, principal, report_id)
+    )
 
 
 async def list_reported_messages(
@@ -109,8 +111,12 @@ def _select_reports(principal: Principal) -> AnySelect:
     )
 
 
-async def _get_report_row(db_session: AsyncSession, principal: Principal, report_id: UUID) -> AnyRow:
-    result = await db_session.execute(_select_reports(principal).where(ThreadReport.id == report_id))
+async def _get_report_row(
+    db_session: AsyncSession, principal: Principal, report_id: UUID
+) -> AnyRow:
+    result = await db_session.execute(
+        _select_reports(principal).where(ThreadReport.id == report_id)
+    )
     row = result.one_or_none()
     if row is None:
         raise NotFoundError(f"thread report {report_id} does not exist")

@@ -2,7 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from pathloom.core.schemas import OptionalLongText, Schema
-from pathloom.domain.connections.schemas import Participant
+from pathloom.domain.connections.schemas import MentoringParticipant
 from pathloom.domain.thread_reports.models import ThreadReportStatus
 
 
@@ -12,8 +12,8 @@ class NewThreadReport(Schema):
 
 class ThreadReportDetail(Schema):
     id: UUID
-    mentor: Participant
-    candidate: Participant
+    mentor: MentoringParticipant
+    candidate: MentoringParticipant
     reporter_id: UUID
     reason: str
     status: ThreadReportStatus

@@ -16,7 +16,11 @@ from pathloom.domain.thread_reports.models import ThreadReport, ThreadReportStat
 
 
 async def report_thread(
-    db_session: AsyncSession, principal: Principal, connection_id: UUID, reason: str, current_time: datetime
+    db_session: AsyncSession,
+    principal: Principal,
+    connection_id: UUID,
+    reason: str,
+    current_time: datetime,
 ) -> None:
     """Block the pair. Each participant can file one report until the pair is restored."""
     connection = await lock_connection(db_session, principal, connection_id)

@@ -734,6 +734,28 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_mailed_codes_user_id"), "mailed_codes", ["user_id"], unique=False)
     op.create_table(
+        "mentor_profiles",
+        sa.Column("institution_id", sa.Uuid(), nullable=False),
+        sa.Column("mentor_id", sa.Uuid(), nullable=False),
+        sa.Column("headline", sa.Text(), nullable=False),
+        sa.Column("about", sa.Text(), nullable=False),
+        sa.Column("languages", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("interest_areas", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("mentee_limit", sa.Integer(), nullable=False),
+        sa.Column("session_length_min", sa.Integer(), nullable=False),
+        sa.Column("location", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("windows", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("blocked_dates", postgresql.ARRAY(sa.Date()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["institution_id"], ["institutions.id"], name=op.f("fk_mentor_profiles_institution_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["mentor_id"], ["memberships.id"], name=op.f("fk_mentor_profiles_mentor_id")
+        ),
+        sa.PrimaryKeyConstraint("mentor_id", name=op.f("pk_mentor_profiles")),
+    )
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("institution_id", sa.Uuid(), nullable=True),
@@ -975,6 +997,158 @@ def upgrade() -> None:
         "attempts",
         ["institution_id", "state", "assessment_id"],
         unique=False,
+    )
+    op.create_table(
+        "mentor_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("institution_id", sa.Uuid(), nullable=False),
+        sa.Column("connection_id", sa.Uuid(), nullable=False),
+        sa.Column("mentor_id", sa.Uuid(), nullable=False),
+        sa.Column("candidate_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "requested",
+                "accepted",
+                "declined",
+                "cancelled",
+                "done",
+                name="mentorsessionstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("mentor_note", sa.Text(), nullable=False),
+        sa.Column("location", sa.Text(), nullable=True),
+        sa.Column("mentor_time_zone", sa.Text(), nullable=False),
+        sa.Column("candidate_time_zone", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        postgresql.ExcludeConstraint(
+            (sa.column("mentor_id"), "="),
+            (sa.literal_column("tstzrange(starts_at, ends_at)"), "&&"),
+            where=sa.text("state = 'accepted'"),
+            using="gist",
+            name="ex_mentor_sessions_accepted_overlap",
+        ),
+        sa.CheckConstraint(
+            "starts_at < ends_at", name=op.f("ck_mentor_sessions_starts_before_end")
+        ),
+        sa.ForeignKeyConstraint(
+            ["candidate_id"], ["memberships.id"], name=op.f("fk_mentor_sessions_candidate_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["connection_id"], ["connections.id"], name=op.f("fk_mentor_sessions_connection_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["institution_id"], ["institutions.id"], name=op.f("fk_mentor_sessions_institution_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["mentor_id"], ["memberships.id"], name=op.f("fk_mentor_sessions_mentor_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_mentor_sessions")),
+    )
+    op.create_index(
+        op.f("ix_mentor_sessions_candidate_id"), "mentor_sessions", ["candidate_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_mentor_sessions_connection_id"), "mentor_sessions", ["connection_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_mentor_sessions_mentor_id_state_starts_at"),
+        "mentor_sessions",
+        ["mentor_id", "state", "starts_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_mentor_sessions_starts_at"),
+        "mentor_sessions",
+        ["starts_at"],
+        unique=False,
+        postgresql_where=sa.text("state = 'requested'"),
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("institution_id", sa.Uuid(), nullable=False),
+        sa.Column("connection_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["connection_id"], ["connections.id"], name=op.f("fk_messages_connection_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["institution_id"], ["institutions.id"], name=op.f("fk_messages_institution_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["sender_id"], ["memberships.id"], name=op.f("fk_messages_sender_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "connection_id", "position", name=op.f("uq_messages_connection_id_position")
+        ),
+        sa.UniqueConstraint(
+            "connection_id",
+            "sender_id",
+            "idempotency_key",
+            name=op.f("uq_messages_connection_id_sender_id_idempotency_key"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_messages_connection_id"),
+        "messages",
+        ["connection_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_messages_sender_id_sent_at"), "messages", ["sender_id", "sent_at"], unique=False
+    )
+    op.create_table(
+        "thread_reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("institution_id", sa.Uuid(), nullable=False),
+        sa.Column("connection_id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("was_connected", sa.Boolean(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "upheld",
+                "restored",
+                name="threadreportstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["connection_id"], ["connections.id"], name=op.f("fk_thread_reports_connection_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["institution_id"], ["institutions.id"], name=op.f("fk_thread_reports_institution_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"], ["memberships.id"], name=op.f("fk_thread_reports_reporter_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_thread_reports")),
+    )
+    op.create_index(
+        "uq_thread_reports_unresolved",
+        "thread_reports",
+        ["connection_id", "reporter_id"],
+        unique=True,
+        postgresql_where=sa.text("status <> 'restored'"),
     )
     op.create_table(
         "ticket_messages",
