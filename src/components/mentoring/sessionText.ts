@@ -18,7 +18,10 @@ export const SESSION_BADGES: Record<MentorSession['state'], BadgeProps> = {
   done: { label: 'Done', tone: 'brand' },
 };
 
-export function getPartner(session: MentorSession, role: Role | null): Schemas['MentoringParticipant'] {
+export function getPartner(
+  session: MentorSession,
+  role: Role | null,
+): Schemas['MentoringParticipant'] {
   return role === 'mentor' ? session.candidate : session.mentor;
 }
 

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { getAccessibleData } from '@/hooks/api/getAccessibleData';
 import {
   Button,
   DetailSkeleton,
@@ -10,6 +9,7 @@ import {
   ScreenHeader,
   ScrollBody,
 } from '@/components';
+import { getAccessibleData } from '@/hooks/api/getAccessibleData';
 import { useEndConnection, useMentorConnection } from '@/hooks/api/useMentorConnections';
 import { useRouteParams } from '@/hooks/useRouteParams';
 import { useStackNavigation } from '@/hooks/useStackNavigation';

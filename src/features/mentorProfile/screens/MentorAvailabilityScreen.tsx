@@ -28,10 +28,7 @@ export function MentorAvailabilityScreen(): ReactElement {
     }
     return (
       <>
-        <TimeZoneField
-          value={timeZone}
-          onChange={value => updateDraft({ timeZone: value })}
-        />
+        <TimeZoneField value={timeZone} onChange={value => updateDraft({ timeZone: value })} />
         <WeeklyHoursEditor
           windows={windows}
           sessionLengthMin={profile.sessionLengthMin}

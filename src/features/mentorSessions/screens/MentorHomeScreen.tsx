@@ -12,10 +12,10 @@ import {
 } from '@/components';
 import { InstitutionStatusBanner } from '@/components/institution/InstitutionStatusBanner';
 import { useMentorDashboard } from '@/hooks/api/useMentors';
+import { useGreeting } from '@/hooks/useGreeting';
 import { useOpenTab } from '@/hooks/useOpenTab';
-import { useIdentity } from '@/hooks/useSession';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
-import { formatNumber, getFirstName } from '@/utils/text';
+import { formatNumber } from '@/utils/text';
 
 import { MentorAgenda } from '../components/MentorAgenda';
 import { MentorSetupCard } from '../components/MentorSetupCard';
@@ -40,13 +40,13 @@ export function MentorHomeScreen(): ReactElement {
   const navigation = useStackNavigation();
   const openTab = useOpenTab();
   const queryClient = useQueryClient();
-  const { user } = useIdentity();
+  const greeting = useGreeting();
   const query = useMentorDashboard();
   const dashboard = query.data;
   return (
     <Screen
       header={
-        <TabHeader title={`Hi, ${getFirstName(user.fullName)}`}>
+        <TabHeader title={greeting}>
           <HeroStats
             stats={[
               {

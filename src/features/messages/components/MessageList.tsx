@@ -4,9 +4,9 @@ import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getAccessibleData } from '@/hooks/api/getAccessibleData';
 import { QueryFallback, ScrollBody, StaleDataBanner, Text } from '@/components';
 import { formatLongDay } from '@/components/mentoring/sessionText';
+import { getAccessibleData } from '@/hooks/api/getAccessibleData';
 import type { PagedQuery } from '@/hooks/api/useApiQuery';
 import type { ThreadMessage } from '@/hooks/api/useConversations';
 import { useCurrentTime } from '@/hooks/useCurrentTime';

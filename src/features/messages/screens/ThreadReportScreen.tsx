@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { getAccessibleData } from '@/hooks/api/getAccessibleData';
 import { Banner, Column, Divider, EmptyState, Screen, ScreenHeader, Text } from '@/components';
 import { describeReportedPair, describeReporter } from '@/components/mentoring/reportText';
+import { getAccessibleData } from '@/hooks/api/getAccessibleData';
 import { useReportedMessages, useThreadReport } from '@/hooks/api/useThreadReports';
 import { useRouteParams } from '@/hooks/useRouteParams';
 import { spacing } from '@/theme/tokens';
