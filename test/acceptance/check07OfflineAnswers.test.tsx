@@ -1,0 +1,26 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { ACCOUNTS } from '@dev/testAccounts';
+
+import { answerItems, assignTest, startTest } from '../assignTest';
+import { launchApp, setUpTestServer } from '../testPhone';
+
+const server = setUpTestServer();
+
+test('three answers given in airplane mode sync and raise the live progress', async () => {
+  const { title, assignmentId, fetchAttempt } = await assignTest(server);
+  const phone = await launchApp(server, ACCOUNTS.candidate);
+  await startTest(title);
+
+  await phone.setOnline(false);
+  await answerItems(3);
+  await screen.findByText('Offline. 3 answers saved on this phone.');
+  expect(await fetchAttempt()).toMatchObject({ answeredCount: 0 });
+  await phone.setOnline(true);
+  await screen.findByText('All answers saved.');
+
+  await phone.signIn(ACCOUNTS.admin);
+  const pendingLinkPath = `assignments/${assignmentId}/progress`;
+  await act(async () => phone.runtime.sessionStore.setState({ pendingLinkPath }));
+  expect(await screen.findByText(/3 of 4 questions answered/)).toBeOnTheScreen();
+});

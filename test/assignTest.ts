@@ -1,0 +1,106 @@
+import { randomUUID } from 'node:crypto';
+
+import { screen } from '@testing-library/react-native';
+
+import { ACCOUNTS } from '@dev/testAccounts';
+
+import { pressButton, pressControl } from './interactions';
+import type { TestServer } from './server/testServer';
+
+const ITEM_COUNT = 4;
+
+/** Publishes a new 20-minute test of four items, and assigns it to the first test candidate. */
+export async function assignTest(server: TestServer, { isTimed = false, closesInMin = 600 } = {}) {
+  const operator = await server.createClient(ACCOUNTS.operator);
+  const admin = await server.createClient(ACCOUNTS.admin);
+  const title = `Team Roles ${randomUUID().slice(0, 8)}`;
+  const recommendations = { low: 'Try a club.', middle: 'Keep going.', high: 'Lead a club.' };
+  const assessment = await operator.post('/operator/assessments', {
+    body: {
+      title,
+      description: 'Shows how you work with others.',
+      category: 'Personality',
+      durationMin: 20,
+      isTimed,
+      hasTotalScore: false,
+      wholesaleCost: 500,
+      currency: 'USD',
+      scales: [
+        {
+          key: 'teamwork',
+          name: 'Teamwork',
+          description: 'Working together.',
+          minScore: 0,
+          maxScore: 1,
+          recommendations,
+        },
+      ],
+      items: Array.from({ length: ITEM_COUNT }, (_, index) => ({
+        text: `Statement ${index + 1}`,
+        type: 'single' as const,
+        scaleKey: 'teamwork',
+        isReversed: false,
+        options: [
+          { label: 'Often', score: 1 },
+          { label: 'Rarely', score: 0 },
+        ],
+      })),
+    },
+  });
+  await operator.post('/operator/assessments/{assessment_id}/publish', {
+    path: { assessment_id: assessment.id },
+  });
+  const { id: subscriptionId } = await admin.post('/subscriptions', {
+    body: { assessmentId: assessment.id, pricingModel: 'per_test', retailPrice: 2000 },
+  });
+  const payment = await admin.post('/payments', {
+    body: { subscriptionId, seatCount: 1, method: 'bank_transfer' },
+  });
+  await operator.post('/operator/payments/{payment_id}/confirm', {
+    path: { payment_id: payment.id },
+    body: { externalRef: title },
+  });
+  const candidates = await admin.get('/candidates', {
+    query: { search: ACCOUNTS.candidate.email },
+  });
+  const { id: assignmentId } = await admin.post('/assignments', {
+    body: {
+      subscriptionId,
+      groupIds: [],
+      candidateIds: candidates.items.map(candidate => candidate.id),
+      opensAt: new Date(server.getCurrentTime() - 60_000).toISOString(),
+      closesAt: new Date(server.getCurrentTime() + closesInMin * 60_000).toISOString(),
+      payer: 'institution',
+      mode: 'manual',
+      idempotencyKey: randomUUID(),
+    },
+  });
+
+  /** Signs in afresh, so that it also works after the clock has passed an idle timeout. */
+  async function fetchAttempt() {
+    const candidate = await server.createClient(ACCOUNTS.candidate);
+    return (await candidate.get('/attempts', { query: { assignmentId } })).items[0];
+  }
+  return { title, assignmentId, fetchAttempt };
+}
+
+export async function startTest(title: string): Promise<void> {
+  await pressButton(title);
+  await pressButton('Start test');
+  await screen.findByText(`Question 1 of ${ITEM_COUNT}`);
+}
+
+/** Answers the first `itemCount` items, letting the player advance by itself. */
+export async function answerItems(itemCount: number): Promise<void> {
+  for (let number = 1; number <= itemCount; number++) {
+    await screen.findByText(`Question ${number} of ${ITEM_COUNT}`);
+    await pressControl('radio', 'Often');
+  }
+}
+
+export async function finishTest(): Promise<void> {
+  await answerItems(ITEM_COUNT);
+  await pressButton('Finish');
+  await pressButton('Submit');
+  await pressButton('Submit answers');
+}
