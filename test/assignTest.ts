@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { screen } from '@testing-library/react-native';
 
+import type { Schemas } from '@/api/types';
 import { ACCOUNTS } from '@dev/testAccounts';
 
 import { pressButton, pressControl } from './interactions';
@@ -9,8 +10,17 @@ import type { TestServer } from './server/testServer';
 
 const ITEM_COUNT = 4;
 
+export interface TestOptions {
+  isTimed?: boolean;
+  closesInMin?: number;
+  payer?: Schemas['Payer'];
+}
+
 /** Publishes a new 20-minute test of four items, and assigns it to the first test candidate. */
-export async function assignTest(server: TestServer, { isTimed = false, closesInMin = 600 } = {}) {
+export async function assignTest(
+  server: TestServer,
+  { isTimed = false, closesInMin = 600, payer = 'institution' }: TestOptions = {},
+) {
   const operator = await server.createClient(ACCOUNTS.operator);
   const admin = await server.createClient(ACCOUNTS.admin);
   const title = `Team Roles ${randomUUID().slice(0, 8)}`;
@@ -70,7 +80,7 @@ export async function assignTest(server: TestServer, { isTimed = false, closesIn
       candidateIds: candidates.items.map(candidate => candidate.id),
       opensAt: new Date(server.getCurrentTime() - 60_000).toISOString(),
       closesAt: new Date(server.getCurrentTime() + closesInMin * 60_000).toISOString(),
-      payer: 'institution',
+      payer,
       mode: 'manual',
       idempotencyKey: randomUUID(),
     },

@@ -1,7 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { ACCOUNTS } from '@dev/testAccounts';
 
+import { openDeepLink } from '../accountActions';
 import { answerItems, assignTest, startTest } from '../assignTest';
 import { launchApp, setUpTestServer } from '../testPhone';
 
@@ -20,7 +21,6 @@ test('three answers given in airplane mode sync and raise the live progress', as
   await screen.findByText('All answers saved.');
 
   await phone.signIn(ACCOUNTS.admin);
-  const pendingLinkPath = `assignments/${assignmentId}/progress`;
-  await act(async () => phone.runtime.sessionStore.setState({ pendingLinkPath }));
+  await openDeepLink(`assignments/${assignmentId}/progress`);
   expect(await screen.findByText(/3 of 4 questions answered/)).toBeOnTheScreen();
 });

@@ -2,14 +2,15 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { ACCOUNTS } from '@dev/testAccounts';
 
-import { answerItems, assignTest, finishTest, startTest } from '../assignTest';
+import { openDeepLink } from '../accountActions';
+import { answerItems, assignTest, finishTest, startTest, type TestOptions } from '../assignTest';
 import { openDrawerItem, openTab, pressButton } from '../interactions';
 import { launchApp, setUpTestServer } from '../testPhone';
 
 const MINUTE_MS = 60_000;
 const server = setUpTestServer();
 
-async function launchStartedTest(options?: Parameters<typeof assignTest>[1]) {
+async function launchStartedTest(options?: TestOptions) {
   const assignment = await assignTest(server, options);
   const phone = await launchApp(server, ACCOUNTS.candidate);
   await startTest(assignment.title);
@@ -64,7 +65,7 @@ test('a submission that syncs after closing is stored whole, and one tap scores 
   await phone.setOnline(true);
   await screen.findByText('Synced late');
   await phone.signIn(ACCOUNTS.admin);
-  await openDrawerItem('Late submissions');
+  await openDeepLink('late-submissions');
   await screen.findByRole('heading', { name: title });
   await pressFirstButton('Accept');
 

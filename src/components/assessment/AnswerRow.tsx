@@ -43,7 +43,7 @@ export function AnswerRow({
       style={[styles.row, colorStyle]}
     >
       <Icon name={icon} size={ICON_SIZE} color={isChecked ? 'brand' : 'muted'} />
-      <Text weight="medium" style={layout.fill}>
+      <Text weight={isChecked ? 'semibold' : 'medium'} style={layout.fill}>
         {label}
       </Text>
       {hasCheckMark && (

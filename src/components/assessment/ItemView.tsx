@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 
@@ -15,7 +16,9 @@ const LIKERT_ICONS: readonly IconName[] = [
   'emoticon-excited-outline',
 ];
 
-const MAX_HEADING_LENGTH = 100;
+// Together these keep the answer rows in one position from item to item.
+const QUESTION_HEIGHT = 120;
+const MAX_HEADING_LENGTH = 70;
 
 interface ItemViewProps {
   item: Omit<Schemas['PlayerItem'], 'id'>;
@@ -27,6 +30,7 @@ interface ItemViewProps {
 
 /** One item with its answer rows, as a candidate sees it. */
 export function ItemView({ item, prompt, optionIndexes, onChange }: ItemViewProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const isMulti = item.type === 'multi';
   const instruction = isMulti ? 'Choose all that apply.' : prompt || 'Choose one answer.';
 
@@ -40,10 +44,9 @@ export function ItemView({ item, prompt, optionIndexes, onChange }: ItemViewProp
     }
   }
 
-  // The rows sit at the bottom, so their position does not depend on the length of the text.
   return (
-    <Column gap="xl" justify="space-between" style={{ flexGrow: 1 }}>
-      <Column gap="xs">
+    <Column gap="md">
+      <Column gap="xs" style={{ minHeight: QUESTION_HEIGHT * fontScale }}>
         <Text color="muted">{instruction}</Text>
         <Text role="heading" variant={item.text.length > MAX_HEADING_LENGTH ? 'title' : 'heading'}>
           {item.text}

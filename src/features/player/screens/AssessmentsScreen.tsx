@@ -15,6 +15,7 @@ import {
   TabHeader,
 } from '@/components';
 import { InstitutionStatusBanner } from '@/components/institution/InstitutionStatusBanner';
+import { NextSessionCard } from '@/components/mentoring/NextSessionCard';
 import { type AttemptSummary, useOwnAttempts } from '@/hooks/api/useAttempts';
 import { useAvailableAssignments } from '@/hooks/api/useSelfRegistration';
 import { useOpenTab } from '@/hooks/useOpenTab';
@@ -66,11 +67,12 @@ export function AssessmentsScreen(): ReactElement {
         )}
         <AttemptSection title="Assigned to you" attempts={assignedAttempts} />
         {availableAssignments.length > 0 && <AvailableSection assignments={availableAssignments} />}
+        <NextSessionCard />
         <ListCard>
           <ListRow
             leading={<IconCircle icon="ticket-confirmation-outline" />}
             title="I have a join code"
-            subtitle="Add a test with a code from staff"
+            subtitle="Add a test to your list"
             onPress={() => navigation.navigate('EnterCode')}
           />
         </ListCard>

@@ -13,6 +13,7 @@ import {
   Row,
   Screen,
   ScreenHeader,
+  Text,
 } from '@/components';
 import {
   type AttemptSummary,
@@ -95,16 +96,11 @@ function LateSubmissionRow({ attempt }: { attempt: AttemptSummary }): ReactEleme
   const accept = useAcceptLateSubmission();
   const { id, candidateName, submittedAt } = attempt;
   const isScored = attempt.state === 'scored';
-  const delay =
-    submittedAt && formatDistanceStrict(submittedAt, attempt.deadline ?? attempt.closesAt);
   return (
     <ListRow
       leading={<Avatar name={candidateName} />}
       title={candidateName}
-      subtitle={
-        submittedAt &&
-        `Arrived ${formatDateTime(submittedAt, timeZone)}, ${delay} after the deadline`
-      }
+      subtitle={submittedAt && `Arrived ${formatDateTime(submittedAt, timeZone)}`}
       trailing={
         isScored ? undefined : (
           <Button
@@ -120,8 +116,12 @@ function LateSubmissionRow({ attempt }: { attempt: AttemptSummary }): ReactEleme
         isScored ? () => navigation.navigate('IndividualReport', { attemptId: id }) : undefined
       }
     >
-      <Row>
+      <Row gap="sm" isWrapping>
         <Badge label="Synced late" tone="warning" />
+        <Text variant="small" color="muted">
+          {submittedAt &&
+            `by ${formatDistanceStrict(submittedAt, attempt.deadline ?? attempt.closesAt)}`}
+        </Text>
       </Row>
     </ListRow>
   );
