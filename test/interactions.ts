@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen, within } from '@testing-library/react-native';
 
 type Name = string | RegExp;
 
@@ -24,7 +24,10 @@ export async function openTab(name: string): Promise<void> {
 
 export async function openDrawerItem(label: string): Promise<void> {
   await pressButton('Open menu');
-  await pressButton(label);
+  // The drawer unhides itself through an animated prop, which the test renderer never updates.
+  const hidden = { includeHiddenElements: true };
+  const drawer = within(screen.getByLabelText('Menu', hidden));
+  await fireEventAsync.press(drawer.getByRole('button', { name: label, ...hidden }));
 }
 
 /** Opens a SelectField and chooses one of its options. */
