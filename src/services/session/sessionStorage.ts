@@ -3,6 +3,7 @@ import type { Persister } from '@tanstack/react-query-persist-client';
 
 import type { Identity } from '@/api/types';
 
+import { ATTEMPT_CACHE_KEY } from '../answerQueue/queueStorage';
 import type { Services } from '../types';
 
 const RECORD_KEY = 'session.v1';
@@ -61,6 +62,7 @@ export function createSessionStorage(services: Services): SessionStorage {
         secureStorage.removeItem(REFRESH_TOKEN_KEY),
         storage.removeItem(RECORD_KEY),
         storage.removeItem(QUERY_CACHE_KEY),
+        storage.removeItem(ATTEMPT_CACHE_KEY),
         services.sharing.deleteSharedFiles(),
         services.notifications.cancelAll(),
       ]);
