@@ -70,6 +70,24 @@ test('a newcomer joins with the code of an institution that allows self-registra
   expect(await screen.findByLabelText('Profile tab')).toBeOnTheScreen();
 });
 
+test('a join link takes a newcomer through registration to the assessment', async () => {
+  const adminApi = await server.createClient(ACCOUNTS.admin);
+  const { items } = await adminApi.get('/assignments');
+  const assignmentId = String(items.find(item => item.mode === 'self_register')?.id);
+  const { joinCode } = await adminApi.get('/assignments/{assignment_id}', { path: { assignment_id: assignmentId } });
+  await launchApp(server);
+  await screen.findByText('Welcome back');
+
+  await openDeepLink(`join/${joinCode}`);
+  await screen.findByText('Your assessment is waiting');
+  await pressButton('Create an account');
+  await submitRegistration('joiner@example.org');
+  await fillField('6-digit code', await server.readMailedCode('joiner@example.org'));
+  await pressButton('Join');
+
+  expect(await screen.findByRole('button', { name: /^(Buy for|Start test)/ })).toBeOnTheScreen();
+});
+
 test('going back from the confirmation code keeps what was typed', async () => {
   await launchApp(server);
   await pressButton('Create an account');

@@ -10,8 +10,3 @@ export function useCountdown(durationSeconds: number): number {
   const [startedAt] = useState(currentTime);
   return Math.max(0, durationSeconds - Math.round((currentTime - startedAt) / SECOND_MS));
 }
-
-/** "14:59" */
-export function formatCountdown(seconds: number): string {
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}

@@ -4,6 +4,7 @@ import type { Schemas } from '@/api/types';
 import { useBranding } from '../useBranding';
 import { type LoginResult, useContinueLogin } from '../useContinueLogin';
 import { useServices } from '../useRuntime';
+import { useToast } from '../useToast';
 import { type Mutation, useApiMutation } from './useApiMutation';
 
 /** A request that ends in a new session or in its MFA step. The screen shows its error. */
@@ -68,8 +69,10 @@ export function useRequestPasswordReset(): Mutation<Schemas['CodeMailRequest']> 
 /** Sets the new password, then signs in with it. */
 export function useResetPassword(nextLinkPath?: string): Mutation<Schemas['PasswordReset']> {
   const context = useLoginContext();
+  const toast = useToast();
   return useLoginMutation(async (api, body) => {
     await api.post('/auth/password/reset', { body });
+    toast.showSuccess('Your password was changed');
     return api.post('/auth/login', {
       body: { email: body.email, password: body.newPassword, ...context },
     });

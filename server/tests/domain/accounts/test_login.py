@@ -1,6 +1,8 @@
 import asyncio
 
 import pytest
+from sqlalchemy import event
+from pathloom.core.database import POOL_SIZE
 
 from pathloom.core.errors import ConflictError
 from pathloom.domain.throttles.limits import WRONG_GUESSES_PER_IP_ADDRESS
@@ -104,3 +106,16 @@ async def test_create_operator_refuses_an_existing_account(candidate, begin_tran
                 password=PASSWORD,
                 current_time=clock.current_time,
             )
+
+
+async def test_burst_of_sign_ins_leaves_half_of_the_pool_free(accounts, engine):
+    checked_out_counts = []
+
+    def record_checkout(*_arguments):
+        checked_out_counts.append(engine.pool.checkedout())
+
+    event.listen(engine.sync_engine, "checkout", record_checkout)
+    await fail_logins(accounts, "nobody@example.org", 2 * POOL_SIZE)
+    event.remove(engine.sync_engine, "checkout", record_checkout)
+
+    assert max(checked_out_counts) <= POOL_SIZE / 2

@@ -4,8 +4,9 @@ import { describeError } from '@/api/describeError';
 import { type ApiError, hasErrorCode, NetworkError } from '@/api/errors';
 import { Banner, Card, Column, ErrorBanner, IconCircle, Row, Text } from '@/components';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
+import { formatCountdown } from '@/utils/countdown';
 
-import { formatCountdown, useCountdown } from '../useCountdown';
+import { useCountdown } from '../useCountdown';
 
 interface AuthErrorBannerProps {
   error: Error | null;

@@ -64,7 +64,7 @@ export function RegistrationForm({
         <StepIntro
           icon="account-plus-outline"
           title="Tell us who you are"
-          message="We will mail you a code to confirm your address."
+          message="We will confirm your email with a code."
         />
         {canFound && (
           <ChoiceTiles

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { Column, Text, TextLink } from '@/components';
+import { formatCountdown } from '@/utils/countdown';
 
-import { formatCountdown, useCountdown } from '../useCountdown';
+import { useCountdown } from '../useCountdown';
 import { AuthErrorBanner } from './AuthErrorBanner';
 
 const RESEND_DELAY_SECONDS = 30;

@@ -2,6 +2,7 @@ import { type ReactElement, useCallback, useContext, useEffect } from 'react';
 
 import { BrandThemeProvider } from '@/components';
 import { useLookUpCode } from '@/hooks/api/useCodes';
+import { useBranding } from '@/hooks/useBranding';
 import { useRouteParams } from '@/hooks/useRouteParams';
 import { useRuntime } from '@/hooks/useRuntime';
 import { SessionContext } from '@/hooks/useSession';
@@ -15,6 +16,7 @@ import { SignedOutJoinStep } from '../components/joining/SignedOutJoinStep';
 export function EnterCodeScreen(): ReactElement {
   const linkedCode = useRouteParams<'EnterCode'>()?.code;
   const isSignedIn = useContext(SessionContext) !== null;
+  const currentCode = useBranding().code;
   const { preferencesStore } = useRuntime();
   const navigation = useStackNavigation();
   const lookup = useLookUpCode();
@@ -28,10 +30,13 @@ export function EnterCodeScreen(): ReactElement {
             preferencesStore.setState({ branding: match.institution });
           } else if (match.kind === 'assignment') {
             navigation.replace('JoinAssignment', { joinCode: match.joinCode });
+          } else if (linkedCode?.toUpperCase() === currentCode) {
+            // A member who opens the link of their own institution has nothing to join.
+            navigation.goBack();
           }
         },
       }),
-    [isSignedIn, navigation, preferencesStore, sendLookup],
+    [currentCode, isSignedIn, linkedCode, navigation, preferencesStore, sendLookup],
   );
 
   useEffect(() => {

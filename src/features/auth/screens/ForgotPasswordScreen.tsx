@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { type InferType, object } from 'yup';
@@ -21,7 +22,6 @@ import { AuthErrorBanner } from '../components/AuthErrorBanner';
 import { ResendCode } from '../components/ResendCode';
 import { SixDigitCodeStep } from '../components/SixDigitCodeStep';
 import { StepIntro } from '../components/StepIntro';
-import { useStepBack } from '../useStepBack';
 
 const TITLE = 'Reset password';
 
@@ -38,7 +38,7 @@ export function ForgotPasswordScreen(): ReactElement {
     resolver: yupResolver(resetSchema),
     defaultValues: { email, newPassword: '' },
   });
-  useStepBack(sentValues !== null, () => setSentValues(null));
+  usePreventRemove(sentValues !== null && !resetPassword.isSuccess, () => setSentValues(null));
 
   const sendCode = handleSubmit(values => {
     resetPassword.reset();

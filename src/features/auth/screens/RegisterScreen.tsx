@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { useConfirmRegistration, useStartRegistration } from '@/hooks/api/useAuth';
@@ -9,7 +10,6 @@ import { type Registration, RegistrationForm } from '../components/RegistrationF
 import { ResendCode } from '../components/ResendCode';
 import { SixDigitCodeStep } from '../components/SixDigitCodeStep';
 import { StepIntro } from '../components/StepIntro';
-import { useStepBack } from '../useStepBack';
 
 /** Both steps are one screen, so that the password stays out of the navigation state. */
 export function RegisterScreen(): ReactElement {
@@ -25,7 +25,7 @@ export function RegisterScreen(): ReactElement {
     email: '',
     password: '',
   });
-  useStepBack(isCodeSent, () => setIsCodeSent(false));
+  usePreventRemove(isCodeSent && !confirmRegistration.isSuccess, () => setIsCodeSent(false));
 
   function sendCode(values: Registration): void {
     setRegistration(values);

@@ -82,7 +82,7 @@ function DeviceRow({ device }: { device: Schemas['SignedInDevice'] }): ReactElem
   return (
     <ListRow
       title={name}
-      subtitle={`${membership}Last active at ${formatTime(device.lastActiveAt)}`}
+      subtitle={`${membership}Active at ${formatTime(device.lastActiveAt)}`}
       leading={<IconCircle icon="cellphone" tone={device.isCurrent ? 'success' : 'muted'} />}
       trailing={device.isCurrent && <Badge label="This one" tone="success" />}
       accessory={

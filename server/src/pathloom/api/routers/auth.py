@@ -2,6 +2,7 @@ from fastapi import APIRouter
 
 from pathloom.api.dependencies import AppSettings, CurrentTime, DbSession
 from pathloom.api.ip_address import IpAddress
+from pathloom.api.password_queue import PASSWORD_QUEUE
 from pathloom.api.policies import AnyUser
 from pathloom.api.results import unwrap_result
 from pathloom.domain.auth import login, login_sessions
@@ -17,7 +18,7 @@ router = APIRouter(prefix="/auth")
 public_router = APIRouter(prefix="/auth")
 
 
-@public_router.post("/login")
+@public_router.post("/login", dependencies=[PASSWORD_QUEUE])
 async def log_in(
     db_session: DbSession,
     settings: AppSettings,

@@ -4,6 +4,7 @@ from fastapi import APIRouter
 
 from pathloom.api.dependencies import AppSettings, CurrentTime, DbSession, PageQuery
 from pathloom.api.ip_address import IpAddress
+from pathloom.api.password_queue import PASSWORD_QUEUE
 from pathloom.api.policies import AnyUser
 from pathloom.api.results import unwrap_result
 from pathloom.core.pagination import Page
@@ -37,7 +38,7 @@ async def look_up_code(
     return await unwrap_result(db_session, result)
 
 
-@public_router.post("/invitations/redeem")
+@public_router.post("/invitations/redeem", dependencies=[PASSWORD_QUEUE])
 async def redeem_invitation(
     db_session: DbSession,
     settings: AppSettings,

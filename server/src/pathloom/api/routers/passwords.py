@@ -2,6 +2,7 @@ from fastapi import APIRouter
 
 from pathloom.api.dependencies import AppSettings, CurrentTime, DbSession
 from pathloom.api.ip_address import IpAddress
+from pathloom.api.password_queue import PASSWORD_QUEUE
 from pathloom.api.policies import AnyUser
 from pathloom.api.results import unwrap_result
 from pathloom.domain.auth import password_changes
@@ -24,7 +25,7 @@ async def request_password_reset(
     )
 
 
-@public_router.post("/reset", status_code=204)
+@public_router.post("/reset", dependencies=[PASSWORD_QUEUE], status_code=204)
 async def reset_password(
     db_session: DbSession,
     settings: AppSettings,

@@ -2,6 +2,7 @@ from fastapi import APIRouter
 
 from pathloom.api.dependencies import AppSettings, CurrentTime, DbSession
 from pathloom.api.ip_address import IpAddress
+from pathloom.api.password_queue import PASSWORD_QUEUE
 from pathloom.api.results import unwrap_result
 from pathloom.domain.auth.schemas import LoginResult
 from pathloom.domain.registration import service
@@ -22,7 +23,7 @@ async def start_registration(
     await service.start_registration(db_session, settings, body, ip_address, current_time)
 
 
-@public_router.post("/confirm")
+@public_router.post("/confirm", dependencies=[PASSWORD_QUEUE])
 async def confirm_registration(
     db_session: DbSession,
     settings: AppSettings,

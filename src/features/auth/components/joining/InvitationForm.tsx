@@ -25,7 +25,7 @@ export function InvitationForm({ code, invitation }: InvitationFormProps): React
   const { email, fullName, hasAccount, institution, role } = invitation;
   const navigation = useStackNavigation();
   const redeemInvitation = useRedeemInvitation();
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, handleSubmit, resetField, setFocus } = useForm({
     resolver: yupResolver(
       object({
         fullName: createTextSchema('Enter your name'),
@@ -34,7 +34,7 @@ export function InvitationForm({ code, invitation }: InvitationFormProps): React
     ),
     defaultValues: { fullName, password: '' },
   });
-  const submitForm = handleSubmit(values => redeemInvitation.mutate({ ...values, code }));
+  const submitForm = handleSubmit(values => redeemInvitation.mutate({ ...values, code }, { onSuccess: () => resetField('password') }));
 
   return (
     <JoinLayout

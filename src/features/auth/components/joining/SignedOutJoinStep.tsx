@@ -64,7 +64,7 @@ function describeMatch(match: Exclude<CodeMatch, { kind: 'invitation' }>): {
     };
   }
   return {
-    title: 'You found your career center',
-    message: 'It admits people by invitation. Continue with the email address that it has for you.',
+    title: 'Join by invitation',
+    message: 'Continue with the email address that was invited, and your invitation will be waiting.',
   };
 }

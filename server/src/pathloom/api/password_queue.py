@@ -1,0 +1,22 @@
+"""Queues the public routes that hash a password, before they take a database connection.
+
+Without it, a burst of sign-ins would fill the pool's own queue, and saving an answer would wait
+behind all of them.
+"""
+
+import asyncio
+from collections.abc import AsyncIterator
+
+from fastapi import Depends
+
+from pathloom.core.database import POOL_SIZE
+
+PASSWORD_SEMAPHORE = asyncio.Semaphore(POOL_SIZE // 2)
+
+
+async def acquire_password_semaphore() -> AsyncIterator[None]:
+    async with PASSWORD_SEMAPHORE:
+        yield
+
+
+PASSWORD_QUEUE = Depends(acquire_password_semaphore, scope="function")
