@@ -1,4 +1,6 @@
 /** "14:59", "00:07" */
 export function formatCountdown(seconds: number): string {
-  return [Math.floor(seconds / 60), seconds % 60].map(part => String(part).padStart(2, '0')).join(':');
+  return [Math.floor(seconds / 60), seconds % 60]
+    .map(part => String(part).padStart(2, '0'))
+    .join(':');
 }

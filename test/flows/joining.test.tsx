@@ -4,7 +4,8 @@ import { Linking } from 'react-native';
 import { ACCOUNTS } from '@dev/testAccounts';
 
 import { NEW_PASSWORD, openDeepLink, readTotpSecret, submitSignIn } from '../accountActions';
-import { fillField, openDrawerItem, pressButton, pressControl } from '../interactions';
+import { openDrawerItem } from '../drawer';
+import { fillField, pressButton, pressControl } from '../interactions';
 import { launchApp, setUpTestServer } from '../testPhone';
 
 const server = setUpTestServer();
@@ -74,11 +75,13 @@ test('a join link takes a newcomer through registration to the assessment', asyn
   const adminApi = await server.createClient(ACCOUNTS.admin);
   const { items } = await adminApi.get('/assignments');
   const assignmentId = String(items.find(item => item.mode === 'self_register')?.id);
-  const { joinCode } = await adminApi.get('/assignments/{assignment_id}', { path: { assignment_id: assignmentId } });
+  const { selfRegistration } = await adminApi.get('/assignments/{assignment_id}', {
+    path: { assignment_id: assignmentId },
+  });
   await launchApp(server);
   await screen.findByText('Welcome back');
 
-  await openDeepLink(`join/${joinCode}`);
+  await openDeepLink(`join/${selfRegistration?.joinCode}`);
   await screen.findByText('Your assessment is waiting');
   await pressButton('Create an account');
   await submitRegistration('joiner@example.org');

@@ -22,7 +22,7 @@ const SIGNED_OUT = ['signedOut'] as const;
 const EVERYONE = [...SIGNED_IN, ...SIGNED_OUT] as const;
 
 export const accountsRoutes: FeatureRoutes = {
-  tabs: [{ name: 'Profile', component: ProfileScreen, audiences: ['candidate', 'mentor'] }],
+  tabs: [{ name: 'Profile', component: ProfileScreen, audiences: ['candidate'] }],
   screens: [
     { name: 'SignIn', component: SignInScreen, audiences: SIGNED_OUT, isInitial: true },
     { name: 'Register', component: RegisterScreen, audiences: SIGNED_OUT },

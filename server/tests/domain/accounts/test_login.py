@@ -2,8 +2,8 @@ import asyncio
 
 import pytest
 from sqlalchemy import event
-from pathloom.core.database import POOL_SIZE
 
+from pathloom.core.database import POOL_SIZE
 from pathloom.core.errors import ConflictError
 from pathloom.domain.throttles.limits import WRONG_GUESSES_PER_IP_ADDRESS
 from pathloom.domain.throttles.service import record_hit

@@ -60,7 +60,9 @@ export function SignInScreen(): ReactElement {
         <Text role="heading" variant="heading">
           Welcome back
         </Text>
-        {endMessage && logIn.isIdle ? <Banner tone="muted" icon="clock-outline" message={endMessage} /> : null}
+        {endMessage && logIn.isIdle ? (
+          <Banner tone="muted" icon="clock-outline" message={endMessage} />
+        ) : null}
         <FormTextField
           control={control}
           name="email"

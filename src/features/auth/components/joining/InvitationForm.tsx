@@ -34,7 +34,9 @@ export function InvitationForm({ code, invitation }: InvitationFormProps): React
     ),
     defaultValues: { fullName, password: '' },
   });
-  const submitForm = handleSubmit(values => redeemInvitation.mutate({ ...values, code }, { onSuccess: () => resetField('password') }));
+  const submitForm = handleSubmit(values =>
+    redeemInvitation.mutate({ ...values, code }, { onSuccess: () => resetField('password') }),
+  );
 
   return (
     <JoinLayout

@@ -65,6 +65,7 @@ function describeMatch(match: Exclude<CodeMatch, { kind: 'invitation' }>): {
   }
   return {
     title: 'Join by invitation',
-    message: 'Continue with the email address that was invited, and your invitation will be waiting.',
+    message:
+      'Continue with the email address that was invited, and your invitation will be waiting.',
   };
 }
