@@ -12,7 +12,7 @@ const STATE_BADGES: Record<Attempt['state'], BadgeProps> = {
   invited: { label: 'Not started', tone: 'brand' },
   paid: { label: 'Not started', tone: 'brand' },
   started: { label: 'Started', tone: 'warning' },
-  submitted: { label: 'Synced late', tone: 'accent' },
+  submitted: { label: 'To accept', tone: 'warning' },
   scored: { label: 'Completed', tone: 'success' },
   expired: { label: 'Expired', tone: 'danger' },
   cancelled: { label: 'Cancelled', tone: 'muted' },
