@@ -16,7 +16,9 @@ const ROSTER = [
 async function chooseRoster(preview: Preview, content: string): Promise<void> {
   const fileChooser = preview.page.waitForEvent('filechooser');
   await preview.pressButton('Choose a CSV file');
-  await (await fileChooser).setFiles({ name: 'new-intake.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
+  await (
+    await fileChooser
+  ).setFiles({ name: 'new-intake.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
 }
 
 async function swipeLeft(preview: Preview, text: string): Promise<void> {

@@ -22,7 +22,10 @@ test('the index after the last scale appends one', () => {
 });
 
 test('removing a scale removes its items', () => {
-  expect(removeScale(CONTENT, 'a')).toEqual({ scales: [createScale('b')], items: [createItem('b')] });
+  expect(removeScale(CONTENT, 'a')).toEqual({
+    scales: [createScale('b')],
+    items: [createItem('b')],
+  });
 });
 
 test('a removed item can be inserted at another index', () => {

@@ -12,7 +12,11 @@ function createIntegerSchema(min: number, max: number): StringSchema<string> {
   return string()
     .trim()
     .defined()
-    .test('integer', `Enter a whole number from ${min} to ${max}`, text => /^-?\d+$/.test(text) && Number(text) >= min && Number(text) <= max);
+    .test(
+      'integer',
+      `Enter a whole number from ${min} to ${max}`,
+      text => /^-?\d+$/.test(text) && Number(text) >= min && Number(text) <= max,
+    );
 }
 
 function createOptionalTextSchema(maxLength: number): StringSchema<string> {
@@ -39,10 +43,18 @@ export const scaleSchema = object({
   name: createTextSchema('Enter a name'),
   key: createTextSchema('Enter a key', 40)
     .matches(/^[\w-]*$/, 'Use only letters, digits, - and _')
-    .test('unique', 'Another scale has this key', (key, { options }) => !options.context?.otherKeys.includes(key)),
+    .test(
+      'unique',
+      'Another scale has this key',
+      (key, { options }) => !options.context?.otherKeys.includes(key),
+    ),
   description: longTextSchema,
   minScore: scoreSchema,
-  maxScore: scoreSchema.test('range', 'Must be above the lowest score', (maxScore, { parent }) => Number(maxScore) > Number(parent.minScore)),
+  maxScore: scoreSchema.test(
+    'range',
+    'Must be above the lowest score',
+    (maxScore, { parent }) => Number(maxScore) > Number(parent.minScore),
+  ),
   recommendations: object({ low: longTextSchema, middle: longTextSchema, high: longTextSchema }),
 });
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { catalogMessages } from '@/api/errorMessages/catalog';
-import { useToast } from '@/hooks/useToast';
 import { Button, EqualRow } from '@/components';
 import { type OperatorAssessment, useAssessmentCommand } from '@/hooks/api/useOperatorAssessments';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
+import { useToast } from '@/hooks/useToast';
 import { formatMoney } from '@/utils/money';
 
 interface AssessmentFooterProps {
@@ -13,7 +13,10 @@ interface AssessmentFooterProps {
   onPublishRefused(): void;
 }
 
-export function AssessmentFooter({ assessment, onPublishRefused }: AssessmentFooterProps): ReactElement {
+export function AssessmentFooter({
+  assessment,
+  onPublishRefused,
+}: AssessmentFooterProps): ReactElement {
   const navigation = useStackNavigation();
   const confirm = useConfirm();
   const toast = useToast();
@@ -26,12 +29,11 @@ export function AssessmentFooter({ assessment, onPublishRefused }: AssessmentFoo
       onPublishRefused();
       return;
     }
-    const isConfirmed =
-      (await confirm({
-        title: `Publish ${title}?`,
-        message: `Every institution can subscribe, at ${formatMoney(wholesaleCost, assessment.currency)} for each candidate. Its questions, scales and scores can no longer be changed.`,
-        confirmLabel: 'Publish now',
-      }));
+    const isConfirmed = await confirm({
+      title: `Publish ${title}?`,
+      message: `Every institution can subscribe, at ${formatMoney(wholesaleCost, assessment.currency)} for each candidate. Its questions, scales and scores can no longer be changed.`,
+      confirmLabel: 'Publish now',
+    });
     if (isConfirmed) {
       publishAssessment.mutate(undefined, { onError: onPublishRefused });
     }
@@ -39,8 +41,18 @@ export function AssessmentFooter({ assessment, onPublishRefused }: AssessmentFoo
 
   return (
     <EqualRow>
-      <Button label="Preview" icon="eye-outline" variant="secondary" isDisabled={items.length === 0} onPress={() => navigation.navigate('AssessmentPreview', { assessmentId: assessment.id, itemIndex: 0 })} />
-      {assessment.status !== 'active' && <Button label="Publish" isBusy={publishAssessment.isPending} onPress={confirmPublishing} />}
+      <Button
+        label="Preview"
+        icon="eye-outline"
+        variant="secondary"
+        isDisabled={items.length === 0}
+        onPress={() =>
+          navigation.navigate('AssessmentPreview', { assessmentId: assessment.id, itemIndex: 0 })
+        }
+      />
+      {assessment.status !== 'active' && (
+        <Button label="Publish" isBusy={publishAssessment.isPending} onPress={confirmPublishing} />
+      )}
     </EqualRow>
   );
 }

@@ -9,7 +9,11 @@ interface AssessmentLoaderProps {
   children(assessment: OperatorAssessment): ReactElement;
 }
 
-export function AssessmentLoader({ title, assessmentId, children }: AssessmentLoaderProps): ReactElement {
+export function AssessmentLoader({
+  title,
+  assessmentId,
+  children,
+}: AssessmentLoaderProps): ReactElement {
   const query = useOperatorAssessment(assessmentId);
   return (
     <FormLoader title={title} query={query} createDraft={assessment => assessment}>

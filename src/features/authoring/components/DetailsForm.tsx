@@ -3,7 +3,11 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { FormTextField, ListCard, Section, Text } from '@/components';
-import type { AssessmentDefinition, AssessmentMutation, OperatorAssessment } from '@/hooks/api/useOperatorAssessments';
+import type {
+  AssessmentDefinition,
+  AssessmentMutation,
+  OperatorAssessment,
+} from '@/hooks/api/useOperatorAssessments';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 
 import { EditorScreen } from './EditorScreen';
@@ -17,7 +21,12 @@ interface DetailsFormProps {
   onSaved(assessment: OperatorAssessment): void;
 }
 
-export function DetailsForm({ title, definition, saveDefinition, onSaved }: DetailsFormProps): ReactElement {
+export function DetailsForm({
+  title,
+  definition,
+  saveDefinition,
+  onSaved,
+}: DetailsFormProps): ReactElement {
   const { scales, items, ...details } = definition;
   const { control, handleSubmit, formState } = useForm({
     resolver: yupResolver(detailsSchema),
@@ -34,14 +43,34 @@ export function DetailsForm({ title, definition, saveDefinition, onSaved }: Deta
   return (
     <EditorScreen title={title} isSaving={saveDefinition.isPending} onSave={submitForm}>
       <FormTextField control={control} name="title" label="Title" autoCapitalize="words" />
-      <FormTextField control={control} name="category" label="Category" hint="Such as Interests, Personality, Values, Readiness or Aptitude" />
+      <FormTextField
+        control={control}
+        name="category"
+        label="Category"
+        hint="Such as Interests, Personality, Values, Readiness or Aptitude"
+      />
       <FormTextField control={control} name="description" label="Description" multiline />
       <FormTextField control={control} name="durationMin" label="Minutes" inputMode="numeric" />
       <ListCard>
-        <FormSwitchRow control={control} name="isTimed" title="Timed" subtitle="Counts down and submits when time is up" />
-        <FormSwitchRow control={control} name="hasTotalScore" title="Total score" subtitle="For skills, not for interests or personality" />
+        <FormSwitchRow
+          control={control}
+          name="isTimed"
+          title="Timed"
+          subtitle="Counts down and submits when time is up"
+        />
+        <FormSwitchRow
+          control={control}
+          name="hasTotalScore"
+          title="Total score"
+          subtitle="For skills, not for interests or personality"
+        />
       </ListCard>
-      <FormTextField control={control} name="itemPrompt" label="Line above each question (optional)" placeholder="How much would you enjoy this?" />
+      <FormTextField
+        control={control}
+        name="itemPrompt"
+        label="Line above each question (optional)"
+        placeholder="How much would you enjoy this?"
+      />
       <Section title="Answers for rating questions">
         {details.likertLabels.map((_, index) => (
           <FormTextField
@@ -50,7 +79,11 @@ export function DetailsForm({ title, definition, saveDefinition, onSaved }: Deta
             name={`likertLabels.${index}`}
             label={`Rating ${index + 1}`}
             isLabelHidden
-            leading={<Text variant="label" color="muted" isTabular>{index + 1}</Text>}
+            leading={
+              <Text variant="label" color="muted" isTabular>
+                {index + 1}
+              </Text>
+            }
           />
         ))}
       </Section>

@@ -17,20 +17,37 @@ interface EditorScreenProps {
   children: ReactNode;
 }
 
-export function EditorScreen({ title, isSaving, onSave, deletion, children }: EditorScreenProps): ReactElement {
+export function EditorScreen({
+  title,
+  isSaving,
+  onSave,
+  deletion,
+  children,
+}: EditorScreenProps): ReactElement {
   const confirm = useConfirm();
 
   async function confirmDeletion({ label, message, onConfirm }: Deletion): Promise<void> {
-    if (await confirm({ title: `${label}?`, message, confirmLabel: 'Delete', isDestructive: true })) {
+    if (
+      await confirm({ title: `${label}?`, message, confirmLabel: 'Delete', isDestructive: true })
+    ) {
       onConfirm();
     }
   }
 
   const deleteButton = deletion && (
-    <IconButton icon="trash-can-outline" label={deletion.label} color="danger" isDisabled={isSaving} onPress={() => confirmDeletion(deletion)} />
+    <IconButton
+      icon="trash-can-outline"
+      label={deletion.label}
+      color="danger"
+      isDisabled={isSaving}
+      onPress={() => confirmDeletion(deletion)}
+    />
   );
   return (
-    <Screen header={<ScreenHeader title={title} backKind="close" actions={deleteButton} />} footer={<Button label="Save" isBusy={isSaving} onPress={onSave} />}>
+    <Screen
+      header={<ScreenHeader title={title} backKind="close" actions={deleteButton} />}
+      footer={<Button label="Save" isBusy={isSaving} onPress={onSave} />}
+    >
       <ScrollBody>{children}</ScrollBody>
     </Screen>
   );

@@ -3,7 +3,13 @@ import { type FieldValues, useController, type UseControllerProps } from 'react-
 
 import { SwitchRow } from '@/components';
 
-export function FormSwitchRow<Values extends FieldValues>({ title, subtitle, ...controllerProps }: UseControllerProps<Values> & { title: string; subtitle: string }): ReactElement {
+export function FormSwitchRow<Values extends FieldValues>({
+  title,
+  subtitle,
+  ...controllerProps
+}: UseControllerProps<Values> & { title: string; subtitle: string }): ReactElement {
   const { field } = useController(controllerProps);
-  return <SwitchRow title={title} subtitle={subtitle} value={field.value} onChange={field.onChange} />;
+  return (
+    <SwitchRow title={title} subtitle={subtitle} value={field.value} onChange={field.onChange} />
+  );
 }

@@ -1,6 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Button, EmptyState, ErrorBanner, FloatingButton, HelpButton, ListRow, PagedList, Row, Text, TintedCircle } from '@/components';
+import {
+  Button,
+  EmptyState,
+  ErrorBanner,
+  FloatingButton,
+  HelpButton,
+  ListRow,
+  PagedList,
+  Row,
+  Text,
+  TintedCircle,
+} from '@/components';
 import type { Query } from '@/hooks/api/useApiQuery';
 import { type OperatorAssessment, useImportItems } from '@/hooks/api/useOperatorAssessments';
 import { usePickDocument } from '@/hooks/usePickDocument';
@@ -48,7 +59,14 @@ export function ItemList({ query, assessment, header }: ItemListProps): ReactEle
             {header}
             {canAddItems && (
               <Row gap="xs">
-                <Button label="Import from CSV" icon="file-upload-outline" variant="secondary" isCompact isBusy={importItems.isPending} onPress={pickFile} />
+                <Button
+                  label="Import from CSV"
+                  icon="file-upload-outline"
+                  variant="secondary"
+                  isCompact
+                  isBusy={importItems.isPending}
+                  onPress={pickFile}
+                />
                 <HelpButton title="Importing questions" steps={HELP_STEPS} />
               </Row>
             )}
@@ -71,13 +89,19 @@ export function ItemList({ query, assessment, header }: ItemListProps): ReactEle
         )}
         empty={
           hasScales ? (
-            <EmptyState icon="comment-question-outline" title="No questions yet" message="Write them one at a time with the + button, or import them from a spreadsheet." />
+            <EmptyState
+              icon="comment-question-outline"
+              title="No questions yet"
+              message="Write them one at a time with the + button, or import them from a spreadsheet."
+            />
           ) : (
             <NoScalesState assessmentId={assessmentId} />
           )
         }
       />
-      {canAddItems && <FloatingButton label="Add a question" onPress={() => openItem(definition.items.length)} />}
+      {canAddItems && (
+        <FloatingButton label="Add a question" onPress={() => openItem(definition.items.length)} />
+      )}
     </>
   );
 }

@@ -10,7 +10,10 @@ export function NoScalesState({ assessmentId }: { assessmentId: string }): React
       icon="chart-bar"
       title="Start with a scale"
       message="A scale is one thing that the assessment measures. Every question counts toward one."
-      action={{ label: 'Add a scale', onPress: () => navigation.navigate('ScaleEditor', { assessmentId, scaleIndex: 0 }) }}
+      action={{
+        label: 'Add a scale',
+        onPress: () => navigation.navigate('ScaleEditor', { assessmentId, scaleIndex: 0 }),
+      }}
     />
   );
 }

@@ -10,7 +10,11 @@ import { getScaleName, PROBLEM_MESSAGES } from '../labels';
 
 const MAX_VISIBLE_PROBLEMS = 10;
 
-export function PublishProblems({ assessment }: { assessment: OperatorAssessment }): ReactElement | null {
+export function PublishProblems({
+  assessment,
+}: {
+  assessment: OperatorAssessment;
+}): ReactElement | null {
   const navigation = useStackNavigation();
   const { id: assessmentId, definition, publishProblems } = assessment;
 
@@ -41,7 +45,13 @@ export function PublishProblems({ assessment }: { assessment: OperatorAssessment
     <Section title={`${formatCount(publishProblems.length, 'thing')} to fix before publishing`}>
       <ListCard>
         {publishProblems.slice(0, MAX_VISIBLE_PROBLEMS).map((problem, index) => (
-          <ListRow key={index} title={getTitle(problem)} subtitle={PROBLEM_MESSAGES[problem.code]} leading={<IconCircle icon="alert-outline" tone="warning" size={36} />} onPress={() => openEditor(problem)} />
+          <ListRow
+            key={index}
+            title={getTitle(problem)}
+            subtitle={PROBLEM_MESSAGES[problem.code]}
+            leading={<IconCircle icon="alert-outline" tone="warning" size={36} />}
+            onPress={() => openEditor(problem)}
+          />
         ))}
       </ListCard>
     </Section>

@@ -31,10 +31,23 @@ export function ScaleList({ assessment }: { assessment: OperatorAssessment }): R
     <>
       <ListCard>
         {scales.map((scale, index) => (
-          <ListRow key={scale.key} title={scale.name} subtitle={describeScale(scale)} leading={<IconCircle icon="chart-bar" size={36} />} onPress={() => (isDraft ? openEditor(index) : setOpenScale(scale))} />
+          <ListRow
+            key={scale.key}
+            title={scale.name}
+            subtitle={describeScale(scale)}
+            leading={<IconCircle icon="chart-bar" size={36} />}
+            onPress={() => (isDraft ? openEditor(index) : setOpenScale(scale))}
+          />
         ))}
       </ListCard>
-      {isDraft && scales.length < MAX_SCALE_COUNT && <Button label="Add a scale" icon="plus" variant="secondary" onPress={() => openEditor(scales.length)} />}
+      {isDraft && scales.length < MAX_SCALE_COUNT && (
+        <Button
+          label="Add a scale"
+          icon="plus"
+          variant="secondary"
+          onPress={() => openEditor(scales.length)}
+        />
+      )}
       {openScale && (
         <Sheet title={openScale.name} onClose={() => setOpenScale(undefined)}>
           <Text>{openScale.description}</Text>

@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { type AssessmentDefinition, type OperatorAssessment, useCreateDraft, useSaveDraft } from '@/hooks/api/useOperatorAssessments';
+import {
+  type AssessmentDefinition,
+  type OperatorAssessment,
+  useCreateDraft,
+  useSaveDraft,
+} from '@/hooks/api/useOperatorAssessments';
 import { useRouteParams } from '@/hooks/useRouteParams';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 
@@ -38,11 +43,25 @@ export function AssessmentEditorScreen(): ReactElement {
 function NewAssessmentForm(): ReactElement {
   const navigation = useStackNavigation();
   const createDraft = useCreateDraft();
-  return <DetailsForm title="New assessment" definition={NEW_DEFINITION} saveDefinition={createDraft} onSaved={({ id }) => navigation.replace('AssessmentOverview', { assessmentId: id })} />;
+  return (
+    <DetailsForm
+      title="New assessment"
+      definition={NEW_DEFINITION}
+      saveDefinition={createDraft}
+      onSaved={({ id }) => navigation.replace('AssessmentOverview', { assessmentId: id })}
+    />
+  );
 }
 
 function DraftDetailsForm({ assessment }: { assessment: OperatorAssessment }): ReactElement {
   const navigation = useStackNavigation();
   const saveDraft = useSaveDraft(assessment);
-  return <DetailsForm title={EDIT_TITLE} definition={assessment.definition} saveDefinition={saveDraft} onSaved={() => navigation.goBack()} />;
+  return (
+    <DetailsForm
+      title={EDIT_TITLE}
+      definition={assessment.definition}
+      saveDefinition={saveDraft}
+      onSaved={() => navigation.goBack()}
+    />
+  );
 }

@@ -1,6 +1,16 @@
 import { type ReactElement, useState } from 'react';
 
-import { AssessmentIcon, Badge, Column, FilterChips, QueryBody, Row, Screen, ScreenHeader, Text } from '@/components';
+import {
+  AssessmentIcon,
+  Badge,
+  Column,
+  FilterChips,
+  QueryBody,
+  Row,
+  Screen,
+  ScreenHeader,
+  Text,
+} from '@/components';
 import { type OperatorAssessment, useOperatorAssessment } from '@/hooks/api/useOperatorAssessments';
 import { useRouteParams } from '@/hooks/useRouteParams';
 
@@ -22,8 +32,12 @@ export function AssessmentOverviewScreen(): ReactElement {
 
   return (
     <Screen
-      header={<ScreenHeader title="Assessment" actions={data && <AssessmentMenu assessment={data} />} />}
-      footer={data && <AssessmentFooter assessment={data} onPublishRefused={() => setPanel('overview')} />}
+      header={
+        <ScreenHeader title="Assessment" actions={data && <AssessmentMenu assessment={data} />} />
+      }
+      footer={
+        data && <AssessmentFooter assessment={data} onPublishRefused={() => setPanel('overview')} />
+      }
     >
       {data && panel === 'items' ? (
         <ItemList query={query} assessment={data} header={heading} />

@@ -1,6 +1,16 @@
 import { type ReactElement, useState } from 'react';
 
-import { Banner, BrandHeader, Button, EqualRow, ProgressBar, Screen, ScrollBody, Text, TitleBar } from '@/components';
+import {
+  Banner,
+  BrandHeader,
+  Button,
+  EqualRow,
+  ProgressBar,
+  Screen,
+  ScrollBody,
+  Text,
+  TitleBar,
+} from '@/components';
 import { ItemView } from '@/components/assessment/ItemView';
 import type { AssessmentDefinition } from '@/hooks/api/useOperatorAssessments';
 import { useRouteParams } from '@/hooks/useRouteParams';
@@ -19,14 +29,22 @@ export function AssessmentPreviewScreen(): ReactElement {
   );
 }
 
-function Preview({ definition, firstIndex }: { definition: AssessmentDefinition; firstIndex: number }): ReactElement {
+function Preview({
+  definition,
+  firstIndex,
+}: {
+  definition: AssessmentDefinition;
+  firstIndex: number;
+}): ReactElement {
   const navigation = useStackNavigation();
   const [index, setIndex] = useState(firstIndex);
   const [answers, setAnswers] = useState<Record<number, number[]>>({});
   const { items, likertLabels } = definition;
   const item = items[index];
   const isLast = index >= items.length - 1;
-  const options = item?.options.length ? item.options : likertLabels.map((label, labelIndex) => ({ label, score: labelIndex + 1 }));
+  const options = item?.options.length
+    ? item.options
+    : likertLabels.map((label, labelIndex) => ({ label, score: labelIndex + 1 }));
 
   return (
     <Screen
@@ -36,20 +54,41 @@ function Preview({ definition, firstIndex }: { definition: AssessmentDefinition;
           <Text variant="label" color="onPrimary">
             Question {index + 1} of {items.length}
           </Text>
-          <ProgressBar label="Progress" ratio={calculateRatio(index + 1, items.length)} color="onPrimary" />
+          <ProgressBar
+            label="Progress"
+            ratio={calculateRatio(index + 1, items.length)}
+            color="onPrimary"
+          />
         </BrandHeader>
       }
       footer={
         <EqualRow>
-          <Button label="Back" variant="secondary" isDisabled={index === 0} onPress={() => setIndex(index - 1)} />
-          <Button label={isLast ? 'Finish' : 'Next'} onPress={isLast ? navigation.goBack : () => setIndex(index + 1)} />
+          <Button
+            label="Back"
+            variant="secondary"
+            isDisabled={index === 0}
+            onPress={() => setIndex(index - 1)}
+          />
+          <Button
+            label={isLast ? 'Finish' : 'Next'}
+            onPress={isLast ? navigation.goBack : () => setIndex(index + 1)}
+          />
         </EqualRow>
       }
     >
       {item && (
         <ScrollBody key={index}>
-          <ItemView item={{ ...item, options }} prompt={definition.itemPrompt} optionIndexes={answers[index] ?? []} onChange={optionIndexes => setAnswers({ ...answers, [index]: optionIndexes })} />
-          <Banner tone="muted" icon="eye-off-outline" message={`Hidden from candidates: ${describeItem(definition, item)}`} />
+          <ItemView
+            item={{ ...item, options }}
+            prompt={definition.itemPrompt}
+            optionIndexes={answers[index] ?? []}
+            onChange={optionIndexes => setAnswers({ ...answers, [index]: optionIndexes })}
+          />
+          <Banner
+            tone="muted"
+            icon="eye-off-outline"
+            message={`Hidden from candidates: ${describeItem(definition, item)}`}
+          />
         </ScrollBody>
       )}
     </Screen>

@@ -27,7 +27,13 @@ export function ItemEditorScreen(): ReactElement {
   );
 }
 
-function ItemForm({ assessment, itemIndex }: { assessment: OperatorAssessment; itemIndex: number }): ReactElement {
+function ItemForm({
+  assessment,
+  itemIndex,
+}: {
+  assessment: OperatorAssessment;
+  itemIndex: number;
+}): ReactElement {
   const { definition } = assessment;
   const savedItem = definition.items[itemIndex];
   const { control, handleSubmit, formState } = useForm({
@@ -38,7 +44,15 @@ function ItemForm({ assessment, itemIndex }: { assessment: OperatorAssessment; i
   const scaleField = useController({ control, name: 'scaleKey' }).field;
   const { saveContent, isSaving } = useDraftContent(assessment, formState.isDirty);
   const otherContent = removeItem(definition, itemIndex);
-  const submitForm = handleSubmit(values => saveContent(insertItem(otherContent, Number(values.itemNumber) - 1, parseItemFormValues(values, savedItem))));
+  const submitForm = handleSubmit(values =>
+    saveContent(
+      insertItem(
+        otherContent,
+        Number(values.itemNumber) - 1,
+        parseItemFormValues(values, savedItem),
+      ),
+    ),
+  );
   const deletion = savedItem && {
     label: 'Delete this question',
     message: 'The questions after it move up by one.',
@@ -46,24 +60,48 @@ function ItemForm({ assessment, itemIndex }: { assessment: OperatorAssessment; i
   };
 
   return (
-    <EditorScreen title={savedItem ? `Question ${itemIndex + 1}` : 'New question'} isSaving={isSaving} onSave={submitForm} deletion={deletion}>
+    <EditorScreen
+      title={savedItem ? `Question ${itemIndex + 1}` : 'New question'}
+      isSaving={isSaving}
+      onSave={submitForm}
+      deletion={deletion}
+    >
       <FormTextField control={control} name="text" label="Question" multiline />
-      <ChoiceTiles label="Type of answer" options={TYPE_OPTIONS} value={typeField.value} onChange={typeField.onChange} />
+      <ChoiceTiles
+        label="Type of answer"
+        options={TYPE_OPTIONS}
+        value={typeField.value}
+        onChange={typeField.onChange}
+      />
       {typeField.value === 'likert5' ? (
         <ListCard>
-          <FormSwitchRow control={control} name="isReversed" title="Reversed" subtitle={`“${definition.likertLabels[0]}” scores 5 instead of 1`} />
+          <FormSwitchRow
+            control={control}
+            name="isReversed"
+            title="Reversed"
+            subtitle={`“${definition.likertLabels[0]}” scores 5 instead of 1`}
+          />
         </ListCard>
       ) : (
         <OptionFields control={control} isMultiple={typeField.value === 'multi'} />
       )}
       <SelectField
         label="Scale"
-        options={definition.scales.map(({ key, name, minScore, maxScore }) => ({ value: key, label: `${name} (${minScore} to ${maxScore})` }))}
+        options={definition.scales.map(({ key, name, minScore, maxScore }) => ({
+          value: key,
+          label: `${name} (${minScore} to ${maxScore})`,
+        }))}
         value={scaleField.value}
         error={formState.errors.scaleKey?.message}
         onChange={scaleField.onChange}
       />
-      <FormTextField control={control} name="itemNumber" label="Position" hint="Change this number to move the question" inputMode="numeric" />
+      <FormTextField
+        control={control}
+        name="itemNumber"
+        label="Position"
+        hint="Change this number to move the question"
+        inputMode="numeric"
+      />
     </EditorScreen>
   );
 }

@@ -1,7 +1,21 @@
 import { type ReactElement, useState } from 'react';
 
 import type { Schemas } from '@/api/types';
-import { ActionSheet, AssessmentIcon, Badge, Banner, EmptyState, ErrorBanner, FilterChips, FloatingButton, ListRow, PagedList, Screen, type SheetAction, TabHeader } from '@/components';
+import {
+  ActionSheet,
+  AssessmentIcon,
+  Badge,
+  Banner,
+  EmptyState,
+  ErrorBanner,
+  FilterChips,
+  FloatingButton,
+  ListRow,
+  PagedList,
+  Screen,
+  type SheetAction,
+  TabHeader,
+} from '@/components';
 import { useImportAssessment, useOperatorAssessments } from '@/hooks/api/useOperatorAssessments';
 import { usePickDocument } from '@/hooks/usePickDocument';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
@@ -23,14 +37,24 @@ export function OperatorCatalogScreen(): ReactElement {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const query = useOperatorAssessments(status);
   const importAssessment = useImportAssessment();
-  const pickFile = usePickDocument('json', file => importAssessment.mutate(file, { onSuccess: openAssessment }));
+  const pickFile = usePickDocument('json', file =>
+    importAssessment.mutate(file, { onSuccess: openAssessment }),
+  );
 
   function openAssessment({ id }: { id: string }): void {
     navigation.navigate('AssessmentOverview', { assessmentId: id });
   }
 
-  const createAction: SheetAction = { label: 'Write a new one', icon: 'pencil-plus-outline', onPress: () => navigation.navigate('AssessmentEditor') };
-  const importAction: SheetAction = { label: 'Import a JSON file', icon: 'file-upload-outline', onPress: pickFile };
+  const createAction: SheetAction = {
+    label: 'Write a new one',
+    icon: 'pencil-plus-outline',
+    onPress: () => navigation.navigate('AssessmentEditor'),
+  };
+  const importAction: SheetAction = {
+    label: 'Import a JSON file',
+    icon: 'file-upload-outline',
+    onPress: pickFile,
+  };
 
   return (
     <Screen header={<TabHeader title="Catalog" />}>
@@ -55,10 +79,24 @@ export function OperatorCatalogScreen(): ReactElement {
             onPress={() => openAssessment(assessment)}
           />
         )}
-        empty={<EmptyState icon="clipboard-text-outline" title="No assessments here" message="An assessment starts as a draft. Institutions see it once you publish it." action={createAction} secondaryAction={importAction} />}
+        empty={
+          <EmptyState
+            icon="clipboard-text-outline"
+            title="No assessments here"
+            message="An assessment starts as a draft. Institutions see it once you publish it."
+            action={createAction}
+            secondaryAction={importAction}
+          />
+        }
       />
       <FloatingButton label="Add an assessment" onPress={() => setIsMenuOpen(true)} />
-      {isMenuOpen && <ActionSheet title="Add an assessment" actions={[createAction, importAction]} onClose={() => setIsMenuOpen(false)} />}
+      {isMenuOpen && (
+        <ActionSheet
+          title="Add an assessment"
+          actions={[createAction, importAction]}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -14,7 +14,11 @@ export function EditCandidateScreen(): ReactElement {
   const query = useCandidate(candidateId);
   const correctContact = useCorrectContact(candidateId);
   return (
-    <FormLoader title={TITLE} query={query} createDraft={({ fullName, email, phone }) => ({ fullName, email, phone: phone ?? '' })}>
+    <FormLoader
+      title={TITLE}
+      query={query}
+      createDraft={({ fullName, email, phone }) => ({ fullName, email, phone: phone ?? '' })}
+    >
       {defaultValues => (
         <ContactForm
           title={TITLE}
