@@ -78,7 +78,7 @@ test('a submission that syncs after closing is stored whole, and one tap scores 
 });
 
 test('answers refused after closing are reported and kept', async () => {
-  const { phone } = await launchStartedTest({ closesInMin: 5 });
+  await launchStartedTest({ closesInMin: 5 });
   await server.advanceClock(6 * MINUTE_MS);
 
   await answerItems(1);
