@@ -1,0 +1,37 @@
+import { expect } from '@playwright/test';
+
+import { ACCOUNTS } from '@dev/testAccounts';
+
+import { test } from '../preview';
+
+test('tickets of a suspended institution', async ({ preview }) => {
+  const operatorApi = await preview.server.createClient(ACCOUNTS.operator);
+  const adminApi = await preview.server.createClient(ACCOUNTS.admin);
+  const institution = await adminApi.get('/institution');
+  await operatorApi.post('/operator/institutions/{institution_id}/suspend', {
+    path: { institution_id: institution.id },
+    body: { reason: 'Two invoices are more than 60 days overdue.' },
+  });
+  await preview.signIn(ACCOUNTS.admin);
+  await preview.openDrawerItem('Settings');
+  await preview.captureScreen('support/suspended');
+  await preview.pressButton('Get help');
+  await preview.captureScreen('support/tickets');
+  await preview.pressButton('Phone numbers missing');
+  await preview.captureScreen('support/ticket');
+  await preview.pressButton('Go back');
+  await preview.pressButton('New ticket');
+  await preview.pressButton('Send ticket');
+  await preview.captureScreen('support/new-ticket');
+});
+
+test('ticket queue', async ({ preview, page }) => {
+  await preview.signIn(ACCOUNTS.operator);
+  await preview.openTab('Tickets');
+  await preview.captureScreen('support/queue');
+  await preview.pressButton('I cannot see the Engineering group');
+  await preview.captureScreen('support/operator-ticket');
+  await preview.pressButton(/^View$/);
+  await expect(page.getByLabel('Attached screenshot').first()).toBeVisible();
+  await preview.captureScreen('support/screenshot');
+});

@@ -1,0 +1,43 @@
+import { screen, within } from '@testing-library/react-native';
+
+import { NEW_PASSWORD, readTotpSecret } from '../accountActions';
+import { pickImage } from '../imagePicking';
+import { fillField, pressButton, pressControl } from '../interactions';
+import { launchApp, setUpTestServer } from '../testPhone';
+
+const server = setUpTestServer();
+
+async function registerFounder(email: string): Promise<void> {
+  await pressButton('Create an account');
+  await fillField('Full name', 'Abena Ofori');
+  await fillField('Email', email);
+  await fillField('Password', NEW_PASSWORD);
+  await pressButton('Continue');
+  await screen.findByLabelText('6-digit code');
+  await fillField('6-digit code', await server.readMailedCode(email));
+  await fillField('6-digit code', await server.generateFreshTotpCode(await readTotpSecret()));
+  await pressButton('I have saved my codes');
+}
+
+test('the dashboard header of a new institution shows its logo and color', async () => {
+  const phone = await launchApp(server);
+  await registerFounder('abena@volta.example');
+
+  await fillField('Name of your center', 'Volta Skills');
+  await pressButton(/^Country:/);
+  await fillField('Search', 'Ghana');
+  await pressControl('radio', 'Ghana');
+  await pressButton('Continue');
+  await pickImage(phone);
+  await fillField('Primary color', '#1A5E9A');
+  await pressButton('Continue');
+  await pressButton('Create center');
+
+  await screen.findByLabelText('Home tab');
+  const header = screen.root.find(
+    node => typeof node.type === 'string' && node.props.role === 'banner',
+  );
+  const logo = within(header).getByLabelText('Volta Skills logo');
+  expect(header).toHaveStyle({ backgroundColor: '#1A5E9A' });
+  expect((await fetch(logo.props.source.uri)).headers.get('Content-Type')).toBe('image/png');
+});
