@@ -30,9 +30,10 @@ def draw_heart_logo(color: str, accent_color: str) -> bytes:
 def draw_sunrise_logo(color: str, accent_color: str) -> bytes:
     image = Image.new("RGBA", LOGO_SIZE)
     draw = ImageDraw.Draw(image)
-    draw.pieslice((132, 150, 892, 910), 180, 360, color)
-    draw.rounded_rectangle((52, 600, 972, 700), 50, accent_color)
-    draw.rounded_rectangle((252, 770, 772, 870), 50, accent_color)
+    for angle in range(184, 360, 38):
+        draw.arc((12, 200, 1012, 1200), angle, angle + 20, color, width=170)
+    draw.pieslice((252, 440, 772, 960), 180, 360, color)
+    draw.rectangle((12, 750, 1012, 820), accent_color)
     return _encode_png(image)
 
 

@@ -49,6 +49,14 @@ export function useAttentionItems(
       onPress: () => navigate('PayoutQueue'),
     },
     {
+      title: 'Money to return',
+      subtitle: 'Transfers that paid for nothing',
+      count: queues.returnCount,
+      icon: 'cash-refund',
+      tone: 'danger',
+      onPress: () => navigate('MoneyToReturn'),
+    },
+    {
       title: 'Open tickets',
       subtitle: 'Waiting for your answer',
       count: overview.openTicketCount,

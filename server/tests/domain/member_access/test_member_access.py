@@ -5,6 +5,7 @@ from sqlalchemy import select
 
 from dev.fakes.mail_sender import get_mail_text
 from pathloom.domain.codes.models import MailedCode
+from pathloom.domain.connections.models import Connection
 from pathloom.domain.memberships.models import Membership
 
 ACTIONS = ["resend-invitation", "deactivate", "reactivate"]
@@ -27,6 +28,21 @@ async def group(factory, institution):
 @pytest.fixture
 async def manager_client(factory, sign_in, institution, group):
     return await sign_in(await factory.create_member(institution, "group_manager", groups=[group]))
+
+
+@pytest.fixture
+async def connected_mentor(factory, institution, candidate, clock):
+    mentor = await factory.create_member(institution, "mentor")
+    await factory.save_rows(
+        Connection(
+            institution_id=institution.id,
+            mentor_id=mentor.id,
+            candidate_id=candidate.id,
+            status="active",
+            status_changed_at=clock.current_time,
+        )
+    )
+    return mentor
 
 
 async def test_resent_invitation_carries_a_code(admin_client, invitee, deliver_mails):
@@ -147,3 +163,15 @@ async def test_anonymized_member_cannot_be_reactivated(admin_client, factory, in
     member = await factory.create_member(institution, "candidate", status="anonymized")
 
     assert (await post_action(admin_client, member, "reactivate")).status_code == 404
+
+
+async def test_deactivation_ends_mentoring(admin_client, connected_mentor, fetch_all):
+    await post_action(admin_client, connected_mentor, "deactivate")
+
+    assert await fetch_all(select(Connection.status)) == ["inactive"]
+
+
+async def test_role_change_ends_mentoring(admin_client, connected_mentor, fetch_all):
+    await admin_client.put(f"/staff/{connected_mentor.id}/access", json={"role": "group_manager"})
+
+    assert await fetch_all(select(Connection.status)) == ["inactive"]

@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { NetworkError } from '@/api/errors';
 import {
   BrandThemeProvider,
   Button,
@@ -49,7 +50,9 @@ export function InstitutionWizard({ regions }: { regions: RegionOptions }): Reac
   const founding = useFoundInstitution();
   const switching = useSwitchMembership();
 
-  const isSubmitted = founding.isPending || founding.isSuccess;
+  // An unanswered request may have succeeded, and its retry would then ignore any edit.
+  const isSubmitted =
+    founding.isPending || founding.isSuccess || founding.error instanceof NetworkError;
   const previousStep = step === 'review' ? 'branding' : 'details';
   const showPreviousStep =
     step === 'details' || isSubmitted ? undefined : () => setStep(previousStep);

@@ -46,7 +46,13 @@ export function InstitutionReviewScreen(): ReactElement {
               <Banner
                 tone="warning"
                 message={`${institution.currency.code} needs an exchange rate and payment instructions first.`}
-                action={{ label: 'Set up', onPress: () => navigation.navigate('Currencies') }}
+                action={{
+                  label: 'Set up',
+                  onPress: () =>
+                    navigation.navigate('CurrencyEditor', {
+                      currencyCode: institution.currency.code,
+                    }),
+                }}
               />
             )}
             <Card>

@@ -39,7 +39,7 @@ export function InviteStaffScreen(): ReactElement {
           message={
             status === 'pending'
               ? 'The invitation goes out once your center is approved.'
-              : 'They get an email with a code that works for 14 days.'
+              : 'We email them a code, valid for 14 days.'
           }
         />
       </ScrollBody>

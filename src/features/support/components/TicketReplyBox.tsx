@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, Column, ErrorBanner, Row, TextField } from '@/components';
@@ -6,9 +6,18 @@ import { useReplyToTicket } from '@/hooks/api/useTickets';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { MAX_LONG_TEXT_LENGTH } from '@/utils/validation';
 
-export function TicketReplyBox({ ticketId }: { ticketId: string }): ReactElement {
+interface TicketReplyBoxProps {
+  ticketId: string;
+  text: string;
+  onChangeText(text: string): void;
+}
+
+export function TicketReplyBox({
+  ticketId,
+  text,
+  onChangeText,
+}: TicketReplyBoxProps): ReactElement {
   const reply = useReplyToTicket(ticketId);
-  const [text, setText] = useState('');
   const body = text.trim();
   useDiscardGuard(body !== '');
   return (
@@ -24,7 +33,7 @@ export function TicketReplyBox({ ticketId }: { ticketId: string }): ReactElement
             maxLength={MAX_LONG_TEXT_LENGTH}
             readOnly={reply.isPending}
             value={text}
-            onChangeText={setText}
+            onChangeText={onChangeText}
             style={styles.input}
           />
         </Column>
@@ -32,7 +41,7 @@ export function TicketReplyBox({ ticketId }: { ticketId: string }): ReactElement
           label="Send"
           isDisabled={body === ''}
           isBusy={reply.isPending}
-          onPress={() => reply.mutate({ body }, { onSuccess: () => setText('') })}
+          onPress={() => reply.mutate({ body }, { onSuccess: () => onChangeText('') })}
         />
       </Row>
     </>

@@ -30,7 +30,6 @@ const ticketSchema = object({
 export function NewTicketScreen(): ReactElement {
   const navigation = useStackNavigation();
   const creation = useCreateTicket();
-  const [idempotencyKey] = useState(createIdempotencyKey);
   const [screenshot, setScreenshot] = useState<UploadFile | null>(null);
   const { control, formState, handleSubmit, setFocus } = useForm({
     resolver: yupResolver(ticketSchema),
@@ -38,12 +37,17 @@ export function NewTicketScreen(): ReactElement {
   });
   const leaveScreen = useDiscardGuard(formState.isDirty || screenshot !== null);
 
-  const sendTicket = handleSubmit(values =>
+  const sendTicket = handleSubmit(({ subject, body }) => {
+    // Only an unchanged ticket reuses its key: the server ignores the content of a retry.
+    const previous = creation.variables;
+    const isRetry =
+      previous?.subject === subject && previous.body === body && previous.screenshot === screenshot;
+    const idempotencyKey = isRetry ? previous.idempotencyKey : createIdempotencyKey();
     creation.mutate(
-      { ...values, screenshot, idempotencyKey },
+      { subject, body, screenshot, idempotencyKey },
       { onSuccess: ({ id }) => leaveScreen(() => navigation.replace('Ticket', { ticketId: id })) },
-    ),
-  );
+    );
+  });
 
   return (
     <Screen

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { Banner, QueryBody, Screen, ScreenHeader } from '@/components';
 import { useTicket } from '@/hooks/api/useTickets';
@@ -11,18 +11,24 @@ import { TicketSummaryCard } from '../components/TicketSummaryCard';
 export function TicketScreen(): ReactElement {
   const { ticketId } = useRouteParams<'Ticket'>();
   const query = useTicket(ticketId);
-  const canReply = query.data && query.data.status !== 'closed';
+  const [replyText, setReplyText] = useState('');
+  // A half-written reply stays on screen when the other side closes the ticket.
+  const hasReplyBox = query.data && (query.data.status !== 'closed' || replyText !== '');
   return (
     <Screen
       header={<ScreenHeader title="Ticket" />}
-      footer={canReply && <TicketReplyBox key={ticketId} ticketId={ticketId} />}
+      footer={
+        hasReplyBox && (
+          <TicketReplyBox ticketId={ticketId} text={replyText} onChangeText={setReplyText} />
+        )
+      }
     >
       <QueryBody query={query}>
         {ticket => (
           <>
             <TicketSummaryCard ticket={ticket} />
             <TicketConversation ticket={ticket} />
-            {!canReply && (
+            {ticket.status === 'closed' && (
               <Banner tone="muted" icon="lock-outline" message="This ticket is closed." />
             )}
           </>

@@ -22,13 +22,20 @@ async def lock_institution(db_session: AsyncSession, institution_id: UUID) -> In
     return institution
 
 
-async def get_active_institution_by_code(db_session: AsyncSession, code: str) -> Institution:
-    institution = await db_session.scalar(
+async def find_active_institution_by_code(
+    db_session: AsyncSession, code: str
+) -> Institution | None:
+    institutions = await db_session.scalars(
         select(Institution).where(
             Institution.code == code.strip().upper(),
             Institution.status == InstitutionStatus.ACTIVE,
         )
     )
+    return institutions.one_or_none()
+
+
+async def get_active_institution_by_code(db_session: AsyncSession, code: str) -> Institution:
+    institution = await find_active_institution_by_code(db_session, code)
     if institution is None:
         raise NotFoundError(f"no active institution has the code {code!r}")
     return institution

@@ -11,6 +11,7 @@ from pathloom.domain.codes.service import revoke_invitation_codes
 from pathloom.domain.member_access.guards import lock_managed_membership, refuse_last_admin_removal
 from pathloom.domain.member_access.invitations import send_invitations
 from pathloom.domain.memberships.models import Membership, MembershipStatus
+from pathloom.domain.mentorships.termination import end_member_connections
 
 
 async def deactivate_membership(
@@ -21,6 +22,7 @@ async def deactivate_membership(
     if membership.status is MembershipStatus.DEACTIVATED:
         return
     await refuse_last_admin_removal(db_session, membership)
+    await end_member_connections(db_session, membership_id, current_time)
     is_invited = membership.status is MembershipStatus.INVITED
     membership.status = MembershipStatus.DEACTIVATED
     await revoke_invitation_codes(db_session, membership_id)

@@ -14,6 +14,7 @@ from pathloom.domain.institutions.service import lock_institution
 from pathloom.domain.member_access.guards import lock_managed_membership, refuse_last_admin_removal
 from pathloom.domain.member_access.invitations import ROLE_PHRASES, send_invitations
 from pathloom.domain.memberships.models import Membership, MembershipStatus
+from pathloom.domain.mentorships.termination import end_member_connections
 from pathloom.domain.notifications.models import NotificationKind
 from pathloom.domain.notifications.service import NotificationContent, notify_members
 from pathloom.domain.staff.errors import StaffAlreadyExistsError
@@ -112,6 +113,7 @@ async def _change_role(
         subject_id=membership.id,
         details={"old_role": membership.role, "role": role},
     )
+    await end_member_connections(db_session, membership.id, current_time)
     membership.role = role
     content = NotificationContent(
         NotificationKind.ACCOUNT, "Your role has changed", f"You are now {ROLE_PHRASES[role]}."

@@ -1,7 +1,7 @@
 import pytest
 
-from pathloom.domain.audit.categories import CATEGORIES_BY_ACTION
 from pathloom.domain.audit.models import AuditAction
+from pathloom.domain.audit_log.categories import CATEGORIES_BY_ACTION
 
 
 async def list_entries(client, **params):
@@ -59,3 +59,13 @@ async def test_log_is_hidden_from_another_institution(promoted_mentor, factory, 
     other_admin = await factory.create_member(await factory.create_institution(), "admin")
 
     assert await list_entries(await sign_in(other_admin)) == []
+
+
+async def test_price_entry_names_the_assessment(admin_client, factory):
+    assessment = await factory.create_assessment()
+    terms = {"assessmentId": str(assessment.id), "pricingModel": "per_test", "retailPrice": 2000}
+    await admin_client.post("/subscriptions", json=terms)
+
+    [entry] = await list_entries(admin_client)
+
+    assert entry["subjectName"] == assessment.title

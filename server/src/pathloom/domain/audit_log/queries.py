@@ -1,17 +1,21 @@
 from pydantic.alias_generators import to_camel
-from sqlalchemy import ColumnElement, Select, select
+from sqlalchemy import ColumnElement, Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.pagination import AnyRow, Page, PageRequest, fetch_page
 from pathloom.domain.access.principal import Principal
-from pathloom.domain.audit.categories import (
+from pathloom.domain.audit.models import AuditEntry
+from pathloom.domain.audit_log.categories import (
     ACTIONS_BY_CATEGORY,
     CATEGORIES_BY_ACTION,
     AuditCategory,
 )
-from pathloom.domain.audit.models import AuditEntry
-from pathloom.domain.audit.schemas import AuditLogEntry
+from pathloom.domain.audit_log.schemas import AuditLogEntry
+from pathloom.domain.catalog.models import Assessment
+from pathloom.domain.groups.models import Group
 from pathloom.domain.memberships.models import Membership, MembershipStatus
+from pathloom.domain.payments.models import Payment
+from pathloom.domain.subscriptions.models import Subscription
 from pathloom.domain.users.models import User
 
 
@@ -26,7 +30,7 @@ async def list_audit_entries(
             AuditEntry,
             User.is_operator,
             _select_member_name(Membership.user_id == AuditEntry.actor_user_id).label("actor_name"),
-            _select_member_name(Membership.id == AuditEntry.subject_id).label("subject_name"),
+            _build_subject_name().label("subject_name"),
         )
         .join(User, User.id == AuditEntry.actor_user_id)
         .where(AuditEntry.institution_id == principal.institution_id)
@@ -41,6 +45,21 @@ async def list_audit_entries(
         is_descending=True,
         build_item=_build_log_entry,
     )
+
+
+def _build_subject_name() -> ColumnElement[str]:
+    """Name a member or a group, or the assessment of a subscription or a payment."""
+    subject_id = AuditEntry.subject_id
+    titles = select(Assessment.title).join(Subscription)
+    name_selects = [
+        _select_member_name(Membership.id == subject_id),
+        select(Group.name).where(Group.id == subject_id),
+        titles.where(Subscription.id == subject_id),
+        titles.join(Payment, Payment.subscription_id == Subscription.id).where(
+            Payment.id == subject_id
+        ),
+    ]
+    return func.coalesce(*(statement.scalar_subquery() for statement in name_selects))
 
 
 def _select_member_name(member_filter: ColumnElement[bool]) -> Select[str]:

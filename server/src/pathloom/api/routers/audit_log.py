@@ -3,9 +3,9 @@ from fastapi import APIRouter
 from pathloom.api.dependencies import DbSession, PageQuery
 from pathloom.api.policies import Admin
 from pathloom.core.pagination import Page
-from pathloom.domain.audit import queries
-from pathloom.domain.audit.categories import AuditCategory
-from pathloom.domain.audit.schemas import AuditLogEntry
+from pathloom.domain.audit_log import queries
+from pathloom.domain.audit_log.categories import AuditCategory
+from pathloom.domain.audit_log.schemas import AuditLogEntry
 
 router = APIRouter()
 

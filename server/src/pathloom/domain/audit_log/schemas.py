@@ -2,8 +2,8 @@ from datetime import datetime
 from uuid import UUID
 
 from pathloom.core.schemas import Schema
-from pathloom.domain.audit.categories import AuditCategory
 from pathloom.domain.audit.models import AuditAction, AuditDetails
+from pathloom.domain.audit_log.categories import AuditCategory
 
 
 class AuditLogEntry(Schema):
@@ -14,6 +14,6 @@ class AuditLogEntry(Schema):
     actor_name: str | None
     """None for the operator and for a person who has been anonymized."""
     subject_name: str | None
-    """Set when the subject is a member."""
+    """The member, group or assessment that the action concerns."""
     details: AuditDetails
     created_at: datetime
