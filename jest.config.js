@@ -6,7 +6,12 @@ module.exports = {
   globalTeardown: '<rootDir>/test/server/globalTeardown.ts',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-  moduleNameMapper: { '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src' },
+  // Metro bundles these two from their source, which the worklets plugin needs.
+  moduleNameMapper: {
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
+  },
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@react-navigation|@gorhom|@shopify|@notifee|standard-navigation|otpauth))',
   ],

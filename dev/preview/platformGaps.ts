@@ -13,3 +13,17 @@ AccessibilityInfo.isScreenReaderEnabled = async () => false;
 history.pushState = () => {};
 history.replaceState = () => {};
 history.go = () => {};
+
+// A browser sends a click after a mouse drag, where a phone sends no tap after a swipe.
+const MAX_TAP_DISTANCE = 10;
+let pointerDownX = 0;
+addEventListener('pointerdown', event => (pointerDownX = event.clientX), { capture: true });
+addEventListener(
+  'click',
+  event => {
+    if (event.detail > 0 && Math.abs(event.clientX - pointerDownX) > MAX_TAP_DISTANCE) {
+      event.stopPropagation();
+    }
+  },
+  { capture: true },
+);

@@ -16,7 +16,7 @@ from pathloom.jobs.definitions.deliver_mail import deliver_mail
 from tests.support.factory import Factory
 from tests.support.fakes import FakeClock, RecordingEventPublisher, RecordingMailSender
 
-pytest_plugins = ["tests.support.database_fixtures"]
+pytest_plugins = ["tests.support.database_fixtures", "tests.support.demo_fixtures"]
 
 
 def create_fake_adapters(engine):

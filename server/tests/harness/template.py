@@ -1,6 +1,7 @@
 """Holds a seeded database that the app's tests copy. Prints its name."""
 
 import asyncio
+from contextlib import asynccontextmanager
 
 from sqlalchemy import make_url
 
@@ -11,11 +12,17 @@ from pathloom.migrations.commands import upgrade_database
 from tests.harness.process import announce_and_wait
 
 
-async def hold_template():
+@asynccontextmanager
+async def create_demo_template():
     async with create_scratch_database() as database_url:
         await asyncio.to_thread(upgrade_database, database_url)
         await seed_empty_database(create_dev_settings(database_url))
-        await announce_and_wait(make_url(database_url).database)
+        yield make_url(database_url).database
+
+
+async def hold_template():
+    async with create_demo_template() as template_name:
+        await announce_and_wait(template_name)
 
 
 if __name__ == "__main__":

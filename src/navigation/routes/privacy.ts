@@ -1,5 +1,9 @@
-import type { FeatureRoutes } from '../routeTypes';
+import { PrivacyScreen } from '@/features/privacy/screens/PrivacyScreen';
+
+import { type FeatureRoutes, SIGNED_IN } from '../routeTypes';
 
 export const privacyRoutes: FeatureRoutes = {
-  screens: [],
+  screens: [
+    { name: 'Privacy', component: PrivacyScreen, audiences: SIGNED_IN, linkPath: 'privacy' },
+  ],
 };

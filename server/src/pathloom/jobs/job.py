@@ -31,6 +31,16 @@ def wrap_in_transaction(
     return run_service
 
 
+async def drain_queue(
+    adapters: Adapters, process_next_row: Callable[[AsyncSession, datetime], Awaitable[bool]]
+) -> None:
+    """Process one row per transaction until none is left, so a killed worker repeats only one."""
+    has_more_rows = True
+    while has_more_rows:
+        async with open_transaction(adapters.engine, adapters.event_publisher) as db_session:
+            has_more_rows = await process_next_row(db_session, adapters.clock.get_current_time())
+
+
 async def run_job(job: Job, settings: Settings, adapters: Adapters) -> None:
     is_successful = False
     try:
