@@ -27,7 +27,7 @@ export async function openDrawerItem(label: string): Promise<void> {
   // The drawer unhides itself through an animated prop, which the test renderer never updates.
   const hidden = { includeHiddenElements: true };
   const drawer = within(screen.getByLabelText('Menu', hidden));
-  await fireEventAsync.press(drawer.getByRole('button', { name: label, ...hidden }));
+  await fireEventAsync.press(drawer.getByText(label, hidden));
 }
 
 /** Opens a SelectField and chooses one of its options. */
