@@ -21,12 +21,14 @@ async function chooseRoster(preview: Preview, content: string): Promise<void> {
   ).setFiles({ name: 'new-intake.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
 }
 
-async function swipeLeft(preview: Preview, text: string): Promise<void> {
+async function swipeLeft(preview: Preview, text: RegExp): Promise<void> {
   const { y = 0 } = (await preview.getText(text).boundingBox()) ?? {};
-  await preview.page.mouse.move(310, y);
-  await preview.page.mouse.down();
-  await preview.page.mouse.move(90, y, { steps: 10 });
-  await preview.page.mouse.up();
+  const session = await preview.page.context().newCDPSession(preview.page);
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: 310, y }] });
+  for (let x = 290; x > 80; x -= 20) {
+    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x, y }] });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 test('group tree', async ({ preview }) => {
@@ -34,7 +36,7 @@ test('group tree', async ({ preview }) => {
   await preview.openTab('Groups');
   await preview.pressButton('Collapse Campus B');
   await preview.captureScreen('groups/tree');
-  await swipeLeft(preview, 'Class 2');
+  await swipeLeft(preview, /^Class 2$/);
   await preview.captureScreen('groups/tree-swipe');
   await preview.pressButton('Move');
   await preview.captureScreen('groups/move');
@@ -52,7 +54,7 @@ test('group tree', async ({ preview }) => {
 test('candidates', async ({ preview }) => {
   await preview.signIn(ACCOUNTS.admin);
   await preview.openTab('Groups');
-  await preview.getText('Class 1').click();
+  await preview.pressButton(/^Class 1/);
   await preview.captureScreen('groups/detail');
   await preview.pressButton('Select candidates');
   for (const index of [1, 2, 4]) {
@@ -70,7 +72,7 @@ test('roster import and invitations', async ({ preview }) => {
   await preview.signIn(ACCOUNTS.admin);
   await preview.openTab('Groups');
   await preview.pressButton('Collapse Campus A');
-  await preview.getText('New Intake').click();
+  await preview.pressButton(/^New Intake/);
   await preview.captureScreen('groups/empty-group');
   await preview.pressButton('Invite a candidate');
   await preview.captureScreen('groups/invite');

@@ -13,6 +13,8 @@ export const catalogMessages = {
     rowNumber
       ? `Nothing was imported. Check “${column}” in row ${rowNumber}.`
       : 'No questions were found. The file needs the columns “text” and “scale”, and a row for each question.',
+  unknown_item_column: ({ column }) =>
+    `Nothing was imported. The column “${column}” is unknown or appears twice. Rename or delete it.`,
   too_many_items: ({ maxItemCount }) =>
     `Nothing was imported. An assessment can have at most ${maxItemCount} questions.`,
 } satisfies ErrorMessages;

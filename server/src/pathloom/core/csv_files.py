@@ -4,6 +4,7 @@ import csv
 import io
 import unicodedata
 from collections.abc import Iterable, Sequence
+from contextlib import suppress
 
 import charset_normalizer
 
@@ -15,12 +16,15 @@ HEADER_SEARCH_ROW_COUNT = 20
 
 
 def decode_text_file(content: bytes) -> str:
-    return str(_match_encoding(content))
+    encoding = _detect_encoding(content)
+    if encoding is None or "\x00" in (text := content.decode(encoding)):
+        raise UnreadableFileError("file is not UTF-8, UTF-16 or Windows-1252 text")
+    return text
 
 
 def has_legacy_encoding(content: bytes) -> bool:
     """Return whether `content` is read as Windows-1252, which other code pages can pass for."""
-    return _match_encoding(content).encoding == "cp1252"
+    return _detect_encoding(content) == "cp1252"
 
 
 def read_csv_rows(content: bytes) -> list[list[str]]:
@@ -53,13 +57,13 @@ def write_csv_rows(rows: Iterable[Sequence[object]]) -> str:
     return "\ufeff" + output.getvalue()
 
 
-def _match_encoding(content: bytes) -> charset_normalizer.CharsetMatch:
-    match = charset_normalizer.from_bytes(
-        content, cp_isolation=["utf_8", "utf_16", "cp1252"]
-    ).best()
-    if match is None or "\x00" in str(match):
-        raise UnreadableFileError("file is not UTF-8, UTF-16 or Windows-1252 text")
-    return match
+def _detect_encoding(content: bytes) -> str | None:
+    # Valid UTF-8 is never a guess: charset_normalizer takes some Chinese text for Windows-1252.
+    with suppress(UnicodeDecodeError):
+        content.decode("utf_8")
+        return "utf_8_sig"
+    match = charset_normalizer.from_bytes(content, cp_isolation=["utf_16", "cp1252"]).best()
+    return match.encoding if match else None
 
 
 def _escape_formula(cell: object) -> object:

@@ -43,7 +43,6 @@ async def test_items_are_appended_in_file_order(import_items):
         ("text,scale,type\nA,social,essay", {"rowNumber": 2, "column": "type"}),
         ("text,scale,option1,score1\nA,social,B,0.5", {"rowNumber": 2, "column": "score1"}),
         ("text,scale,option1\nA,social,B", {"rowNumber": 2, "column": "score1"}),
-        ("text,scale,Revresed\nA,social,yes", {"rowNumber": 1, "column": "Revresed"}),
         ("name,email\nAna,ana@example.org", {}),
     ],
 )
@@ -51,6 +50,12 @@ async def test_invalid_item_file_names_the_cell(import_items, text, expected_det
     error = await import_items(text)
 
     assert (error["code"], error["details"]) == ("invalid_item_file", expected_details)
+
+
+async def test_misspelled_column_is_refused(import_items):
+    error = await import_items("text,scale,Revresed\nA,social,yes")
+
+    assert (error["code"], error["details"]) == ("unknown_item_column", {"column": "Revresed"})
 
 
 async def test_item_limit_includes_existing_items(import_items):

@@ -122,6 +122,12 @@ async def test_candidate_in_two_groups_counts_once(
     assert (await list_groups(admin_client))["Campus A"]["candidateCount"] == 2
 
 
+async def test_list_sorts_numbers_in_names_by_value(admin_client, create_chain):
+    await create_chain("Class 10", "Class 2", "Class 1")
+
+    assert list(await list_groups(admin_client)) == ["Class 1", "Class 2", "Class 10"]
+
+
 async def test_list_counts_candidates_without_a_group(admin_client, factory, institution):
     group = await factory.create_group(institution)
     await factory.create_member(institution, "candidate", groups=[group])

@@ -39,7 +39,7 @@ export function CandidateRow({ candidate, isChecked, onToggle }: CandidateRowPro
         <Text variant="subtitle" numberOfLines={3}>
           {candidate.fullName}
         </Text>
-        <Text variant="caption" color="muted" numberOfLines={1}>
+        <Text variant="small" weight="regular" color="muted" numberOfLines={1}>
           {candidate.email}
         </Text>
       </Column>

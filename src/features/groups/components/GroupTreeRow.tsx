@@ -23,7 +23,8 @@ export function GroupTreeRow({ entry, isExpanded, onToggle }: GroupTreeRowProps)
   const { node: group, ancestors, hasChildren } = entry;
   const navigation = useStackNavigation();
   const { editActions, menu } = useGroupActions(group);
-  const indent = useIsNarrowScreen() ? spacing.sm : spacing.lg;
+  const isNarrow = useIsNarrowScreen();
+  const indent = isNarrow ? spacing.sm : spacing.lg;
   const countText = formatCount(group.candidateCount, 'candidate');
 
   return (
@@ -43,7 +44,7 @@ export function GroupTreeRow({ entry, isExpanded, onToggle }: GroupTreeRowProps)
           <ListRow
             title={group.name}
             subtitle={
-              group.kind === 'other' ? countText : `${GROUP_KINDS[group.kind].label} · ${countText}`
+              group.kind === 'other' || isNarrow ? countText : `${GROUP_KINDS[group.kind].label} · ${countText}`
             }
             leading={<GroupIcon kind={group.kind} />}
             accessory={menu}

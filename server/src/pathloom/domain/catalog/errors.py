@@ -25,5 +25,9 @@ class InvalidItemFileError(InvalidInputError):
     code = "invalid_item_file"
 
 
+class UnknownItemColumnError(InvalidInputError):
+    code = "unknown_item_column"
+
+
 class TooManyItemsError(InvalidInputError):
     code = "too_many_items"

@@ -7,7 +7,7 @@ from typing import TypeVar
 from pydantic import TypeAdapter, ValidationError
 
 from pathloom.core.csv_files import normalize_header, read_csv_rows
-from pathloom.domain.catalog.errors import InvalidItemFileError
+from pathloom.domain.catalog.errors import InvalidItemFileError, UnknownItemColumnError
 from pathloom.domain.catalog.models import ItemType
 from pathloom.domain.catalog.schemas import (
     MAX_OPTION_COUNT,
@@ -78,7 +78,7 @@ def _parse_header(row_number: int, cells: list[str]) -> list[str]:
     for cell, column in zip(cells, columns, strict=True):
         # Ignoring a misspelled `reversed` would invert scores without notice.
         if column and (column not in KNOWN_COLUMNS or columns.count(column) > 1):
-            raise _build_cell_error(row_number, cell)
+            raise UnknownItemColumnError(f"column {cell!r} is unknown or repeated", column=cell)
     return columns
 
 

@@ -13,6 +13,11 @@ from pathloom.domain.memberships.models import CURRENT_STATUSES, Membership, Mem
 
 IS_UNGROUPED = ~exists().where(GroupCandidate.candidate_id == Membership.id)
 
+# Pads each number to six digits, so that "Class 2" sorts before "Class 10".
+NATURAL_NAME_ORDER = Group.name.regexp_replace(r"\d+", r"00000\&", flags="g").regexp_replace(
+    r"0*(\d{6,})", r"\1", flags="g"
+)
+
 
 def build_visible_candidate_filter(principal: Principal) -> ColumnElement[bool]:
     """Match the candidate memberships that `principal` may see, deactivated ones included."""
@@ -26,7 +31,9 @@ def build_visible_candidate_filter(principal: Principal) -> ColumnElement[bool]:
 
 async def list_groups(db_session: AsyncSession, principal: Principal) -> GroupList:
     groups = await db_session.scalars(
-        select(Group).where(Group.id.in_(select_visible_group_ids(principal))).order_by(Group.name)
+        select(Group)
+        .where(Group.id.in_(select_visible_group_ids(principal)))
+        .order_by(NATURAL_NAME_ORDER)
     )
     groups_by_id = {group.id: group for group in groups}
     counts = await _count_subtree_candidates(db_session, list(groups_by_id))
