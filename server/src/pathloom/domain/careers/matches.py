@@ -82,12 +82,14 @@ async def fetch_matches(
 
 
 def select_correlations(profile: InterestProfile | None) -> Subquery:
-    """Select each occupation's correlation with `profile`: NULL for a missing or flat one."""
+    """Select each occupation's correlation with `profile`, or NULL where either is flat."""
     correlation = null().cast(CORRELATION_TYPE)
     if profile and not is_flat_profile(profile):
         scores = {interest: float(score) for interest, score in profile.items()}
         score = case(scores, value=OccupationRating.interest)
-        correlation = func.corr(OccupationRating.rating, score).cast(CORRELATION_TYPE)
+        rating = OccupationRating.rating
+        has_variance = func.max(rating) > func.min(rating)
+        correlation = case((has_variance, func.corr(rating, score))).cast(CORRELATION_TYPE)
     return (
         select(OccupationRating.occupation_id, correlation.label("correlation"))
         .group_by(OccupationRating.occupation_id)

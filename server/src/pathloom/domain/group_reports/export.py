@@ -1,6 +1,5 @@
-from collections.abc import Mapping
 from datetime import datetime
-from decimal import Decimal
+from functools import cache
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -10,12 +9,12 @@ from pathloom.core.csv_files import write_csv_rows
 from pathloom.core.pagination import AnyRow
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.audit.models import AuditAction
-from pathloom.domain.audit.service import record_audit_entry
+from pathloom.domain.audit.service import record_member_action
 from pathloom.domain.group_reports.listing import select_group_results
 from pathloom.domain.group_reports.population import get_report_subject
 from pathloom.domain.memberships.models import Membership
 from pathloom.domain.results.scales import load_scales, load_scores_by_attempt
-from pathloom.domain.scoring.benchmark import TOTAL_KEY, Benchmark
+from pathloom.domain.scoring.benchmark import TOTAL_KEY
 from pathloom.domain.scoring.service import load_benchmark
 
 CANDIDATE_HEADERS = ("Name", "Email", "Completed on", "All answers the same", "Synced late")
@@ -44,22 +43,21 @@ async def export_group_results(
         f"{name} {unit}" for name in names_by_key.values() for unit in ("score", "percentile")
     ]
     csv_rows: list[list[object]] = [[*CANDIDATE_HEADERS, *score_headers, "Benchmark size"]]
+    get_percentile = cache(benchmark.get_percentile)
     for row in rows:
         attempt_scores = scores[row.Attempt.id] | {TOTAL_KEY: row.Attempt.total_score}
-        exported_scores = {key: attempt_scores[key] for key in names_by_key}
-        csv_rows.append(
-            _build_candidate_cells(row, principal.time_zone)
-            + _build_score_cells(exported_scores, benchmark)
-        )
+        cells = _build_candidate_cells(row, principal.time_zone)
+        for key in names_by_key:
+            cells += [float(attempt_scores[key]), get_percentile(key, attempt_scores[key])]
+        csv_rows.append([*cells, benchmark.attempt_count])
 
-    record_audit_entry(
+    record_member_action(
         db_session,
+        principal,
         AuditAction.RESULTS_EXPORTED,
-        institution_id=principal.institution_id,
-        actor_user_id=principal.user_id,
+        current_time,
         subject_id=group_id,
         details={"assessment_id": str(assessment_id), "row_count": len(rows)},
-        current_time=current_time,
     )
     return write_csv_rows(csv_rows)
 
@@ -72,10 +70,3 @@ def _build_candidate_cells(row: AnyRow, time_zone: str) -> list[object]:
         get_local_date(row.Attempt.submitted_at, time_zone),
         *("Yes" if flag else "No" for flag in flags),
     ]
-
-
-def _build_score_cells(scores: Mapping[str, Decimal], benchmark: Benchmark) -> list[object]:
-    cells: list[object] = []
-    for key, score in scores.items():
-        cells += [float(score), benchmark.get_percentile(key, score)]
-    return [*cells, benchmark.attempt_count]

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select, true
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -12,7 +12,8 @@ from pathloom.domain.attempts.models import Attempt
 from pathloom.domain.group_reports.population import (
     ReportSubject,
     get_report_subject,
-    select_counted_attempt,
+    select_attempt_totals,
+    select_counted_attempts,
     select_member_ids,
     select_subtrees,
 )
@@ -30,29 +31,26 @@ async def list_group_reports(
     """List the visible groups with a result of `assessment_id`, parents before children."""
     visible_ids = select_visible_group_ids(principal)
     subtrees = select_subtrees(Group.id.in_(visible_ids))
-    members = (
-        select(subtrees.c.root_id, GroupCandidate.candidate_id)
+    cohorts = (
+        select(
+            subtrees.c.root_id, func.array_agg(GroupCandidate.candidate_id).label("candidate_ids")
+        )
         .join(GroupCandidate, GroupCandidate.group_id == subtrees.c.group_id)
-        .distinct()
+        .group_by(subtrees.c.root_id)
         .subquery()
     )
-    attempt = select_counted_attempt(members.c.candidate_id, assessment_id)
-    result_count = func.count().filter(attempt.c.is_scored)
+    totals = select_attempt_totals(cohorts, assessment_id)
     parent = aliased(Group)
     statement = (
         select(
             Group.id.label("group_id"),
             Group.name.label("group_name"),
             parent.name.label("parent_name"),
-            func.count().label("assigned_count"),
-            func.count().filter(attempt.c.is_completed).label("completed_count"),
-            result_count.label("result_count"),
+            *totals.c["assigned_count", "completed_count", "result_count"],
         )
-        .join_from(Group, members, members.c.root_id == Group.id)
-        .join(attempt, true())
+        .join_from(Group, cohorts, cohorts.c.root_id == Group.id)
+        .join(totals, totals.c.result_count > 0)
         .outerjoin(parent, (parent.id == Group.parent_id) & parent.id.in_(visible_ids))
-        .group_by(Group.id, parent.id)
-        .having(result_count > 0)
     )
     return await fetch_page(
         db_session,
@@ -86,9 +84,9 @@ async def list_group_results(
 
 
 def select_group_results(principal: Principal, subject: ReportSubject) -> ResultSelect:
-    counted_attempt = select_counted_attempt(Membership.id, subject.assessment.id)
-    return (
-        select_results(principal)
-        .join(counted_attempt, counted_attempt.c.id == Attempt.id)
-        .where(Membership.id.in_(select_member_ids(subject.group)))
+    counted_attempts = (
+        select_counted_attempts(subject.assessment.id)
+        .where(Attempt.candidate_id.in_(select_member_ids(subject.group)))
+        .subquery()
     )
+    return select_results(principal).join(counted_attempts, counted_attempts.c.id == Attempt.id)

@@ -3,17 +3,20 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import CTE, ColumnElement, Select, SQLColumnExpression, select
+from sqlalchemy import CTE, BindParameter, ColumnElement, Select, Subquery, any_, func, select
+from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
 from sqlalchemy.sql.selectable import LateralFromClause
 
 from pathloom.core.errors import NotFoundError
+from pathloom.core.pagination import AnySelect
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.attempts.models import COMPLETED_STATES, Attempt, AttemptState
 from pathloom.domain.catalog.models import Assessment, AssessmentStatus
 from pathloom.domain.groups.models import Group
 from pathloom.domain.groups.scope import get_visible_group, select_candidate_ids, select_subtree_ids
+
+AssessmentId = UUID | BindParameter[UUID]
 
 
 @dataclass(frozen=True)
@@ -48,21 +51,37 @@ def select_subtrees(root_filter: ColumnElement[bool]) -> CTE:
     )
 
 
-def select_counted_attempt(
-    candidate_id: SQLColumnExpression[UUID], assessment_id: UUID
-) -> LateralFromClause:
-    """Select the one attempt that counts for a candidate: the latest scored one, if any is."""
-    attempt = aliased(Attempt)
-    is_scored = (attempt.state == AttemptState.SCORED).label("is_scored")
-    is_completed = attempt.state.in_(COMPLETED_STATES).label("is_completed")
+def select_counted_attempts(assessment_id: AssessmentId) -> AnySelect:
+    """Select one attempt per candidate: the latest scored one, if there is any."""
+    is_scored = (Attempt.state == AttemptState.SCORED).label("is_scored")
+    is_completed = Attempt.state.in_(COMPLETED_STATES).label("is_completed")
     return (
-        select(attempt.id, attempt.has_identical_answers, is_scored, is_completed)
-        .where(
-            attempt.candidate_id == candidate_id,
-            attempt.assessment_id == assessment_id,
-            attempt.state != AttemptState.CANCELLED,
+        select(Attempt.id, Attempt.has_identical_answers, is_scored, is_completed)
+        .ext(distinct_on(Attempt.candidate_id))
+        .where(Attempt.assessment_id == assessment_id, Attempt.state != AttemptState.CANCELLED)
+        .order_by(
+            Attempt.candidate_id,
+            is_scored.desc(),
+            is_completed.desc(),
+            Attempt.submitted_at.desc(),
+            Attempt.id,
         )
-        .order_by(is_scored.desc(), is_completed.desc(), attempt.submitted_at.desc(), attempt.id)
-        .limit(1)
-        .lateral()
     )
+
+
+def select_attempt_totals(cohorts: Subquery, assessment_id: AssessmentId) -> LateralFromClause:
+    """For each row of `cohorts`, total the counted attempts of its `candidate_ids` array."""
+    attempts = (
+        select_counted_attempts(assessment_id)
+        .where(Attempt.candidate_id == any_(cohorts.c.candidate_ids))
+        .correlate(cohorts)
+        .subquery()
+    )
+    is_flagged = attempts.c.is_scored & attempts.c.has_identical_answers
+    return select(
+        func.count().label("assigned_count"),
+        func.count().filter(attempts.c.is_completed).label("completed_count"),
+        func.count().filter(attempts.c.is_scored).label("result_count"),
+        func.count().filter(is_flagged).label("flagged_count"),
+        func.array_agg(attempts.c.id).filter(attempts.c.is_scored).label("scored_ids"),
+    ).lateral()

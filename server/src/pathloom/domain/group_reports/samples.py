@@ -1,87 +1,122 @@
-"""Loads the scores of a group and of its child groups in one query."""
+"""Loads the scores of a group and of its child groups in one query.
+
+The query passes arrays of IDs from step to step, so each table is read with one index scan per
+child group. Joining row by row takes more than twice as long for 2,000 attempts.
+"""
 
 from collections import defaultdict
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from sqlalchemy import Float, Subquery, func, select, true
+from sqlalchemy import Float, Subquery, any_, bindparam, func, select, true, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.sql.selectable import LateralFromClause
+from sqlalchemy.types import NullType
 
-from pathloom.core.pagination import AnyRow
+from pathloom.core.pagination import AnyRow, AnySelect
 from pathloom.domain.attempts.models import ScaleScore
 from pathloom.domain.group_reports.population import (
     ReportSubject,
-    select_counted_attempt,
+    select_attempt_totals,
     select_subtrees,
 )
 from pathloom.domain.groups.models import Group, GroupCandidate
-from pathloom.domain.groups.scope import select_subtree_ids
 
 
 @dataclass
 class Sample:
     """The counted attempts of one group."""
 
+    group_id: UUID
+    group_name: str
     assigned_count: int = 0
     completed_count: int = 0
     result_count: int = 0
     flagged_count: int = 0
     scores: dict[str, list[float]] = field(default_factory=lambda: defaultdict(list))
 
-    def add_scores(self, row: AnyRow) -> None:
-        if row.is_scored:
-            self.scores[row.scale_key] += row.scores
-
-    def add_counts(self, row: AnyRow) -> None:
-        self.assigned_count += row.attempt_count
-        if row.is_completed:
-            self.completed_count += row.attempt_count
-        if row.is_scored:
-            self.result_count += row.attempt_count
-            self.flagged_count += row.flagged_count
+    def add_cohort(self, cohort: AnyRow) -> None:
+        self.assigned_count += cohort.assigned_count
+        self.completed_count += cohort.completed_count
+        self.result_count += cohort.result_count
+        self.flagged_count += cohort.flagged_count
+        if cohort.result_count:
+            for scale_key, scores in zip(cohort.scale_keys, cohort.score_lists, strict=True):
+                self.scores[scale_key] += scores
 
 
-async def load_samples(db_session: AsyncSession, subject: ReportSubject) -> dict[UUID, Sample]:
-    """Return a sample by group ID, for the subject's group and for each of its children."""
-    members = _select_members(subject.group)
-    attempt = select_counted_attempt(members.c.candidate_id, subject.assessment.id)
-    grouping = [
-        members.c.child_ids,
-        attempt.c.is_scored,
-        attempt.c.is_completed,
-        ScaleScore.scale_key,
-    ]
-    result = await db_session.execute(
-        select(
-            *grouping,
-            func.count().label("attempt_count"),
-            func.count().filter(attempt.c.has_identical_answers).label("flagged_count"),
-            func.array_agg(ScaleScore.score.cast(Float)).label("scores"),
-        )
-        .join_from(members, attempt, true())
-        .outerjoin(ScaleScore, ScaleScore.attempt_id == attempt.c.id)
-        .group_by(*grouping)
-    )
-    rows = result.all()
+def _select_cohorts() -> Subquery:
+    """Split the candidates by `root_id`: the child group above them, or the group itself.
 
-    # A scored attempt occurs in one row per scale, so only the rows of one scale are counted.
-    counted_key = next((row.scale_key for row in rows if row.scale_key), None)
-    samples: dict[UUID, Sample] = defaultdict(Sample)
-    for row in rows:
-        for group_id in {subject.group.id, *row.child_ids} - {None}:
-            samples[group_id].add_scores(row)
-            if row.scale_key in (counted_key, None):
-                samples[group_id].add_counts(row)
-    return samples
-
-
-def _select_members(group: Group) -> Subquery:
-    """Select each candidate under `group` once, with the children whose subtrees hold them."""
-    subtrees = select_subtrees(Group.parent_id == group.id)
-    return (
-        select(GroupCandidate.candidate_id, func.array_agg(subtrees.c.root_id).label("child_ids"))
-        .outerjoin(subtrees, subtrees.c.group_id == GroupCandidate.group_id)
-        .where(GroupCandidate.group_id.in_(select_subtree_ids([group.id])))
-        .group_by(GroupCandidate.candidate_id)
+    A candidate under several roots is in several cohorts, of which exactly one `is_primary`.
+    """
+    group_id = bindparam("group_id", type_=Group.id.type)
+    roots = union_all(
+        select(select_subtrees(Group.parent_id == group_id)), select(group_id, group_id)
+    ).subquery()
+    is_primary = func.row_number().over(partition_by=GroupCandidate.candidate_id) == 1
+    members = (
+        select(GroupCandidate.candidate_id, roots.c.root_id, is_primary.label("is_primary"))
+        .join(roots, roots.c.group_id == GroupCandidate.group_id)
+        .group_by(GroupCandidate.candidate_id, roots.c.root_id)
         .subquery()
     )
+    candidate_ids = func.array_agg(members.c.candidate_id).label("candidate_ids")
+    return (
+        select(members.c.root_id, members.c.is_primary, candidate_ids)
+        .group_by(members.c.root_id, members.c.is_primary)
+        .subquery()
+    )
+
+
+def _select_scores(totals: LateralFromClause) -> LateralFromClause:
+    scales = (
+        select(ScaleScore.scale_key, func.array_agg(ScaleScore.score.cast(Float)).label("scores"))
+        .where(ScaleScore.attempt_id == any_(totals.c.scored_ids))
+        .group_by(ScaleScore.scale_key)
+        .correlate(totals)
+        .subquery()
+    )
+    return select(
+        func.array_agg(scales.c.scale_key).label("scale_keys"),
+        # NullType returns the driver's lists as they are, instead of converting every element.
+        func.array_agg(scales.c.scores, type_=NullType()).label("score_lists"),
+    ).lateral()
+
+
+def _select_cohort_results() -> AnySelect:
+    cohorts = _select_cohorts()
+    totals = select_attempt_totals(cohorts, bindparam("assessment_id"))
+    scores = _select_scores(totals)
+    return (
+        select(
+            cohorts.c.root_id,
+            cohorts.c.is_primary,
+            Group.name.label("root_name"),
+            *totals.c["assigned_count", "completed_count", "result_count", "flagged_count"],
+            *scores.c,
+        )
+        .join_from(cohorts, Group, Group.id == cohorts.c.root_id)
+        .join(totals, totals.c.assigned_count > 0)
+        .join(scores, true())
+        .order_by(Group.name)
+    )
+
+
+SELECT_COHORT_RESULTS = _select_cohort_results()
+
+
+async def load_samples(
+    db_session: AsyncSession, subject: ReportSubject
+) -> tuple[Sample, list[Sample]]:
+    """Return the group's sample, and those of its children that have an attempt, by name."""
+    group_sample = Sample(subject.group.id, subject.group.name)
+    child_samples: dict[UUID, Sample] = {}
+    parameters = {"group_id": subject.group.id, "assessment_id": subject.assessment.id}
+    for cohort in await db_session.execute(SELECT_COHORT_RESULTS, parameters):
+        if cohort.is_primary:
+            group_sample.add_cohort(cohort)
+        if cohort.root_id != subject.group.id:
+            empty_sample = Sample(cohort.root_id, cohort.root_name)
+            child_samples.setdefault(cohort.root_id, empty_sample).add_cohort(cohort)
+    return group_sample, list(child_samples.values())

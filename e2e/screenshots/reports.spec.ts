@@ -1,0 +1,97 @@
+import { readFile } from 'node:fs/promises';
+
+import { expect } from '@playwright/test';
+
+import { ACCOUNTS } from '@dev/testAccounts';
+
+import { type Preview, test } from '../preview';
+
+async function scrollToHeading(preview: Preview, name: string): Promise<void> {
+  await preview.page.getByRole('heading', { name }).last().evaluate(heading => {
+    heading.style.scrollMarginTop = '32px';
+    heading.scrollIntoView();
+  });
+}
+
+/** Prints the HTML that a phone turns into a PDF, and fails if printing makes a request. */
+async function printSharedPdf(preview: Preview, buttonName: string, name: string): Promise<void> {
+  const [download] = await Promise.all([preview.page.waitForEvent('download'), preview.pressButton(buttonName)]);
+  const printPage = await preview.page.context().newPage();
+  const requestedUrls: string[] = [];
+  printPage.on('request', request => requestedUrls.push(request.url()));
+  await printPage.setContent(await readFile(await download.path(), 'utf8'));
+  await printPage.pdf({ path: `screenshots/${name}.pdf`, preferCSSPageSize: true });
+  await printPage.close();
+  expect(requestedUrls).toEqual([]);
+}
+
+test('a result', async ({ preview }) => {
+  await preview.signIn(ACCOUNTS.candidate);
+  await preview.openTab('Results');
+  await preview.captureScreen('reports/results');
+  await preview.page.getByRole('button', { name: /^Career Interests.*Investigative/ }).first().click();
+  await preview.captureScreen('reports/result');
+  await scrollToHeading(preview, 'How you compare');
+  await preview.captureScreen('reports/result-benchmark');
+  await scrollToHeading(preview, 'What each score means');
+  await preview.captureScreen('reports/result-scales');
+  await scrollToHeading(preview, 'Recommendations');
+  await preview.captureScreen('reports/result-recommendations');
+  await printSharedPdf(preview, 'Share as PDF', 'reports/result');
+});
+
+test('careers and the action plan', async ({ preview }) => {
+  await preview.signIn(ACCOUNTS.candidate);
+  await preview.openTab('Results');
+  await preview.pressButton('Career matches');
+  await preview.captureScreen('careers/matches');
+  await preview.pressButton('Go back');
+  await preview.pressButton('Action plan');
+  await preview.captureScreen('careers/action-plan');
+  await preview.pressButton('Go back');
+  await preview.pressButton('Saved careers');
+  await preview.captureScreen('careers/saved');
+  await preview.pressButton('Best fit');
+  await preview.captureScreen('careers/career');
+  await preview.pressButton('Plan a step');
+  await preview.captureScreen('careers/step-form');
+});
+
+test('a candidate without results', async ({ preview }) => {
+  await preview.signIn(ACCOUNTS.secondCandidate);
+  await preview.openTab('Results');
+  await preview.captureScreen('reports/results-empty');
+  await preview.pressButton('Open my action plan');
+  await preview.captureScreen('careers/action-plan-empty');
+});
+
+test('a group report', async ({ preview }) => {
+  await preview.signIn(ACCOUNTS.admin);
+  await preview.openTab('Reports');
+  await preview.pressButton('Assessment:');
+  await preview.chooseOption('Career Interests');
+  await preview.captureScreen('reports/groups');
+  await preview.pressButton(/^Year 12.*finished/);
+  await preview.captureScreen('reports/group-report');
+  await scrollToHeading(preview, 'Statistics');
+  await preview.captureScreen('reports/group-statistics');
+  await printSharedPdf(preview, 'Export PDF', 'reports/group-report');
+  await preview.pressButton('See all');
+  await preview.captureScreen('reports/group-results');
+});
+
+test('individual results and templates', async ({ preview }) => {
+  await preview.signIn(ACCOUNTS.admin);
+  await preview.openTab('Reports');
+  await preview.pressButton('Individuals');
+  await preview.captureScreen('reports/individuals');
+  await preview.pressButton('Assessment:');
+  await preview.chooseOption('Reasoning Skills');
+  await preview.pressButton('Logic');
+  await preview.captureScreen('reports/result-for-staff');
+  await preview.pressButton('Go back');
+  await preview.pressButton('Templates');
+  await preview.captureScreen('reports/templates');
+  await preview.pressButton('Parents’ evening');
+  await preview.captureScreen('reports/template-editor');
+});

@@ -1,0 +1,54 @@
+async def list_groups(client, results):
+    response = await client.get("/group-reports", params={"assessmentId": results.assessment.id})
+    return [
+        (item["groupName"], item["parentName"], item["resultCount"])
+        for item in response.json()["items"]
+    ]
+
+
+async def test_groups_with_results_are_listed_parents_first(
+    factory, institution, group, results, create_candidate, admin_client
+):
+    child = await factory.create_group(institution, parent=group, name="Class 1")
+    unfinished_child = await factory.create_group(institution, parent=group)
+    await results.create_result(await create_candidate(group, child), 3)
+    await results.create_attempt(await create_candidate(unfinished_child))
+
+    assert await list_groups(admin_client, results) == [
+        ("Year 12", None, 1),
+        ("Class 1", "Year 12", 1),
+    ]
+
+
+async def test_manager_list_names_no_group_outside_their_scope(
+    factory, institution, group, results, create_candidate, sign_in
+):
+    child = await factory.create_group(institution, parent=group, name="Class 1")
+    await results.create_result(await create_candidate(child), 3)
+    manager = await factory.create_member(institution, "group_manager", groups=[child])
+
+    assert await list_groups(await sign_in(manager), results) == [("Class 1", None, 1)]
+
+
+async def test_people_page_flagged_first_then_by_name(results, create_candidate, request_report):
+    await results.create_result(await create_candidate(full_name="Fay"), 3)
+    await results.create_result(await create_candidate(full_name="Élodie"), 3)
+    await results.create_result(
+        await create_candidate(full_name="Zoé"), 3, has_identical_answers=True
+    )
+
+    first_page = (await request_report("results", limit=1)).json()
+    second_page = (await request_report("results", cursor=first_page["nextCursor"])).json()
+
+    items = first_page["items"] + second_page["items"]
+    assert [item["candidateName"] for item in items] == ["Zoé", "Élodie", "Fay"]
+
+
+async def test_people_list_holds_only_the_latest_result(results, create_candidate, request_report):
+    candidate = await create_candidate()
+    await results.create_result(candidate, 1)
+    retake = await results.create_result(candidate, 4)
+
+    items = (await request_report("results")).json()["items"]
+
+    assert [item["attemptId"] for item in items] == [str(retake.id)]
