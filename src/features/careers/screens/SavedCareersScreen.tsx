@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { EmptyState, PagedList, Screen, ScreenHeader } from '@/components';
 import { OccupationCredits } from '@/components/careers/OccupationCredits';
 import { EDUCATION_LABELS } from '@/components/careers/careerLabels';
-import { getAccessibleData } from '@/hooks/api/getAccessibleData';
 import { useSavedCareers } from '@/hooks/api/useCareers';
 import { useResults } from '@/hooks/api/useReports';
 import { useRouteParams } from '@/hooks/useRouteParams';
@@ -15,7 +14,7 @@ import { CareerRow } from '../components/CareerRow';
 export function SavedCareersScreen(): ReactElement {
   const { candidateId, isOwn } = useViewedCandidate(useRouteParams<'SavedCareers'>()?.candidateId);
   const query = useSavedCareers(candidateId);
-  const careers = getAccessibleData(query);
+  const careers = query.data;
   return (
     <Screen header={<ScreenHeader title="Saved careers" />}>
       <PagedList

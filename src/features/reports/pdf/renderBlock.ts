@@ -75,8 +75,12 @@ function renderFigureBlock(
       <h2 class="fill">${title}</h2>
       ${legend}
     </div>`;
+  const content =
+    figure.kind === 'bars' && figure.rows.length > 1
+      ? html`<div class="columns">${renderFigure(figure, PANEL_WIDTH, colors)}</div>`
+      : renderFigure(figure, CARD_WIDTH, colors);
   return html`<section class="card">
-    ${heading} ${renderFigure(figure, CARD_WIDTH, colors)} ${renderNote(note)}
+    ${heading} ${content} ${renderNote(note)}
   </section>`;
 }
 

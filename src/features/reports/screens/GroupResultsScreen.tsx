@@ -30,7 +30,7 @@ export function GroupResultsScreen(): ReactElement {
     >
       <PagedList
         query={query}
-        items={getAccessibleData(query)}
+        items={query.data}
         getKey={result => result.attemptId}
         renderRow={result => <ResultRow result={result} titleKind="candidate" />}
         header={

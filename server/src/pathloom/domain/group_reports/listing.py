@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import any_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -89,4 +89,6 @@ def select_group_results(principal: Principal, subject: ReportSubject) -> Result
         .where(Attempt.candidate_id.in_(select_member_ids(subject.group)))
         .subquery()
     )
-    return select_results(principal).join(counted_attempts, counted_attempts.c.id == Attempt.id)
+    # An array is evaluated once. As a join, stale planner statistics repeat it for every row.
+    counted_ids = func.array(select(counted_attempts.c.id).scalar_subquery())
+    return select_results(principal).where(Attempt.id == any_(counted_ids))
