@@ -1,0 +1,25 @@
+import { describeChange, formatPercentile, formatScore } from './scores';
+
+const LIKERT_RANGE = { minScore: 1, maxScore: 5 };
+
+test.each([
+  [1, '1st'],
+  [12, '12th'],
+  [22, '22nd'],
+  [53, '53rd'],
+  [99, '99th'],
+])('percentile %i reads as %s', (percentile, ordinal) => {
+  expect(formatPercentile(percentile)).toBe(`${ordinal} percentile`);
+});
+
+test('a score from 0 to 1 has two decimals', () => {
+  expect(formatScore(0.625, { minScore: 0, maxScore: 1 })).toBe('0.63');
+});
+
+test.each([
+  [4.2, 3.8, 'Up 0.4 since last time'],
+  [3.44, 3.46, 'Down 0.1 since last time'],
+  [3.54, 3.46, 'Same as last time'],
+])('the change to %d from %d reads as "%s"', (score, previousScore, expected) => {
+  expect(describeChange(score, previousScore, LIKERT_RANGE)).toBe(expected);
+});
