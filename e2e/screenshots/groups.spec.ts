@@ -24,7 +24,10 @@ async function chooseRoster(preview: Preview, content: string): Promise<void> {
 async function swipeLeft(preview: Preview, text: RegExp): Promise<void> {
   const { y = 0 } = (await preview.getText(text).boundingBox()) ?? {};
   const session = await preview.page.context().newCDPSession(preview.page);
-  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: 310, y }] });
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: [{ x: 310, y }],
+  });
   for (let x = 290; x > 80; x -= 20) {
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x, y }] });
   }

@@ -44,7 +44,9 @@ export function GroupTreeRow({ entry, isExpanded, onToggle }: GroupTreeRowProps)
           <ListRow
             title={group.name}
             subtitle={
-              group.kind === 'other' || isNarrow ? countText : `${GROUP_KINDS[group.kind].label} · ${countText}`
+              group.kind === 'other' || isNarrow
+                ? countText
+                : `${GROUP_KINDS[group.kind].label} · ${countText}`
             }
             leading={<GroupIcon kind={group.kind} />}
             accessory={menu}
