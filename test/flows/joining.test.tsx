@@ -4,8 +4,7 @@ import { Linking } from 'react-native';
 import { ACCOUNTS } from '@dev/testAccounts';
 
 import { NEW_PASSWORD, openDeepLink, readTotpSecret, submitSignIn } from '../accountActions';
-import { openDrawerItem } from '../drawer';
-import { fillField, pressButton, pressControl } from '../interactions';
+import { fillField, openDrawerItem, pressButton, pressControl } from '../interactions';
 import { launchApp, setUpTestServer } from '../testPhone';
 
 const server = setUpTestServer();

@@ -2,8 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { ACCOUNTS } from '@dev/testAccounts';
 
-import { openDrawerItem } from '../drawer';
-import { fillField, openTab, pressButton } from '../interactions';
+import { fillField, openDrawerItem, openTab, pressButton } from '../interactions';
 import { launchApp, setUpTestServer } from '../testPhone';
 
 const MINUTE_MS = 60_000;

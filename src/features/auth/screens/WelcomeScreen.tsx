@@ -99,6 +99,12 @@ function StartOptions(): ReactElement {
             onPress={() => navigation.navigate('InstitutionWizard')}
           />
         )}
+        <ListRow
+          title="Ask for help"
+          subtitle="Write to our support team"
+          leading={<IconCircle icon="lifebuoy" tone="warning" />}
+          onPress={() => navigation.navigate('Support')}
+        />
       </ListCard>
     </Section>
   );

@@ -3,15 +3,13 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.settings import Settings
-from pathloom.domain.access.roles import InstitutionStatus
 from pathloom.domain.codes.errors import InvalidMailedCodeError
 from pathloom.domain.codes.models import CodePurpose
 from pathloom.domain.codes.service import consume_account_code
-from pathloom.domain.institutions.models import Institution
+from pathloom.domain.institutions.service import find_active_institution_by_code
 from pathloom.domain.notifications.service import NotificationContent, notify_user
 from pathloom.domain.throttles import limits
 from pathloom.domain.throttles.service import record_hit
@@ -42,12 +40,8 @@ async def send_account_mail(
     institution_code: str | None,
     current_time: datetime,
 ) -> None:
-    brand_institution_id = await db_session.scalar(
-        select(Institution.id).where(
-            Institution.code == (institution_code or "").upper(),
-            Institution.status == InstitutionStatus.ACTIVE,
-        )
-    )
+    institution = await find_active_institution_by_code(db_session, institution_code or "")
+    brand_institution_id = institution.id if institution else None
     await notify_user(
         db_session, user_id, content, current_time, brand_institution_id=brand_institution_id
     )

@@ -17,10 +17,8 @@ from pathloom.domain.codes.errors import UnknownCodeError
 from pathloom.domain.codes.service import normalize_code
 from pathloom.domain.institutions.models import Institution
 from pathloom.domain.institutions.schemas import Branding
-from pathloom.domain.invitations.queries import (
-    find_active_institution_by_code,
-    find_invitation_by_code_across_tenants,
-)
+from pathloom.domain.institutions.service import find_active_institution_by_code
+from pathloom.domain.invitations.queries import find_invitation_by_code_across_tenants
 from pathloom.domain.throttles.limits import WRONG_GUESSES_PER_IP_ADDRESS
 from pathloom.domain.throttles.service import record_hit, require_below_limit
 from pathloom.domain.users.service import find_confirmed_user

@@ -10,14 +10,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pathloom.core.errors import NotFoundError
 from pathloom.domain.access.roles import Role
 from pathloom.domain.codes.service import revoke_invitation_codes
+from pathloom.domain.institutions.service import find_active_institution_by_code
 from pathloom.domain.invitations.errors import (
     MembershipDeactivatedError,
     SelfRegistrationClosedError,
 )
-from pathloom.domain.invitations.queries import (
-    find_active_institution_by_code,
-    select_own_memberships,
-)
+from pathloom.domain.invitations.queries import select_own_memberships
 from pathloom.domain.memberships.models import Membership, MembershipStatus
 from pathloom.domain.users.models import User
 

@@ -61,14 +61,3 @@ async def find_invitation_by_code_across_tenants(
         )
     )
     return memberships.first()
-
-
-async def find_active_institution_by_code(
-    db_session: AsyncSession, code: str
-) -> Institution | None:
-    institutions = await db_session.scalars(
-        select(Institution).where(
-            Institution.code == code.upper(), Institution.status == InstitutionStatus.ACTIVE
-        )
-    )
-    return institutions.one_or_none()
