@@ -57,6 +57,30 @@ test('an unpaid test and a multi-select item', async ({ preview, page }) => {
   await preview.captureScreen('player/multi');
 });
 
+test('a test that closes while it is being taken', async ({ preview, page }) => {
+  const api = await preview.server.createClient(ACCOUNTS.secondCandidate);
+  const attempt = (await api.get('/attempts')).items.find(({ isTimed }) => isTimed);
+  const timeLeftMs = Date.parse(String(attempt?.closesAt)) - preview.server.getCurrentTime();
+  await preview.advanceClock(timeLeftMs - 12 * MINUTE_MS);
+  await preview.signIn(ACCOUNTS.secondCandidate);
+  await preview.pressButton(/Reasoning Skills.*Ready/);
+  await preview.captureScreen('player/intro-shortened');
+  await preview.pressButton('Start test');
+  await page.route('**/answers', route => route.abort());
+  await page.getByRole('radio').first().click();
+  await preview.captureScreen('player/reconnecting');
+
+  await preview.advanceClock(20 * MINUTE_MS);
+  await page.unroute('**/answers');
+  await preview.pressButton('Not now');
+  await expect(preview.getText(/has closed.*unsent answer/)).toBeVisible();
+  await preview.captureScreen('player/assessments-refused');
+  await preview.pressButton('Open test');
+  await preview.pressButton('Submit answers');
+  await expect(preview.getText('Every answer is stored')).toBeVisible();
+  await preview.captureScreen('player/synced-late');
+});
+
 test('late submissions', async ({ preview }) => {
   await preview.signIn(ACCOUNTS.admin);
   await preview.openDrawerItem('Late submissions');

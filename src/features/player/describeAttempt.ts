@@ -57,6 +57,9 @@ export function describeObstacle(attempt: AttemptSummary): string | null {
   if (attempt.state === 'cancelled') {
     return 'Staff cancelled this test for you.';
   }
+  if (attempt.canSubmitLate) {
+    return 'This test has closed, but your answers are kept. Submit them, and staff can still accept them.';
+  }
   if (attempt.state === 'expired') {
     return 'This test has closed. Ask staff to extend it. Any answers that you gave are kept.';
   }

@@ -25,8 +25,9 @@ export function listTestsInProgress(
     const isStartedHere = localAttempt.content !== null && OPEN_STATES.includes(summary.state);
     const hasUnsentWork = isSendable(localAttempt) || localAttempt.rejection !== null;
     const answeredCount = Math.max(summary.answeredCount, countAnswers(localAttempt));
+    const deadline = summary.deadline ?? localAttempt.content?.deadline ?? null;
     return summary.state === 'started' || isStartedHere || hasUnsentWork
-      ? [{ ...summary, answeredCount, localAttempt }]
+      ? [{ ...summary, deadline, answeredCount, localAttempt }]
       : [];
   });
   const unlistedTests = Object.values(localAttempts).flatMap(localAttempt => {

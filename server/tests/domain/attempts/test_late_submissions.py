@@ -48,6 +48,17 @@ async def test_late_submission_is_stored_whole_and_not_scored(driver, submit_lat
     assert await driver.fetch_selections() == [[4], [3]]
 
 
+@pytest.mark.parametrize("is_timed", [True, False])
+async def test_closed_attempt_with_a_blank_can_be_submitted_late_only_if_timed(
+    create_started_driver, create_assignment, clock, is_timed
+):
+    driver = await create_started_driver(await create_assignment(is_timed=is_timed))
+    await driver.save_answer(0, [1])
+    clock.advance_time(days=7)
+
+    assert (await driver.get_summary())["canSubmitLate"] is is_timed
+
+
 async def test_expired_attempt_that_never_started_cannot_be_submitted(create_driver, submit_late):
     [error] = await submit_late(await create_driver())
 

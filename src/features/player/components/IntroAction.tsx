@@ -8,16 +8,28 @@ import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { formatDateTime } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 
+import { useQueueActions } from '../hooks/useQueueActions';
+
 export function IntroAction({ attempt }: { attempt: AttemptSummary }): ReactElement {
   const navigation = useStackNavigation();
   const { currency } = useInstitution();
   const isOnline = useIsOnline();
+  const { submitAttempt } = useQueueActions(attempt.id);
   const params = { attemptId: attempt.id };
 
   function openPlayer(): void {
     navigation.replace('AttemptPlayer', params);
   }
 
+  async function submitLate(): Promise<void> {
+    if (await submitAttempt()) {
+      openPlayer();
+    }
+  }
+
+  if (attempt.canSubmitLate) {
+    return <Button label="Submit late" onPress={submitLate} />;
+  }
   switch (attempt.nextStep) {
     case 'await_opening':
       return (

@@ -5,6 +5,7 @@ import { Icon, Row, Text } from '@/components';
 import { useTheme } from '@/hooks/useTheme';
 import { applyOpacity } from '@/theme/colors';
 import { spacing } from '@/theme/tokens';
+import { formatCountdown } from '@/utils/countdown';
 
 import { useSecondsLeft, useSecondsSpent } from '../hooks/useTimers';
 
@@ -41,9 +42,7 @@ interface TimerPillProps {
 function TimerPill({ label, seconds, isUrgent }: TimerPillProps): ReactElement {
   const { colors } = useTheme();
   const color = isUrgent ? 'danger' : 'onPrimary';
-  const time = [Math.floor(seconds / 60), seconds % 60]
-    .map(part => String(part).padStart(2, '0'))
-    .join(':');
+  const time = formatCountdown(seconds);
   return (
     <Row
       accessible

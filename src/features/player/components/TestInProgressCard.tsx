@@ -7,6 +7,7 @@ import {
   Button,
   Card,
   Column,
+  layout,
   ProgressBar,
   Row,
   Text,
@@ -28,15 +29,17 @@ export function TestInProgressCard({ test }: { test: TestInProgress }): ReactEle
     <Card>
       <Row>
         <AssessmentIcon category={test.category} size={48} />
-        <Column isFilling>
-          <Text role="heading" variant="title">
-            {test.title}
-          </Text>
-          <Text variant="caption" color="muted">
-            {progress}
-          </Text>
-        </Column>
-        <Badge {...getClosingBadge(test, currentTime)} />
+        <Row gap="xs" justify="space-between" isFilling isWrapping>
+          <Column style={layout.shrink}>
+            <Text role="heading" variant="title">
+              {test.title}
+            </Text>
+            <Text variant="caption" color="muted">
+              {progress}
+            </Text>
+          </Column>
+          <Badge {...getClosingBadge(test, currentTime)} />
+        </Row>
       </Row>
       <ProgressBar ratio={test.answeredCount / test.itemCount} label={progress} />
       <NextStep test={test} />
@@ -57,9 +60,10 @@ function NextStep({ test }: { test: TestInProgress }): ReactElement {
     return <Banner {...submissionStatus} />;
   }
   if (localAttempt.rejection) {
-    return (
-      <RejectionNotice test={test} reason={localAttempt.rejection.message} onOpen={openPlayer} />
-    );
+    const { code, message } = localAttempt.rejection;
+    const hasReopened = code === 'attempt_expired' && test.state === 'started';
+    const reason = hasReopened ? 'This test is open again.' : message;
+    return <RejectionNotice test={test} reason={reason} onOpen={openPlayer} />;
   }
   return (
     <>

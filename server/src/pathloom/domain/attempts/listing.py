@@ -63,6 +63,7 @@ def _build_summary(row: AnyRow, current_time: datetime) -> AttemptSummary:
         candidate_name=row.full_name,
         state=rules.get_current_state(attempt, assignment, current_time),
         next_step=rules.get_next_step(attempt, assignment, current_time),
+        can_submit_late=rules.can_submit_late(attempt, assignment, assessment, current_time),
         title=assessment.title,
         description=assessment.description,
         category=assessment.category,

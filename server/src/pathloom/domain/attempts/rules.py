@@ -64,6 +64,17 @@ def get_next_step(attempt: Attempt, assignment: Assignment, current_time: dateti
             return AttemptStep.NONE
 
 
+def can_submit_late(
+    attempt: Attempt, assignment: Assignment, assessment: Assessment, current_time: datetime
+) -> bool:
+    has_expired = get_current_state(attempt, assignment, current_time) is AttemptState.EXPIRED
+    return has_expired and attempt.answered_count >= get_required_answer_count(assessment)
+
+
+def get_required_answer_count(assessment: Assessment) -> int:
+    return 1 if assessment.is_timed else assessment.item_count
+
+
 def get_duration(attempt: Attempt, assessment: Assessment) -> timedelta:
     return timedelta(minutes=assessment.duration_min + attempt.extra_time_min)
 

@@ -87,6 +87,7 @@ class AttemptSummary(Schema):
     candidate_name: str
     state: AttemptState
     next_step: AttemptStep
+    can_submit_late: bool
     title: str
     description: str
     category: str

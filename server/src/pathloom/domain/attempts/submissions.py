@@ -100,8 +100,8 @@ async def _complete_attempt(
 def _require_enough_answers(assessment: Assessment, *, answered_count: int) -> None:
     if answered_count == 0:
         raise errors.AttemptEmptyError("an attempt with no answers cannot be submitted")
-    blank_count = assessment.item_count - answered_count
-    if blank_count and not assessment.is_timed:
+    if answered_count < rules.get_required_answer_count(assessment):
+        blank_count = assessment.item_count - answered_count
         raise errors.AttemptIncompleteError(
             f"{blank_count} items of an untimed assessment are blank", blank_count=blank_count
         )
