@@ -19,10 +19,10 @@ export const STEP_BADGES: Record<Schemas['AttemptStep'], BadgeProps> = {
 };
 
 export function getClosingBadge(
-  { closesAt, deadline }: Pick<AttemptSummary, 'closesAt' | 'deadline'>,
+  { state, closesAt, deadline }: Pick<AttemptSummary, 'state' | 'closesAt' | 'deadline'>,
   currentTime: number,
 ): BadgeProps {
-  if (Date.parse(closesAt) <= currentTime) {
+  if (state === 'expired' || Date.parse(closesAt) <= currentTime) {
     return { label: 'Closed', tone: 'danger' };
   }
   if (deadline) {
