@@ -71,6 +71,6 @@ test('the next person on the phone neither sees nor sends a pending message', as
   await pressButton(ACCOUNTS.candidate.fullName);
   await screen.findAllByText(/^Sent /);
 
-  expect(screen.queryByText('Still private')).toBeNull();
+  expect(screen.queryByText('Still private')).not.toBeOnTheScreen();
   expect(await countStoredMessages('Still private')).toBe(0);
 });

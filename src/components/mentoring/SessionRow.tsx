@@ -5,20 +5,28 @@ import { useIdentity } from '@/hooks/useSession';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { formatDateTime } from '@/utils/dates';
 
-import { getPartner, SESSION_BADGES } from './sessionText';
+import { formatSessionHours, getPartner, SESSION_BADGES } from './sessionText';
 import { Avatar } from '../common/Avatar';
 import { Badge } from '../common/Badge';
 import { ListRow } from '../lists/ListRow';
 
-export function SessionRow({ session }: { session: MentorSession }): ReactElement {
+interface SessionRowProps {
+  session: MentorSession;
+  /** Set where a heading already names the day. */
+  isDayHidden?: boolean;
+  /** Set where a heading already names the state. */
+  isStateHidden?: boolean;
+}
+
+export function SessionRow({ session, isDayHidden, isStateHidden }: SessionRowProps): ReactElement {
   const navigation = useStackNavigation();
   const { fullName } = getPartner(session, useIdentity().role);
   return (
     <ListRow
       title={fullName}
-      subtitle={formatDateTime(session.startsAt)}
+      subtitle={isDayHidden ? formatSessionHours(session) : formatDateTime(session.startsAt)}
       leading={<Avatar name={fullName} />}
-      trailing={<Badge {...SESSION_BADGES[session.state]} />}
+      trailing={isStateHidden ? undefined : <Badge {...SESSION_BADGES[session.state]} />}
       onPress={() => navigation.navigate('MentorSession', { sessionId: session.id })}
     />
   );

@@ -11,5 +11,5 @@ export function describeSessionHistory({
   }
   return heldSessionCount > 0
     ? `${formatCount(heldSessionCount, 'session')} held`
-    : 'No sessions yet';
+    : 'No sessions held yet';
 }

@@ -93,3 +93,9 @@ async def test_candidate_of_another_institution_cannot_be_assigned(admin_client,
 
 async def test_only_a_mentor_can_be_assigned(admin_client, candidate, second_candidate):
     assert (await post_assignment(admin_client, second_candidate, candidate)).status_code == 404
+
+
+async def test_deactivating_a_mentor_cancels_their_sessions(admin_client, candidate_client, mentor, accepted_session):
+    await admin_client.post(f"/memberships/{mentor.id}/deactivate")
+
+    assert await get_state(candidate_client, accepted_session) == "cancelled"

@@ -113,3 +113,10 @@ async def test_refused_rescheduling_keeps_the_session(candidate_client, accepted
 
 async def test_unknown_phone_time_zone_does_not_prevent_a_request(candidate_client, mentor):
     assert (await post_request(candidate_client, mentor, timeZone="GMT+01:00")).status_code == 201
+
+
+@pytest.mark.usefixtures("requested_session")
+async def test_same_time_with_another_note_is_refused(candidate_client, mentor):
+    response = await post_request(candidate_client, mentor, note="Another topic")
+
+    assert read_error(response) == (409, "session_overlap")

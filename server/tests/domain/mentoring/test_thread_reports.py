@@ -116,3 +116,11 @@ async def test_report_is_hidden_from_other_institutions(sign_in_elsewhere, repor
 
     assert (await client.get(f"{report_path}/messages")).status_code == 404
     assert await list_items(client, "/thread-reports") == []
+
+
+async def test_restoring_does_not_reconnect_a_deactivated_mentor(admin_client, mentor, report_path):
+    await admin_client.post(f"/memberships/{mentor.id}/deactivate")
+
+    (await admin_client.post(f"{report_path}/restore")).raise_for_status()
+
+    assert await list_items(admin_client, "/connections") == []

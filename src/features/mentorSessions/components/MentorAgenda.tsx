@@ -48,7 +48,7 @@ function TodaySection({ sessions }: { sessions: MentorSession[] }): ReactElement
     <Section title="Today">
       <ListCard>
         {sessions.map(session => (
-          <SessionRow key={session.id} session={session} />
+          <SessionRow key={session.id} session={session} isDayHidden isStateHidden />
         ))}
         {sessions.length === 0 && (
           <ListRow
@@ -86,7 +86,7 @@ function PreviewSection({ title, view, sessions }: PreviewSectionProps): ReactEl
       ) : (
         <ListCard>
           {preview.map(session => (
-            <SessionRow key={session.id} session={session} />
+            <SessionRow key={session.id} session={session} isStateHidden />
           ))}
         </ListCard>
       )}

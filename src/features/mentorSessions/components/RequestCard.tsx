@@ -11,7 +11,7 @@ import { RequestActions } from './RequestActions';
 export function RequestCard({ session }: { session: MentorSession }): ReactElement {
   return (
     <Card style={styles.card}>
-      <SessionRow session={session} />
+      <SessionRow session={session} isStateHidden />
       <Column gap="md" style={styles.body}>
         {session.note ? <Text numberOfLines={3}>{session.note}</Text> : null}
         <RequestActions session={session} isCompact />

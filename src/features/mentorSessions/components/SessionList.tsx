@@ -44,7 +44,7 @@ export function SessionList({
       items={query.data}
       getKey={session => session.id}
       getSectionTitle={session => formatLongDay(session.startsAt)}
-      renderRow={session => <SessionRow session={session} />}
+      renderRow={session => <SessionRow session={session} isDayHidden />}
       header={
         <>
           {header}

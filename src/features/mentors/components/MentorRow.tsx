@@ -20,6 +20,7 @@ export function MentorRow({
       title={mentor.fullName}
       subtitle={describeMentor(mentor)}
       leading={<Avatar name={mentor.fullName} size={44} />}
+      trailing={null}
       onPress={() => navigation.navigate('MentorBooking', { mentorId: mentor.id })}
     >
       <Column gap="xs">

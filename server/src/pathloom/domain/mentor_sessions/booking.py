@@ -39,7 +39,7 @@ async def request_session(
     proposal: MentorSessionProposal,
     current_time: datetime,
 ) -> MentorSessionDetail:
-    """Create a request. Repeating it returns the open session with the same mentor and time."""
+    """Create a request. Repeating it unchanged returns the stored session."""
     await lock_participants(db_session, [mentor_id, principal.membership_id])
     profile = await get_bookable_profile(db_session, principal, mentor_id)
     starts_at = proposal.starts_at.astimezone(UTC)
@@ -52,7 +52,7 @@ async def request_session(
         session = await _create_request(
             db_session, principal, profile, interval, proposal, current_time
         )
-    elif (session.mentor_id, session.starts_at) != (mentor_id, starts_at):
+    elif (session.mentor_id, session.starts_at, session.note) != (mentor_id, starts_at, proposal.note):
         raise SessionOverlapError(f"startsAt {starts_at} overlaps session {session.id}")
     return await get_session_detail(db_session, principal, session.id, current_time)
 

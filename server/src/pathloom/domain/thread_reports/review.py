@@ -12,6 +12,8 @@ from pathloom.domain.access.principal import Principal
 from pathloom.domain.connections.models import Connection, ConnectionStatus
 from pathloom.domain.connections.scope import select_visible_connections
 from pathloom.domain.connections.service import lock_connection
+from pathloom.domain.access.roles import Role
+from pathloom.domain.memberships.models import CURRENT_STATUSES
 from pathloom.domain.messages.schemas import ThreadMessage
 from pathloom.domain.messages.service import list_messages
 from pathloom.domain.notifications.models import NotificationKind
@@ -83,9 +85,13 @@ async def restore_connection(
     is_mentor_reported = any(report.reporter_id == connection.candidate_id for report in reports)
     if is_mentor_reported and row.mentor.user_id == principal.user_id:
         raise SelfReviewError(f"the caller is the reported mentor of connection {connection.id}")
-    was_connected = any(report.was_connected for report in reports)
+    is_reconnected = (
+        any(report.was_connected for report in reports)
+        and row.mentor.role is Role.MENTOR
+        and all(member.status in CURRENT_STATUSES for member in (row.mentor, row.candidate))
+    )
     connection.set_status(
-        ConnectionStatus.ACTIVE if was_connected else ConnectionStatus.INACTIVE, current_time
+        ConnectionStatus.ACTIVE if is_reconnected else ConnectionStatus.INACTIVE, current_time
     )
     content = NotificationContent(
         NotificationKind.MENTORING,
