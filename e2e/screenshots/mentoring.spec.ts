@@ -10,6 +10,7 @@ test('a candidate finds a mentor', async ({ preview, page }) => {
   await expect(preview.getText('Suggested for you')).toBeVisible();
   await preview.captureScreen('mentoring/directory');
   await preview.pressButton('Naa Lamptey');
+  await preview.pressButton('4 free times');
   await preview.chooseOption('10:30');
   await preview.fillField('What would you like to talk about?', 'Can I combine science and art?');
   await preview.captureScreen('mentoring/booking');
@@ -17,6 +18,7 @@ test('a candidate finds a mentor', async ({ preview, page }) => {
   await expect(preview.getText('Waiting for Naa')).toBeVisible();
   await preview.captureScreen('mentoring/session-requested');
   await preview.pressButton('Reschedule');
+  await preview.pressButton('4 free times');
   await preview.chooseOption('11:15');
   await preview.captureScreen('mentoring/reschedule');
   await preview.pressButton(/^Request /);

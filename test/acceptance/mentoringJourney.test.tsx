@@ -11,8 +11,8 @@ import { launchApp, setUpTestServer } from '../testPhone';
 const { candidate, mentor } = ACCOUNTS;
 const server = setUpTestServer();
 
-async function pressLastControl(role: 'button' | 'radio', name: RegExp): Promise<void> {
-  const control = (await screen.findAllByRole(role, { name })).at(-1);
+async function pressMatch(role: 'button' | 'radio', name: RegExp, index = 0): Promise<void> {
+  const control = (await screen.findAllByRole(role, { name })).at(index);
   assert(control);
   await fireEventAsync.press(control);
 }
@@ -32,11 +32,12 @@ test('a result leads to a suggested mentor, a session, messages and a step in th
   const phone = await launchApp(server, candidate);
 
   await openTab('Results');
-  await pressLastControl('button', /Career Interests/);
+  await pressMatch('button', /Career Interests/);
   await pressButton('Talk it over with a mentor');
   await pressButton(/Shares your investigative and social interests/);
   await screen.findByText(/Kwame will see your results/);
-  await pressLastControl('radio', /\d:\d\d/);
+  await pressMatch('button', /, 6 free times/);
+  await pressMatch('radio', /\d:\d\d/, -1);
   await pressButton(/^Request /);
   await pressButton('Message Kwame');
   await sendMessage('May I bring a friend?');

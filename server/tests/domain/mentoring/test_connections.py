@@ -95,7 +95,9 @@ async def test_only_a_mentor_can_be_assigned(admin_client, candidate, second_can
     assert (await post_assignment(admin_client, second_candidate, candidate)).status_code == 404
 
 
-async def test_deactivating_a_mentor_cancels_their_sessions(admin_client, candidate_client, mentor, accepted_session):
+async def test_deactivating_a_mentor_cancels_their_sessions(
+    admin_client, candidate_client, mentor, accepted_session
+):
     await admin_client.post(f"/memberships/{mentor.id}/deactivate")
 
     assert await get_state(candidate_client, accepted_session) == "cancelled"

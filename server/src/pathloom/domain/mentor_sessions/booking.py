@@ -52,7 +52,11 @@ async def request_session(
         session = await _create_request(
             db_session, principal, profile, interval, proposal, current_time
         )
-    elif (session.mentor_id, session.starts_at, session.note) != (mentor_id, starts_at, proposal.note):
+    elif (session.mentor_id, session.starts_at, session.note) != (
+        mentor_id,
+        starts_at,
+        proposal.note,
+    ):
         raise SessionOverlapError(f"startsAt {starts_at} overlaps session {session.id}")
     return await get_session_detail(db_session, principal, session.id, current_time)
 

@@ -9,10 +9,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pathloom.core.errors import NotFoundError
 from pathloom.core.pagination import AnyRow, AnySelect, Page, PageRequest, fetch_page
 from pathloom.domain.access.principal import Principal
+from pathloom.domain.access.roles import Role
 from pathloom.domain.connections.models import Connection, ConnectionStatus
 from pathloom.domain.connections.scope import select_visible_connections
 from pathloom.domain.connections.service import lock_connection
-from pathloom.domain.access.roles import Role
 from pathloom.domain.memberships.models import CURRENT_STATUSES
 from pathloom.domain.messages.schemas import ThreadMessage
 from pathloom.domain.messages.service import list_messages
