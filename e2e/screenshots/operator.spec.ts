@@ -4,6 +4,8 @@ import { ACCOUNTS } from '@dev/testAccounts';
 
 import { test } from '../preview';
 
+const DAY_MS = 24 * 60 * 60_000;
+
 test('console', async ({ preview }) => {
   for (const jobName of ['record_reminders', 'deliver_mail', 'expire_attempts']) {
     await preview.server.runJob(jobName);
@@ -29,4 +31,21 @@ test('console', async ({ preview }) => {
   await preview.pressButton('Suspend institution');
   await expect(preview.getText('Suspended: We could not')).toBeVisible();
   await preview.captureScreen('operator/institution-suspended');
+});
+
+test('institution without an admin', async ({ preview }) => {
+  const adminApi = await preview.server.createClient(ACCOUNTS.otherAdmin);
+  await adminApi.put('/me/deletion', { body: { password: ACCOUNTS.otherAdmin.password } });
+  await preview.advanceClock(15 * DAY_MS);
+  await preview.server.runJob('anonymize_users');
+  await preview.signIn(ACCOUNTS.operator);
+  await preview.pressButton('Admins to appoint');
+  await preview.pressButton('Akoma Training');
+  await preview.pressButton('Appoint an administrator');
+  await preview.fillField('Full name', 'Esi Badu');
+  await preview.fillField('Email', 'esi.badu@example.org');
+  await preview.captureScreen('operator/appoint-admin');
+  await preview.pressButton('Send invitation');
+  await expect(preview.getText(/^Invited$/)).toBeVisible();
+  await preview.captureScreen('operator/admin-invited');
 });

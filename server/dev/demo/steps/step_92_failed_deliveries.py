@@ -1,4 +1,4 @@
-"""Two invitations that the mail server refused."""
+"""Two invited candidates whose mail the SMTP server refused."""
 
 from sqlalchemy import select, update
 

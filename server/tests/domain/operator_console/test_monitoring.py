@@ -34,6 +34,14 @@ async def test_temporary_failure_is_listed_as_retrying(fail_delivery):
     assert (await fail_delivery(is_permanent=False))["isRetrying"]
 
 
+async def test_failure_leaves_the_list_after_a_week(fail_delivery, operator_client, clock):
+    await fail_delivery(is_permanent=True)
+
+    clock.advance_time(days=8)
+
+    assert (await operator_client.get("/operator/failed-deliveries")).json()["items"] == []
+
+
 async def test_retry_sends_the_mail_once(fail_delivery, operator_client, deliver_mails):
     delivery = await fail_delivery(is_permanent=True)
 

@@ -12,8 +12,10 @@ router = APIRouter(prefix="/operator")
 
 
 @router.get("/overview")
-async def get_platform_overview(db_session: DbSession, _operator: Operator) -> PlatformOverview:
-    return await overview.get_overview_across_tenants(db_session)
+async def get_platform_overview(
+    db_session: DbSession, _operator: Operator, current_time: CurrentTime
+) -> PlatformOverview:
+    return await overview.get_overview_across_tenants(db_session, current_time)
 
 
 @router.get("/jobs")
@@ -25,9 +27,11 @@ async def list_job_statuses(
 
 @router.get("/failed-deliveries")
 async def list_platform_failed_deliveries(
-    db_session: DbSession, _operator: Operator, page_request: PageQuery
+    db_session: DbSession, _operator: Operator, page_request: PageQuery, current_time: CurrentTime
 ) -> Page[FailedDelivery]:
-    return await deliveries.list_failed_deliveries_across_tenants(db_session, page_request)
+    return await deliveries.list_failed_deliveries_across_tenants(
+        db_session, page_request, current_time
+    )
 
 
 @router.post("/failed-deliveries/{notification_id}/retry", status_code=204)

@@ -1,7 +1,7 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import ColumnElement, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.errors import NotFoundError
@@ -12,13 +12,20 @@ from pathloom.domain.notifications.models import DeliveryStatus, Notification
 from pathloom.domain.operator_console.schemas import FailedDelivery
 from pathloom.domain.users.models import User
 
+# A mistyped address never succeeds, so old failures must leave the list by themselves.
+REPORTING_WINDOW = timedelta(days=7)
+
 # Mail that is still being retried counts too: an SMTP outage must show at once, not after days.
 IS_RETRYING = (Notification.status == DeliveryStatus.PENDING) & (Notification.failure_count > 0)
 IS_UNDELIVERED = (Notification.status == DeliveryStatus.FAILED) | IS_RETRYING
 
 
+def build_recent_failure_filter(current_time: datetime) -> ColumnElement[bool]:
+    return IS_UNDELIVERED & (Notification.deliver_after > current_time - REPORTING_WINDOW)
+
+
 async def list_failed_deliveries_across_tenants(
-    db_session: AsyncSession, page_request: PageRequest
+    db_session: AsyncSession, page_request: PageRequest, current_time: datetime
 ) -> Page[FailedDelivery]:
     statement = (
         select(
@@ -35,7 +42,7 @@ async def list_failed_deliveries_across_tenants(
         .outerjoin(Membership, Membership.id == Notification.membership_id)
         .outerjoin(User, User.id == Notification.user_id)
         .outerjoin(Institution, Institution.id == Notification.institution_id)
-        .where(IS_UNDELIVERED)
+        .where(build_recent_failure_filter(current_time))
     )
     return await fetch_page(
         db_session,

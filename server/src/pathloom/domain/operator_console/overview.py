@@ -7,7 +7,7 @@ from pathloom.domain.institutions.models import Institution
 from pathloom.domain.job_runs.models import JobRun
 from pathloom.domain.memberships.models import Membership
 from pathloom.domain.notifications.models import Notification
-from pathloom.domain.operator_console.deliveries import IS_UNDELIVERED
+from pathloom.domain.operator_console.deliveries import build_recent_failure_filter
 from pathloom.domain.operator_console.institution_queries import (
     FILTER_CONDITIONS,
     IS_CURRENT_CANDIDATE,
@@ -22,20 +22,21 @@ from pathloom.domain.support.models import SupportTicket, TicketStatus
 
 OVERDUE_MARGIN = timedelta(minutes=15)
 
-OVERVIEW_COUNTS = {
-    "active_institution_count": (Institution, FILTER_CONDITIONS[InstitutionFilter.ACTIVE]),
-    "pending_institution_count": (Institution, FILTER_CONDITIONS[InstitutionFilter.PENDING]),
-    "without_admin_count": (Institution, FILTER_CONDITIONS[InstitutionFilter.WITHOUT_ADMIN]),
-    "candidate_count": (Membership, IS_CURRENT_CANDIDATE),
-    "open_ticket_count": (SupportTicket, SupportTicket.status == TicketStatus.OPEN),
-    "failed_delivery_count": (Notification, IS_UNDELIVERED),
-}
 
-
-async def get_overview_across_tenants(db_session: AsyncSession) -> PlatformOverview:
+async def get_overview_across_tenants(
+    db_session: AsyncSession, current_time: datetime
+) -> PlatformOverview:
+    counted_rows = {
+        "active_institution_count": (Institution, FILTER_CONDITIONS[InstitutionFilter.ACTIVE]),
+        "pending_institution_count": (Institution, FILTER_CONDITIONS[InstitutionFilter.PENDING]),
+        "without_admin_count": (Institution, FILTER_CONDITIONS[InstitutionFilter.WITHOUT_ADMIN]),
+        "candidate_count": (Membership, IS_CURRENT_CANDIDATE),
+        "open_ticket_count": (SupportTicket, SupportTicket.status == TicketStatus.OPEN),
+        "failed_delivery_count": (Notification, build_recent_failure_filter(current_time)),
+    }
     counts = [
         select(func.count()).select_from(model).where(condition).label(field_name)
-        for field_name, (model, condition) in OVERVIEW_COUNTS.items()
+        for field_name, (model, condition) in counted_rows.items()
     ]
     return PlatformOverview.model_validate((await db_session.execute(select(*counts))).one())
 
