@@ -1,0 +1,71 @@
+import { ACCOUNTS } from '@dev/testAccounts';
+
+import { test } from '../preview';
+
+test('home, live progress and people', async ({ preview }) => {
+  await preview.signIn(ACCOUNTS.admin);
+  await preview.captureScreen('assignments/home');
+  await preview.pressButton('Active assignments:');
+  await preview.captureScreen('assignments/list');
+  await preview.pressButton('Career Interests');
+  await preview.captureScreen('assignments/detail');
+  await preview.pressButton('Live progress');
+  await preview.captureScreen('assignments/live-progress');
+  await preview.pressButton('Class 1:');
+  await preview.captureScreen('assignments/people');
+});
+
+test('a group manager changes an assignment', async ({ preview }) => {
+  await preview.signIn(ACCOUNTS.groupManager);
+  await preview.captureScreen('assignments/manager-home');
+  await preview.pressButton('Live progress');
+  await preview.captureScreen('assignments/live-progress-picker');
+  await preview.pressButton('Go back');
+  await preview.pressButton(/Reasoning Skills.*Class 1/);
+  await preview.pressButton('Add candidates');
+  await preview.captureScreen('assignments/add-candidates');
+  await preview.pressButton(/^Close$/);
+  await preview.pressButton('Change closing date');
+  await preview.captureScreen('assignments/closing-time');
+  await preview.pressButton(/^Close$/);
+  await preview.pressButton('Invited:');
+  await preview.fillField('Search people', ACCOUNTS.candidate.fullName);
+  await preview.pressButton(ACCOUNTS.candidate.fullName);
+  await preview.captureScreen('assignments/person-actions');
+  await preview.pressButton('Give extra time');
+  await preview.pressButton('+25%');
+  await preview.captureScreen('assignments/extra-time');
+});
+
+test('the builder', async ({ preview }) => {
+  await preview.signIn(ACCOUNTS.admin);
+  await preview.pressButton('Assign test');
+  await preview.pressButton('Review');
+  await preview.captureScreen('assignments/builder-errors');
+  await preview.pressButton('Assessment:');
+  await preview.captureScreen('assignments/builder-assessments');
+  await preview.chooseOption('Reasoning Skills');
+  await preview.pressButton('Groups:');
+  await preview.page.getByRole('checkbox', { name: 'Campus A' }).first().click();
+  await preview.pressButton(/^Done$/);
+  await preview.captureScreen('assignments/builder');
+  await preview.pressButton('Review');
+  await preview.captureScreen('assignments/builder-review');
+  await preview.pressButton('Send invitations');
+  await preview.getText('Buy more seats?').waitFor();
+  await preview.captureScreen('assignments/builder-buy-more');
+});
+
+test('self-registration', async ({ preview }) => {
+  await preview.signIn(ACCOUNTS.admin);
+  await preview.pressButton(/Reasoning Skills.*Campus A/);
+  await preview.pressButton('Join code, link and QR');
+  await preview.captureScreen('assignments/join-code');
+  const joinCode = await preview.getText(/^[A-Z2-9]{8}$/).innerText();
+  await preview.signIn(ACCOUNTS.otherCandidate);
+  await preview.pressButton(/code/i);
+  await preview.fillField('Code', joinCode);
+  await preview.pressButton('Continue');
+  await preview.getText('Who sees your results').waitFor();
+  await preview.captureScreen('assignments/join');
+});
