@@ -196,3 +196,17 @@ async def test_adding_candidates_to_a_closed_assignment_is_refused(
     )
 
     assert response.json()["code"] == "enrollment_closed"
+
+
+async def test_adding_candidates_does_not_wait_for_a_locked_attempt(
+    admin_client, factory, assignment, campus, candidate, campus_candidate, begin_transaction
+):
+    await factory.create_attempt(assignment, candidate)
+
+    async with begin_transaction() as db_session, asyncio.timeout(20):
+        await db_session.execute(select(Attempt).with_for_update())
+        response = await admin_client.post(
+            f"/assignments/{assignment.id}/candidates", json={"groupIds": [str(campus.id)]}
+        )
+
+    assert response.json() == {"attemptCount": 1}

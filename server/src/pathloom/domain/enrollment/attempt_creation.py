@@ -5,7 +5,7 @@ from dataclasses import asdict
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, func, literal, select
+from sqlalchemy import ScalarSelect, exists, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -86,12 +86,19 @@ async def _upsert_attempts(
         "state": AttemptState.INVITED,
         "created_at": current_time,
     }
+    is_restorable = (Attempt.state == AttemptState.CANCELLED) & IS_UNUSED
+    # ON CONFLICT would lock the other attempts too, and deadlock with their cancellation.
+    is_enrolled = exists().where(
+        Attempt.assignment_id == assignment.id,
+        Attempt.candidate_id == Membership.id,
+        ~is_restorable,
+    )
     columns = Attempt.__table__.c
     rows = select(
         func.gen_random_uuid(),
         Membership.id,
         *(literal(value, columns[name].type) for name, value in values.items()),
-    ).where(match_any(Membership.id, candidate_ids))
+    ).where(match_any(Membership.id, candidate_ids), ~is_enrolled)
     # A restored attempt keeps its retail_price, because a pending payment may name that amount.
     restored_values = {name: values[name] for name in ("state", "wholesale_owed", "holds_seat")}
     enrolled_ids = await db_session.scalars(
@@ -100,7 +107,7 @@ async def _upsert_attempts(
         .on_conflict_do_update(
             index_elements=[Attempt.assignment_id, Attempt.candidate_id],
             set_=restored_values,
-            where=(Attempt.state == AttemptState.CANCELLED) & IS_UNUSED,
+            where=is_restorable,
         )
         .returning(columns.candidate_id)
     )

@@ -63,7 +63,8 @@ async def _cancel_attempts(
     )
     ids_with_seat = list(await db_session.scalars(statement.where(Attempt.holds_seat)))
     ids_without_seat = list(await db_session.scalars(statement.where(~Attempt.holds_seat)))
-    await return_seats(db_session, assignment.subscription_id, len(ids_with_seat))
+    if ids_with_seat:
+        await return_seats(db_session, assignment.subscription_id, len(ids_with_seat))
     candidate_ids = ids_with_seat + ids_without_seat
     queue_state_events(db_session, assignment, candidate_ids)
     return len(candidate_ids)

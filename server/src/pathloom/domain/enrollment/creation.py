@@ -21,6 +21,7 @@ from pathloom.domain.enrollment.schemas import AssignmentCreation, AssignmentTar
 from pathloom.domain.enrollment.scope import get_visible_assignment
 from pathloom.domain.enrollment.targets import filter_initial_enrollees, resolve_targets
 from pathloom.domain.groups.scope import get_visible_group
+from pathloom.domain.institutions.service import lock_institution
 from pathloom.domain.subscriptions.seats import lock_subscription
 
 
@@ -32,6 +33,8 @@ async def create_assignment(
 ) -> Assignment:
     """Create the assignment with its attempts and invitations. A retry returns the first one."""
     require_active_institution(principal)
+    # Deleting a group takes this lock too, so the groups that are checked below stay.
+    await lock_institution(db_session, principal.institution_id)
     target_ids = await resolve_targets(db_session, principal, creation)
     if creation.destination_group_id:
         await get_visible_group(db_session, principal, creation.destination_group_id)

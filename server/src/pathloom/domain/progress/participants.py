@@ -71,7 +71,6 @@ def select_participants(principal: Principal, assignment_id: UUID) -> AnySelect:
             IS_PAYMENT_DUE.label("is_payment_due"),
             Attempt.is_synced_late,
             IS_CANCELLABLE.label("is_cancellable"),
-            Attempt.started_at,
             Attempt.submitted_at,
         )
         .join(Membership, Membership.id == Attempt.candidate_id)

@@ -54,7 +54,6 @@ class SelfRegistrationSettings(Schema):
 
 
 class AssignmentDetail(AssignmentSummary):
-    subscription_id: UUID
     is_editable: bool
     """False for a group manager when the assignment reaches outside their scope."""
     self_registration: SelfRegistrationSettings | None
@@ -81,7 +80,6 @@ class Participant(Schema):
     is_payment_due: bool
     is_synced_late: bool
     is_cancellable: bool
-    started_at: datetime | None
     submitted_at: datetime | None
 
 

@@ -86,7 +86,6 @@ async def get_assignment_detail(
         )
     return AssignmentDetail(
         **dict(summary),
-        subscription_id=assignment.subscription_id,
         is_editable=is_editable,
         self_registration=settings,
         cancellable_count=cancellable_count,
