@@ -1,15 +1,41 @@
 import { ACCOUNTS } from '@dev/testAccounts';
+import type { TestServer } from '@test/server/testServer';
 
 import { test } from '../preview';
+
+async function answerOneItem(server: TestServer, title: string): Promise<void> {
+  const api = await server.createClient(ACCOUNTS.candidate);
+  const attempts = await api.get('/attempts');
+  const path = { attempt_id: String(attempts.items.find(attempt => attempt.title === title)?.id) };
+  const { items } = await api.post('/attempts/{attempt_id}/start', { path });
+  await api.put('/attempts/{attempt_id}/answers/{item_id}', {
+    path: { ...path, item_id: String(items.at(-1)?.id) },
+    body: { optionIndexes: [0], revision: server.getCurrentTime() },
+  });
+}
+
+test('the set-up checklist', async ({ preview }) => {
+  const api = await preview.server.createClient(ACCOUNTS.otherAdmin);
+  await api.put('/institution/branding', {
+    form: { primaryColor: '#86198F', secondaryColor: '#BE185D', removesLogo: true },
+  });
+  await preview.signIn(ACCOUNTS.otherAdmin);
+  await preview.captureScreen('assignments/checklist');
+  await preview.pressButton('Show all steps');
+  await preview.getText('Read the first results').scrollIntoViewIfNeeded();
+  await preview.captureScreen('assignments/checklist-expanded');
+});
 
 test('home, live progress and people', async ({ preview }) => {
   await preview.signIn(ACCOUNTS.admin);
   await preview.captureScreen('assignments/home');
   await preview.pressButton('Active assignments:');
   await preview.captureScreen('assignments/list');
-  await preview.pressButton('Career Interests');
+  await preview.pressButton('Work Styles');
   await preview.captureScreen('assignments/detail');
   await preview.pressButton('Live progress');
+  await answerOneItem(preview.server, 'Work Styles');
+  await preview.getText(ACCOUNTS.candidate.fullName).waitFor();
   await preview.captureScreen('assignments/live-progress');
   await preview.pressButton('Class 1:');
   await preview.captureScreen('assignments/people');

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { DateField, EqualRow, Field, type FieldProps } from '@/components';
-import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { Column, DateField, Field, type FieldProps, Row } from '@/components';
+import { useServices } from '@/hooks/useRuntime';
 import { useInstitution } from '@/hooks/useSession';
 
 interface DateTimeFieldsProps extends FieldProps {
@@ -16,19 +16,23 @@ export function DateTimeFields({
   ...fieldProps
 }: DateTimeFieldsProps): ReactElement {
   const { timeZone } = useInstitution();
-  const minimumDate = new Date(useCurrentTime());
+  const minimumDate = new Date(useServices().clock.getCurrentTime());
   const sharedProps = { value, onChange, timeZone, isLabelHidden: true };
   return (
     <Field {...fieldProps}>
-      <EqualRow>
-        <DateField
-          {...sharedProps}
-          label={`${fieldProps.label} on`}
-          mode="date"
-          minimumDate={minimumDate}
-        />
-        <DateField {...sharedProps} label={`${fieldProps.label} at`} mode="time" />
-      </EqualRow>
+      <Row gap="sm" align="stretch">
+        <Column style={{ flex: 5 }}>
+          <DateField
+            {...sharedProps}
+            label={`${fieldProps.label} on`}
+            mode="date"
+            minimumDate={minimumDate}
+          />
+        </Column>
+        <Column style={{ flex: 4 }}>
+          <DateField {...sharedProps} label={`${fieldProps.label} at`} mode="time" />
+        </Column>
+      </Row>
     </Field>
   );
 }

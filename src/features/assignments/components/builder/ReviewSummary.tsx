@@ -43,6 +43,12 @@ export function ReviewSummary({ creation, preview }: ReviewSummaryProps): ReactE
           <DetailRow label="Price per candidate" value={formatMoney(retailPrice, currency)} />
         ) : null}
         <DetailRow label="Seats needed" value={needsSeats ? seatsNeeded : 'None'} />
+        {seatCost ? (
+          <DetailRow
+            label={`Cost of ${formatCount(seatCount, 'seat')}`}
+            value={formatMoney(seatCost, currency)}
+          />
+        ) : null}
         {needsSeats && (
           <DetailRow
             label="Seats you have"
@@ -50,9 +56,6 @@ export function ReviewSummary({ creation, preview }: ReviewSummaryProps): ReactE
             valueColor={preview.missingSeatCount > 0 ? 'danger' : 'text'}
           />
         )}
-        {seatCost ? (
-          <DetailRow label="Value of these seats" value={formatMoney(seatCost, currency)} />
-        ) : null}
       </Card>
       <Card>
         <Text role="heading" variant="subtitle" weight="bold">

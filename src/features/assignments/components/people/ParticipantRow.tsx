@@ -42,24 +42,22 @@ export function ParticipantRow({
       subtitle={notes.filter(Boolean).join(' · ')}
       leading={<Avatar name={fullName} />}
       trailing={
-        <Column gap="xs" style={{ minWidth: 60 }}>
-          {state === 'started' ? (
-            <>
-              <Text
-                variant="subtitle"
-                align="right"
-                isTabular
-              >{`${answeredCount} / ${itemCount}`}</Text>
-              <ProgressBar
-                ratio={calculateRatio(answeredCount, itemCount)}
-                label="Answered"
-                color="warningFill"
-              />
-            </>
-          ) : (
-            <Badge {...STATE_BADGES[state]} />
-          )}
-        </Column>
+        state === 'started' ? (
+          <Column gap="xs" style={{ minWidth: 60 }}>
+            <Text
+              variant="subtitle"
+              align="right"
+              isTabular
+            >{`${answeredCount} / ${itemCount}`}</Text>
+            <ProgressBar
+              ratio={calculateRatio(answeredCount, itemCount)}
+              label="Answered"
+              color="warningFill"
+            />
+          </Column>
+        ) : (
+          <Badge {...STATE_BADGES[state]} />
+        )
       }
       onPress={onPress}
     />

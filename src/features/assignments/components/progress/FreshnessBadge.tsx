@@ -11,7 +11,7 @@ export function FreshnessBadge({ updatedAt }: { updatedAt: number }): ReactEleme
   const isSocketConnected = useIsSocketConnected();
   const ageSeconds = Math.max(Math.round((useCurrentTime(TICK_INTERVAL_MS) - updatedAt) / 1000), 0);
   if (isSocketConnected) {
-    return <Badge label="Live" tone="success" icon="circle-medium" />;
+    return <Badge label="Live" tone="success" icon="record" />;
   }
   const age = ageSeconds < 60 ? `${ageSeconds} s` : `${Math.floor(ageSeconds / 60)} min`;
   return <Badge label={`${age} ago`} tone="warning" icon="history" />;
