@@ -5,13 +5,13 @@ import { type ReportTemplate, useReportTemplates } from '@/hooks/api/useReportTe
 
 import { describeSections } from '../templates/sections';
 
-interface TemplateButtonProps {
+export interface TemplateButtonProps {
   /** Null while the report follows the default template. */
   template: ReportTemplate | null;
-  onChange(template: ReportTemplate | null): void;
+  onChangeTemplate(template: ReportTemplate | null): void;
 }
 
-export function TemplateButton({ template, onChange }: TemplateButtonProps): ReactElement {
+export function TemplateButton({ template, onChangeTemplate }: TemplateButtonProps): ReactElement {
   const query = useReportTemplates();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -27,7 +27,9 @@ export function TemplateButton({ template, onChange }: TemplateButtonProps): Rea
           description: describeSections(sections),
         }))}
         value={(template ?? templates.find(({ isDefault }) => isDefault))?.id}
-        onSelect={selectedId => onChange(templates.find(({ id }) => id === selectedId) ?? null)}
+        onSelect={selectedId =>
+          onChangeTemplate(templates.find(({ id }) => id === selectedId) ?? null)
+        }
       />
     ) : (
       <Sheet {...sheetProps}>

@@ -91,23 +91,23 @@ function createHistogram({ name, distribution, minScore, maxScore }: Scale): Fig
   };
 }
 
-function createCompletionBlock({
-  completedCount,
-  assignedCount,
-  flaggedCount,
-}: Report): ReportBlock {
+function createCompletionBlock(report: Report): ReportBlock {
+  const { completedCount, assignedCount, resultCount, flaggedCount } = report;
   const ratio = calculateRatio(completedCount, assignedCount);
-  const counts = `${formatNumber(completedCount)} of ${formatCount(assignedCount, 'candidate')} finished.`;
-  const flags =
-    flaggedCount > 0
-      ? ` ${formatNumber(flaggedCount)} gave the same answer to every question.`
-      : '';
+  const unscoredCount = completedCount - resultCount;
+  const sentences = [
+    `${formatNumber(completedCount)} of ${formatCount(assignedCount, 'candidate')} finished.`,
+    unscoredCount > 0 &&
+      `${formatCount(unscoredCount, 'late submission is', 'late submissions are')} not scored yet.`,
+    flaggedCount > 0 && `${formatNumber(flaggedCount)} gave the same answer to every question.`,
+  ];
+  const caption = sentences.filter(Boolean).join(' ');
   const row = {
     key: 'completion',
     label: 'Completion',
     valueLabel: formatPercent(ratio),
     ratio,
-    caption: counts + flags,
+    caption,
   };
   return { kind: 'figure', figure: { kind: 'bars', rows: [row] } };
 }

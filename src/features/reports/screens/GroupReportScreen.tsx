@@ -1,17 +1,17 @@
 import { type ReactElement, useState } from 'react';
 
-import { Button, EqualRow, QueryBody, Screen, ScreenHeader } from '@/components';
+import { QueryBody, Screen, ScreenHeader } from '@/components';
 import { getAccessibleData } from '@/hooks/api/getAccessibleData';
 import type { ReportTemplate } from '@/hooks/api/useReportTemplates';
 import { useGroupReport, useReportedAssessments } from '@/hooks/api/useReports';
 import { useRouteParams } from '@/hooks/useRouteParams';
 
 import type { AssessmentChoice } from '../components/AssessmentFilter';
+import { ExportFooter } from '../components/ExportFooter';
 import { GroupHero } from '../components/GroupHero';
 import { GroupPeople } from '../components/GroupPeople';
 import { GroupShareButton } from '../components/GroupShareButton';
 import { NoResults } from '../components/NoResults';
-import { TemplateButton } from '../components/TemplateButton';
 import { ReportBlocks } from '../components/blocks/ReportBlocks';
 import { createGroupDocument } from '../document/groupDocument';
 import { useSharePdf } from '../pdf/useSharePdf';
@@ -65,15 +65,12 @@ function AssessmentReport({
         />
       }
       footer={
-        <EqualRow>
-          <TemplateButton template={template} onChange={setTemplate} />
-          <Button
-            label="Export PDF"
-            icon="file-pdf-box"
-            isBusy={sharePdf.isPending}
-            onPress={exportPdf}
-          />
-        </EqualRow>
+        <ExportFooter
+          template={template}
+          onChangeTemplate={setTemplate}
+          isExporting={sharePdf.isPending}
+          onExport={exportPdf}
+        />
       }
     >
       <QueryBody query={query}>

@@ -1,16 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import type { Schemas } from '@/api/types';
-import {
-  BrandHeader,
-  Button,
-  Column,
-  EqualRow,
-  IconButton,
-  QueryBody,
-  Screen,
-  TitleBar,
-} from '@/components';
+import { BrandHeader, Button, Column, IconButton, QueryBody, Screen, TitleBar } from '@/components';
 import { getAccessibleData } from '@/hooks/api/getAccessibleData';
 import type { ReportTemplate } from '@/hooks/api/useReportTemplates';
 import { useResult } from '@/hooks/api/useReports';
@@ -20,8 +11,8 @@ import { useIdentity } from '@/hooks/useSession';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { spacing } from '@/theme/tokens';
 
+import { ExportFooter } from '../components/ExportFooter';
 import { ReportHeadline } from '../components/ReportHeadline';
-import { TemplateButton } from '../components/TemplateButton';
 import { ReportBlocks } from '../components/blocks/ReportBlocks';
 import { createIndividualDocument } from '../document/individualDocument';
 import type { ReportDocument } from '../document/types';
@@ -56,15 +47,12 @@ export function IndividualReportScreen(): ReactElement {
         onPress={() => openTab('Mentors')}
       />
     ) : (
-      <EqualRow>
-        {role !== 'mentor' && <TemplateButton template={template} onChange={setTemplate} />}
-        <Button
-          label="Export PDF"
-          icon="file-pdf-box"
-          isBusy={sharePdf.isPending}
-          onPress={() => sharePdf.mutate(document)}
-        />
-      </EqualRow>
+      <ExportFooter
+        template={template}
+        onChangeTemplate={setTemplate}
+        isExporting={sharePdf.isPending}
+        onExport={() => sharePdf.mutate(document)}
+      />
     ));
 
   return (
