@@ -7,15 +7,21 @@ import { ACCOUNTS } from '@dev/testAccounts';
 import { type Preview, test } from '../preview';
 
 async function scrollToHeading(preview: Preview, name: string): Promise<void> {
-  await preview.page.getByRole('heading', { name }).last().evaluate(heading => {
-    heading.style.scrollMarginTop = '32px';
-    heading.scrollIntoView();
-  });
+  await preview.page
+    .getByRole('heading', { name })
+    .last()
+    .evaluate(heading => {
+      heading.style.scrollMarginTop = '32px';
+      heading.scrollIntoView();
+    });
 }
 
 /** Prints the HTML that a phone turns into a PDF, and fails if printing makes a request. */
 async function printSharedPdf(preview: Preview, buttonName: string, name: string): Promise<void> {
-  const [download] = await Promise.all([preview.page.waitForEvent('download'), preview.pressButton(buttonName)]);
+  const [download] = await Promise.all([
+    preview.page.waitForEvent('download'),
+    preview.pressButton(buttonName),
+  ]);
   const printPage = await preview.page.context().newPage();
   const requestedUrls: string[] = [];
   printPage.on('request', request => requestedUrls.push(request.url()));
@@ -29,7 +35,10 @@ test('a result', async ({ preview }) => {
   await preview.signIn(ACCOUNTS.candidate);
   await preview.openTab('Results');
   await preview.captureScreen('reports/results');
-  await preview.page.getByRole('button', { name: /^Career Interests.*Investigative/ }).first().click();
+  await preview.page
+    .getByRole('button', { name: /^Career Interests.*Investigative/ })
+    .first()
+    .click();
   await preview.captureScreen('reports/result');
   await scrollToHeading(preview, 'How you compare');
   await preview.captureScreen('reports/result-benchmark');

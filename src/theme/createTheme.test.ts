@@ -10,7 +10,9 @@ const TINT_OPACITY = 0.11;
 const TONES: Tone[] = ['brand', 'success', 'warning', 'danger', 'accent', 'muted'];
 const DIFFICULT_COLORS = ['#FFD600', '#777777', '#1A5E9A', '#FFFFFF', '#000000'];
 
-const hexColor = fc.integer({ min: 0, max: 0xffffff }).map(value => `#${value.toString(16).padStart(6, '0')}`);
+const hexColor = fc
+  .integer({ min: 0, max: 0xffffff })
+  .map(value => `#${value.toString(16).padStart(6, '0')}`);
 
 function getLowestContrast(foreground: string, backgrounds: string[]): number {
   return Math.min(...backgrounds.map(background => colord(foreground).contrast(background)));
@@ -18,7 +20,9 @@ function getLowestContrast(foreground: string, backgrounds: string[]): number {
 
 describe.each(['light', 'dark'] as const)('the %s theme of any two brand colors', colorScheme => {
   function checkEveryTheme(assertTheme: (theme: Theme, primaryColor: string) => void): void {
-    const examples = DIFFICULT_COLORS.flatMap(first => DIFFICULT_COLORS.map<[string, string]>(second => [first, second]));
+    const examples = DIFFICULT_COLORS.flatMap(first =>
+      DIFFICULT_COLORS.map<[string, string]>(second => [first, second]),
+    );
     fc.assert(
       fc.property(hexColor, hexColor, (primaryColor, secondaryColor) =>
         assertTheme(createTheme({ primaryColor, secondaryColor }, colorScheme), primaryColor),
@@ -51,7 +55,9 @@ describe.each(['light', 'dark'] as const)('the %s theme of any two brand colors'
 
   test('keeps a primary button visible on a card', () => {
     checkEveryTheme(({ colors }) =>
-      expect(getLowestContrast(colors.primaryOutline, [colors.surface])).toBeGreaterThanOrEqual(MIN_OUTLINE_CONTRAST),
+      expect(getLowestContrast(colors.primaryOutline, [colors.surface])).toBeGreaterThanOrEqual(
+        MIN_OUTLINE_CONTRAST,
+      ),
     );
   });
 });

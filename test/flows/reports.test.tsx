@@ -24,7 +24,11 @@ async function openGroupReport(): Promise<TestPhone> {
 test('a result that was never opened is readable offline', async () => {
   const phone = await launchApp(server, ACCOUNTS.candidate);
   await openTab('Results');
-  await waitFor(() => expect([...phone.services.storage.entries.values()].join()).toMatch(/previousSubmittedAt\\?":\\?"/));
+  await waitFor(() =>
+    expect([...phone.services.storage.entries.values()].join()).toMatch(
+      /previousSubmittedAt\\?":\\?"/,
+    ),
+  );
   await phone.setOnline(false);
 
   await openInterestResult();
@@ -69,7 +73,9 @@ test('a manager exports a group’s results as CSV', async () => {
   await pressButton('Share');
   await pressButton('Results as CSV');
 
-  await waitFor(() => expect(shareTextFile.mock.lastCall?.[0].content).toContain(ACCOUNTS.candidate.fullName));
+  await waitFor(() =>
+    expect(shareTextFile.mock.lastCall?.[0].content).toContain(ACCOUNTS.candidate.fullName),
+  );
 });
 
 test('an admin saves a template with reordered sections', async () => {
@@ -86,5 +92,10 @@ test('an admin saves a template with reordered sections', async () => {
   await screen.findByText('Template saved');
 
   const { items } = await api.get('/report-templates');
-  expect(items.find(({ name }) => name === 'Employers')?.sections).toEqual(['summary', 'chart', 'scale_scores', 'recommendations']);
+  expect(items.find(({ name }) => name === 'Employers')?.sections).toEqual([
+    'summary',
+    'chart',
+    'scale_scores',
+    'recommendations',
+  ]);
 });

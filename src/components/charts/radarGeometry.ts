@@ -50,8 +50,10 @@ export function layOutRadar({ axes, comparisonRatios }: RadarData, width: number
   const labelLines = axes.map(axis => splitWords(axis.label));
   const labelWidth = Math.max(...labelLines.flat().map(estimateLabelWidth));
   const labelHeight = Math.max(...labelLines.map(lines => lines.length)) * LINE_HEIGHT;
-  const maxSine = Math.max(...axes.map((_, index) => getDirection(index, axes.length).x));
-  const fittingRadius = (width / 2 - labelWidth) / maxSine - LABEL_GAP;
+  const directions = axes.map((_, index) => getDirection(index, axes.length));
+  const rightExtent = Math.max(...directions.map(({ x }) => x));
+  const bottomExtent = Math.max(...directions.map(({ y }) => y));
+  const fittingRadius = (width / 2 - labelWidth) / rightExtent - LABEL_GAP;
   const radius = Math.min(Math.max(fittingRadius, MIN_RADIUS), MAX_RADIUS);
   const center = { x: width / 2, y: radius + LABEL_GAP + labelHeight };
 
@@ -66,7 +68,7 @@ export function layOutRadar({ axes, comparisonRatios }: RadarData, width: number
   }));
   return {
     width,
-    height: 2 * center.y,
+    height: center.y + bottomExtent * (radius + LABEL_GAP) + labelHeight,
     paths: [
       ...rings,
       ...(comparisonRatios ? [createComparisonShape(comparisonRatios.map(getPoint))] : []),

@@ -79,9 +79,7 @@ function renderFigureBlock(
     figure.kind === 'bars' && figure.rows.length > 1
       ? html`<div class="columns">${renderFigure(figure, PANEL_WIDTH, colors)}</div>`
       : renderFigure(figure, CARD_WIDTH, colors);
-  return html`<section class="card">
-    ${heading} ${content} ${renderNote(note)}
-  </section>`;
+  return html`<section class="card">${heading} ${content} ${renderNote(note)}</section>`;
 }
 
 function renderPanelsBlock({ title, panels }: PanelsBlock, colors: ThemeColors): Markup {

@@ -129,8 +129,13 @@ export function renderStyles({ colors, gradient }: Theme): Markup {
         padding: 7px 0;
         border-top: 1px solid ${colors.border};
       }
-      .columns { columns: 2; column-gap: 44px; }
-.bar { padding-bottom: 6px; }
+      .columns {
+        columns: 2;
+        column-gap: 44px;
+      }
+      .bar {
+        padding-bottom: 6px;
+      }
       .caption {
         color: ${colors.muted};
         font-size: 11.5px;
