@@ -142,14 +142,18 @@ class Seller:
         await self.factory.save_rows(row)
 
 
+async def create_admin_with_totp(factory, settings, institution):
+    user = await factory.create_user(
+        encrypted_totp_secret=encrypt_text(settings, TOTP.secret), mfa_enabled=True
+    )
+    return await factory.create_member(institution, "admin", user=user)
+
+
 async def build_seller(
     factory, sign_in, settings, *, pricing_model="per_test", wholesale_cost=500, **overrides
 ):
     """Create a Seller. `overrides` are columns of its institution."""
     institution = await factory.create_institution(**overrides)
-    user = await factory.create_user(
-        encrypted_totp_secret=encrypt_text(settings, TOTP.secret), mfa_enabled=True
-    )
     assessment = await factory.create_assessment(
         currency=institution.currency, wholesale_cost=wholesale_cost, yearly_price=90_000
     )
@@ -162,6 +166,6 @@ async def build_seller(
         institution,
         subscription,
         await factory.create_assignment(subscription, payer=Payer.CANDIDATE),
-        await sign_in(await factory.create_member(institution, "admin", user=user)),
+        await sign_in(await create_admin_with_totp(factory, settings, institution)),
         await sign_in(await factory.create_user(is_operator=True)),
     )

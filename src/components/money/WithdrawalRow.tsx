@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Schemas } from '@/api/types';
+import { spacing } from '@/theme/tokens';
 import { formatDate } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 
 import { formatMaskedDestination, PAYMENT_METHODS, WITHDRAWAL_BADGES } from './labels';
 import { Badge } from '../common/Badge';
 import { IconCircle } from '../common/IconCircle';
-import { Text } from '../common/Text';
+import { Banner } from '../common/Banner';
+import { Column } from '../layout/Flex';
 import { ListRow } from '../lists/ListRow';
 
 interface WithdrawalRowProps {
@@ -22,22 +25,18 @@ export function WithdrawalRow({
   onPress,
 }: WithdrawalRowProps): ReactElement {
   const { amount, currency, method, status, reason, transferReference, createdAt } = withdrawal;
-  const note = reason ?? (transferReference && `Transfer ${transferReference}`);
-  return (
+  return (<>
     <ListRow
       title={formatMoney(amount, currency)}
-      subtitle={[institutionName, formatMaskedDestination(withdrawal), formatDate(createdAt)]
+      subtitle={[institutionName, formatMaskedDestination(withdrawal), formatDate(createdAt), transferReference && `Transfer ${transferReference}`]
         .filter(Boolean)
         .join('\n')}
       leading={<IconCircle icon={PAYMENT_METHODS[method].icon} tone="accent" />}
       trailing={<Badge {...WITHDRAWAL_BADGES[status]} />}
-      onPress={onPress}
-    >
-      {note ? (
-        <Text variant="caption" color={reason ? 'danger' : 'text'}>
-          {note}
-        </Text>
-      ) : null}
-    </ListRow>
+      onPress={onPress} />{reason ? (<Column style={styles.reason}><Banner tone="danger" message={reason} /></Column>) : null}</>
   );
 }
+
+const styles = StyleSheet.create({
+  reason: { paddingBottom: spacing.md, paddingHorizontal: spacing.md },
+});

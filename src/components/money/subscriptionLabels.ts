@@ -13,7 +13,7 @@ export const PRICING_MODELS: Record<Schemas['PricingModel'], { label: string; ic
 };
 
 /** Whether nothing can be assigned until the institution pays. Per-test sales need no seats. */
-export function needsPurchase({ pricingModel, seatsRemaining, status }: Subscription): boolean {
+function needsPurchase({ pricingModel, seatsRemaining, status }: Subscription): boolean {
   return status !== 'active' || (pricingModel === 'bulk' && seatsRemaining === 0);
 }
 

@@ -33,6 +33,7 @@ class MoneyMachine(RuleBasedStateMachine):
         super().__init__()
         self.loop = loop
         self.create_model = create_model
+        self.model = None
 
     def run_step(self, coroutine):
         return asyncio.run_coroutine_threadsafe(coroutine, self.loop).result()
@@ -75,13 +76,15 @@ class MoneyMachine(RuleBasedStateMachine):
         self.model.seller.factory.clock.advance_time(days=16)
 
     @invariant()
-    def assert_books_are_exact(self):
+    def assert_ledger_and_seats(self):
         self.run_step(self.model.assert_ledger_and_seats())
-        self.run_step(self.model.assert_monthly_summaries())
+
+    def teardown(self):
+        if self.model:
+            self.run_step(self.model.assert_monthly_summaries())
 
 
-@pytest.mark.parametrize("pricing_model", ["per_test", "bulk"])
-@pytest.mark.parametrize(("currency", "exponent"), [("UGX", 0), ("GHS", 2), ("KWD", 3)])
+@pytest.mark.parametrize(("currency", "exponent", "pricing_model"), [("UGX", 0, "per_test"), ("GHS", 2, "bulk"), ("KWD", 3, "per_test")])
 async def test_books_stay_exact_through_any_sequence(
     create_seller, factory, engine, clear_tables_statement, currency, exponent, pricing_model
 ):

@@ -37,6 +37,9 @@ def parse_text(text, encoding="utf-8"):
         ("$.50", "USD", 50),
         ("2.3E+11", "USD", None),
         ("twenty", "USD", None),
+        ("#DIV/0!", "USD", None),
+        ("—3.25", "USD", None),
+        ("GH₵20.00", "GHS", 2000),
     ],
 )
 def test_amount_is_read_exactly_or_not_at_all(text, currency, expected):

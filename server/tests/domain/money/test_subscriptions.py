@@ -125,6 +125,11 @@ async def test_catalog_filters(admin_client, factory, institution, params):
     assert await fetch_titles(admin_client, **params) == ["Work Values"]
 
 
+@pytest.mark.parametrize("path", ["/catalog", "/payments"])
+async def test_search_with_a_control_character_is_refused(admin_client, path):
+    assert (await admin_client.get(path, params={"search": "a\x00"})).status_code == 422
+
+
 async def test_sample_questions_carry_no_scores(admin_client, factory):
     options = [{"label": "Yes", "score": 1}, {"label": "No", "score": 0}]
     assessment = await factory.create_assessment(items=[{"text": "Ready?", "options": options}])

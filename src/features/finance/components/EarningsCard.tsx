@@ -64,7 +64,7 @@ export function EarningsCard({
             <>
               <Breakdown earnings={earnings} currency={currency} />
               <Text variant="caption" color="muted">
-                {formatMoney(earnings.total, currency)} in this period, after fees and refunds
+                {formatMoney(earnings.total, currency)} after fees and refunds
               </Text>
             </>
           )}

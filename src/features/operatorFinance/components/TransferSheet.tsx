@@ -44,7 +44,7 @@ export function TransferSheet({ payment, onClose }: TransferSheetProps): ReactEl
         control={control}
         name="externalRef"
         label="Transaction ID"
-        hint="Exactly as on the statement, so that an import recognizes it."
+        hint="Exactly as it is on the statement."
         autoCapitalize="characters"
         autoCorrect={false}
         enterKeyHint="next"

@@ -14,7 +14,7 @@ const LISTS: { value: PaymentListName; label: string; filter: PaymentFilter }[] 
   { value: 'all', label: 'All', filter: {} },
   { value: 'purchases', label: 'Our purchases', filter: { payer: 'institution' } },
   { value: 'sales', label: 'Sales', filter: { payer: 'candidate' } },
-  { value: 'pending', label: 'Pending', filter: { status: 'pending' } },
+  { value: 'pending', label: 'Pending sales', filter: { status: 'pending', payer: 'candidate' } },
 ];
 
 export function PaymentHistoryScreen(): ReactElement {

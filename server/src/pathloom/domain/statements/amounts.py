@@ -8,12 +8,12 @@ from babel.numbers import list_currencies
 from pathloom.core.money import MAX_AMOUNT_MINOR, get_currency_exponent
 
 CURRENCY_CODES = list_currencies()
+# A plus sign, a currency code or symbol, or "CR". Any other character makes an amount unreadable.
+AFFIX_PATTERN = re.compile(r"^[+A-Za-z$¢£¥₠-₿]{1,8}|[+A-Za-z$¢£¥₠-₿]{1,8}$")
 AMOUNT_PATTERN = re.compile(
     r"""
-    [^\d.,]*
     (?P<whole>\d{0,13} | [1-9]\d{0,2}(?P<separator>[.,])(?:\d{2,3}(?P=separator)){0,4}\d{3})
     (?:(?!(?P=separator))[.,](?P<fraction>\d{1,4}))?
-    \D*
     """,
     re.VERBOSE,
 )
@@ -40,7 +40,7 @@ def parse_statement_amount(text: str, currency: str) -> int | None:
     compact_text = re.sub(r"[\s'’]|(?<=[A-Za-z])\.", "", text)
     if exponent < 3:
         compact_text = THOUSANDS_PATTERN.sub(r"\1\2", compact_text)
-    match = AMOUNT_PATTERN.fullmatch(compact_text)
+    match = AMOUNT_PATTERN.fullmatch(AFFIX_PATTERN.sub("", compact_text))
     if match is None or not (match["whole"] or match["fraction"]):
         return None
     whole = re.sub(r"\D", "", match["whole"])

@@ -43,7 +43,8 @@ class Withdrawal(IdMixin, TenantMixin, Base):
     amount: Mapped[int] = mapped_column(BigInteger)
     currency: Mapped[str] = mapped_column(String(3))
     method: Mapped[PayoutMethod]
-    encrypted_destination: Mapped[str]
+    encrypted_destination: Mapped[str | None]
+    """Erased once it is paid or rejected, because it can hold a person's name and phone."""
     destination_last_four: Mapped[str] = mapped_column(String(4))
     status: Mapped[WithdrawalStatus]
     reason: Mapped[str | None]

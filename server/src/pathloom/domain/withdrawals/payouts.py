@@ -40,7 +40,7 @@ async def list_payouts_across_tenants(
         return PayoutView(
             **dict(WithdrawalView.model_validate(row.Withdrawal)),
             institution_name=row.name,
-            destination=None if is_resolved else decrypt_destination(settings, ciphertext),
+            destination=decrypt_destination(settings, ciphertext) if ciphertext else None,
         )
 
     is_pending = Withdrawal.status.in_(PENDING_STATUSES)
@@ -114,4 +114,6 @@ async def _change_status(
     if is_suspended and status is not WithdrawalStatus.REJECTED:
         raise InstitutionSuspendedError(f"institution {institution.id} is suspended")
     withdrawal.status = status
+    if status not in PENDING_STATUSES:
+        withdrawal.encrypted_destination = None
     return withdrawal

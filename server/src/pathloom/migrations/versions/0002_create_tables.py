@@ -474,7 +474,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
-        sa.Column("encrypted_destination", sa.Text(), nullable=False),
+        sa.Column("encrypted_destination", sa.Text(), nullable=True),
         sa.Column("destination_last_four", sa.String(length=4), nullable=False),
         sa.Column(
             "status",
