@@ -42,8 +42,8 @@ test('catalog, price form and buying seats', async ({ preview }) => {
   await preview.chooseOption('Bulk');
   await preview.pressButton(/^Subscribe$/);
   await preview.pressButton('Buy seats');
-  await captureWhenShown(preview, /^Pay .*250/ , 'buy-seats');
-  await preview.pressButton(/^Pay .*250/ );
+  await captureWhenShown(preview, /^Pay .*250/, 'buy-seats');
+  await preview.pressButton(/^Pay .*250/);
   await preview.pressButton(/^Done$/);
   await captureWhenShown(preview, '50 seats left', 'subscription');
   await preview.pressButton('Go back');
@@ -58,11 +58,11 @@ test('checkout in every state', async ({ preview }) => {
   await preview.pressButton(/Career Interests.*\$20/);
   await preview.pressButton('Buy for');
   await captureWhenShown(preview, 'Pay with', 'checkout');
-  await preview.pressButton(/^Pay / );
+  await preview.pressButton(/^Pay /);
   await captureWhenShown(preview, 'Payment not completed', 'payment-failed');
   await setBillingBehavior(preview, 'hang');
   await preview.pressButton('Try again');
-  await preview.pressButton(/^Pay / );
+  await preview.pressButton(/^Pay /);
   await captureWhenShown(preview, 'Processing your payment', 'payment-processing');
   await captureWhenShown(preview, 'Taking longer than usual', 'payment-hanging');
   await preview.pressButton('Check payment');

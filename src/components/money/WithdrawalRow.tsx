@@ -8,8 +8,8 @@ import { formatMoney } from '@/utils/money';
 
 import { formatMaskedDestination, PAYMENT_METHODS, WITHDRAWAL_BADGES } from './labels';
 import { Badge } from '../common/Badge';
-import { IconCircle } from '../common/IconCircle';
 import { Banner } from '../common/Banner';
+import { IconCircle } from '../common/IconCircle';
 import { Column } from '../layout/Flex';
 import { ListRow } from '../lists/ListRow';
 
@@ -25,15 +25,28 @@ export function WithdrawalRow({
   onPress,
 }: WithdrawalRowProps): ReactElement {
   const { amount, currency, method, status, reason, transferReference, createdAt } = withdrawal;
-  return (<>
-    <ListRow
-      title={formatMoney(amount, currency)}
-      subtitle={[institutionName, formatMaskedDestination(withdrawal), formatDate(createdAt), transferReference && `Transfer ${transferReference}`]
-        .filter(Boolean)
-        .join('\n')}
-      leading={<IconCircle icon={PAYMENT_METHODS[method].icon} tone="accent" />}
-      trailing={<Badge {...WITHDRAWAL_BADGES[status]} />}
-      onPress={onPress} />{reason ? (<Column style={styles.reason}><Banner tone="danger" message={reason} /></Column>) : null}</>
+  return (
+    <>
+      <ListRow
+        title={formatMoney(amount, currency)}
+        subtitle={[
+          institutionName,
+          formatMaskedDestination(withdrawal),
+          formatDate(createdAt),
+          transferReference && `Transfer ${transferReference}`,
+        ]
+          .filter(Boolean)
+          .join('\n')}
+        leading={<IconCircle icon={PAYMENT_METHODS[method].icon} tone="accent" />}
+        trailing={<Badge {...WITHDRAWAL_BADGES[status]} />}
+        onPress={onPress}
+      />
+      {reason ? (
+        <Column style={styles.reason}>
+          <Banner tone="danger" message={reason} />
+        </Column>
+      ) : null}
+    </>
   );
 }
 

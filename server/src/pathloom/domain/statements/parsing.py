@@ -11,7 +11,8 @@ from pathloom.domain.statements.amounts import find_currency_code, is_debit, par
 from pathloom.domain.statements.columns import StatementColumns, find_columns
 from pathloom.domain.statements.errors import StatementTooLongError
 
-MAX_ROW_COUNT = 2000
+# An import settles row by row while it holds the locks of the institutions concerned.
+MAX_ROW_COUNT = 500
 DEBIT_DIRECTIONS = {"d", "dr", "debit", "dbit", "s", "soll", "out", "withdrawal", "refund"}
 UNSETTLED_STATUSES = {
     "pending",
