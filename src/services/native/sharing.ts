@@ -11,6 +11,11 @@ const SHARE_DIRECTORY = `${BlobUtil.fs.dirs.CacheDir}/shared`;
 const MIME_TYPES = { csv: 'text/csv', json: 'application/json', pdf: 'application/pdf' };
 const A4_POINTS = { width: 595, height: 842 };
 
+/** Excel needs the mark to read UTF-8, and decoding an HTTP response can strip it. */
+function addByteOrderMark(text: string): string {
+  return text.replace(/^\ufeff?/, '\ufeff');
+}
+
 async function deleteSharedFiles(): Promise<void> {
   if (await BlobUtil.fs.exists(SHARE_DIRECTORY)) {
     await BlobUtil.fs.unlink(SHARE_DIRECTORY);
@@ -40,7 +45,9 @@ export const sharing: Sharing = {
     await Share.open({ message, failOnCancel: false });
   },
   shareTextFile: ({ baseName, format, content }) =>
-    shareFile(baseName, format, path => BlobUtil.fs.writeFile(path, content, 'utf8')),
+    shareFile(baseName, format, path =>
+      BlobUtil.fs.writeFile(path, format === 'csv' ? addByteOrderMark(content) : content, 'utf8'),
+    ),
   sharePdf: ({ baseName, html }) =>
     shareFile(baseName, 'pdf', async path => {
       const { filePath } = await generatePDF({ html, ...A4_POINTS, shouldPrintBackgrounds: true });
