@@ -1,0 +1,181 @@
+"""Calls every route as an outsider, with the real IDs of a demo candidate and what surrounds her.
+
+Each ID field takes a turn at holding the foreign ID while the others hold the caller's own, so a
+route that checks only one of its IDs fails too.
+"""
+
+import pytest
+from sqlalchemy import Text, cast, func, select
+
+from pathloom.api.policies import MEMBER_ROLES
+from pathloom.domain.access.roles import Role
+from pathloom.domain.institutions.models import Institution
+from pathloom.migrations.metadata import load_metadata
+
+pytestmark = pytest.mark.usefixtures("system_time")
+
+TABLES = load_metadata().tables
+PLATFORM_RESOURCES = {"assessment", "item", "occupation"}
+# A manager may use these, whichever groups they manage.
+INSTITUTION_RESOURCES = {"subscription", "template"}
+
+# Resource: the table, the column to read, and the column that ties it to the target candidate.
+TARGET_ID_SOURCES = {
+    "assessment": ("attempts", "assessment_id", "candidate_id"),
+    "assignment": ("attempts", "assignment_id", "candidate_id"),
+    "attempt": ("attempts", "id", "candidate_id"),
+    "candidate": ("memberships", "id", "id"),
+    "connection": ("connections", "id", "candidate_id"),
+    "device": ("login_sessions", "id", "membership_id"),
+    "group": ("group_candidates", "group_id", "candidate_id"),
+    "item": ("answers", "item_id", "institution_id"),
+    "membership": ("memberships", "id", "id"),
+    "mentor": ("connections", "mentor_id", "candidate_id"),
+    "notification": ("notifications", "id", "membership_id"),
+    "occupation": ("career_choices", "occupation_id", "candidate_id"),
+    "parent": ("group_candidates", "group_id", "candidate_id"),
+    "payment": ("payments", "id", "payer_id"),
+    "report": ("thread_reports", "id", "institution_id"),
+    "session": ("mentor_sessions", "id", "candidate_id"),
+    "step": ("plan_steps", "id", "candidate_id"),
+    "subscription": ("subscriptions", "id", "institution_id"),
+    "template": ("report_templates", "id", "institution_id"),
+    "ticket": ("support_tickets", "id", "membership_id"),
+}
+
+
+@pytest.fixture
+def engine(demo_engine):
+    return demo_engine
+
+
+@pytest.fixture
+async def target(find_member, sign_in):
+    member = await find_member("elodie@northgate.example")
+    await sign_in(member)
+    return member
+
+
+@pytest.fixture
+async def target_ids(target, fetch_all):
+    ids = {}
+    for resource, (table_name, id_column, owner_column) in TARGET_ID_SOURCES.items():
+        columns = TABLES[table_name].c
+        is_owned = columns[owner_column].in_([target.id, target.institution_id])
+        [ids[resource]] = await fetch_all(select(columns[id_column]).where(is_owned).limit(1))
+    return ids
+
+
+@pytest.fixture
+def create_outsider(factory, sign_in):
+    """Return a client of a new member, and the IDs of rows that this member may use."""
+
+    async def create_member_with_rows(institution, role):
+        group = await factory.create_group(institution)
+        member = await factory.create_member(institution, role, groups=[group])
+        candidate = await factory.create_member(institution, "candidate", groups=[group])
+        mentor = await factory.create_member(institution, "mentor")
+        subscription = await factory.create_subscription(institution, seats_remaining=1000)
+        assignment = await factory.create_assignment(subscription)
+        await factory.create_attempt(assignment, candidate)
+        own_rows = {
+            "assignment": assignment,
+            "candidate": member if role is Role.CANDIDATE else candidate,
+            "group": group,
+            "membership": mentor,
+            "mentor": mentor,
+            "subscription": subscription,
+        }
+        return await sign_in(member), {resource: row.id for resource, row in own_rows.items()}
+
+    return create_member_with_rows
+
+
+@pytest.fixture
+def hash_tables(fetch_all):
+    async def hash_every_table():
+        return {
+            name: await fetch_all(select(func.sum(func.hashtext(cast(table.table_valued(), Text)))))
+            for name, table in TABLES.items()
+        }
+
+    return hash_every_table
+
+
+@pytest.fixture
+def find_violations(protected_operations, create_outsider, target, target_ids, hash_tables):
+    async def walk_routes(institution, role, shared_resources):
+        client, own_ids = await create_outsider(institution, role)
+        private_values = [target.email, target.full_name] + [
+            str(row_id)
+            for resource, row_id in target_ids.items()
+            if resource not in shared_resources
+        ]
+        initial_hashes = await hash_tables()
+        violations = []
+        for operation in protected_operations:
+            if role not in operation.policy.roles:
+                continue
+            for field, ids in list_probes(operation, target_ids, own_ids, shared_resources):
+                response = await operation.send_request(client, ids)
+                # A foreign ID in a filter may also select nothing.
+                allowed_statuses = (404,) if field and field.location != "query" else (200, 404)
+                has_leaked = response.is_success and any(
+                    value in response.text for value in private_values
+                )
+                if has_leaked or response.status_code not in allowed_statuses:
+                    violations.append(
+                        f"{operation} with {field and field.name}: {response.text[:150]}"
+                    )
+        final_hashes = await hash_tables()
+        return violations + [
+            f"{name} changed" for name in TABLES if final_hashes[name] != initial_hashes[name]
+        ]
+
+    return walk_routes
+
+
+def list_probes(operation, target_ids, own_ids, shared_resources):
+    """Yield the field that holds a foreign ID, or None for a plain read, and the IDs to send."""
+    id_fields = [field for field in operation.fields if field.is_id]
+    required_ids = {
+        field.name: (target_ids | own_ids)[field.resource]
+        for field in id_fields
+        if field.is_required
+    }
+    if operation.method == "GET":
+        yield None, required_ids
+    for field in id_fields:
+        if field.resource not in shared_resources:
+            yield field, required_ids | {field.name: target_ids[field.resource]}
+
+
+@pytest.mark.parametrize("role", MEMBER_ROLES)
+async def test_member_of_another_institution_reads_and_changes_nothing(
+    find_violations, institution, role
+):
+    assert await find_violations(institution, role, PLATFORM_RESOURCES) == []
+
+
+async def test_manager_of_a_sibling_group_reads_and_changes_nothing(
+    find_violations, target, fetch_all
+):
+    [institution] = await fetch_all(select(Institution).filter_by(id=target.institution_id))
+
+    assert (
+        await find_violations(
+            institution, Role.GROUP_MANAGER, PLATFORM_RESOURCES | INSTITUTION_RESOURCES
+        )
+        == []
+    )
+
+
+@pytest.mark.parametrize("role", [Role.CANDIDATE, Role.MENTOR])
+async def test_unrelated_member_of_the_institution_reads_and_changes_nothing(
+    find_violations, target, fetch_all, role
+):
+    [institution] = await fetch_all(select(Institution).filter_by(id=target.institution_id))
+
+    assert (
+        await find_violations(institution, role, PLATFORM_RESOURCES | {"mentor", "template"}) == []
+    )
