@@ -7,13 +7,14 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.clock import get_local_date
-from pathloom.core.errors import NotFoundError
 from pathloom.core.events import MemberEvent, queue_event
 from pathloom.core.queries import match_any
 from pathloom.domain.access.principal import Principal, require_active_institution
 from pathloom.domain.assignments.models import Assignment
 from pathloom.domain.attempts.models import Attempt
-from pathloom.domain.groups import scope
+from pathloom.domain.enrollment.schemas import AssignmentTargets
+from pathloom.domain.enrollment.scope import build_visible_attempt_filter, get_visible_assignment
+from pathloom.domain.enrollment.targets import resolve_targets
 from pathloom.domain.notifications.models import Notification
 from pathloom.domain.notifications.service import build_notification_values
 from pathloom.domain.reminders.models import RemindedAttempt
@@ -57,21 +58,14 @@ async def send_reminders(
 async def _build_request_filters(
     db_session: AsyncSession, principal: Principal, request: ReminderRequest
 ) -> list[ColumnElement[bool]]:
-    filters = [
-        Attempt.institution_id == principal.institution_id,
-        scope.build_scope_filter(principal, Attempt.candidate_id),
-    ]
+    filters = [build_visible_attempt_filter(principal)]
     if request.assignment_id:
-        assignment = await db_session.get(Assignment, request.assignment_id)
-        if assignment is None or assignment.institution_id != principal.institution_id:
-            raise NotFoundError(f"assignment {request.assignment_id} does not exist")
-        filters.append(Attempt.assignment_id == request.assignment_id)
-    if request.group_id:
-        await scope.require_visible_groups(db_session, principal, [request.group_id])
-        group_ids = scope.select_subtree_ids([request.group_id])
-        filters.append(Attempt.candidate_id.in_(scope.select_candidate_ids(group_ids)))
+        assignment = await get_visible_assignment(db_session, principal, request.assignment_id)
+        filters.append(Attempt.assignment_id == assignment.id)
     if request.candidate_ids:
-        filters.append(match_any(Attempt.candidate_id, request.candidate_ids))
+        targets = AssignmentTargets(candidate_ids=request.candidate_ids)
+        candidate_ids = await resolve_targets(db_session, principal, targets)
+        filters.append(match_any(Attempt.candidate_id, candidate_ids))
     return filters
 
 
