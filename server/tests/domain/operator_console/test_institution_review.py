@@ -100,6 +100,18 @@ async def test_admin_is_appointed_when_none_is_left(post_action, institution, de
     assert "as an administrator" in get_mail_text(message)
 
 
+@pytest.mark.parametrize("first_email", ["mistyped@example.org", CONTACT["email"]])
+async def test_only_the_latest_appointment_stays_open(
+    post_action, institution, operator_client, first_email
+):
+    await post_action(institution, "admins", CONTACT | {"email": first_email})
+
+    await post_action(institution, "admins", CONTACT)
+
+    review = (await operator_client.get(f"/operator/institutions/{institution.id}")).json()
+    assert [admin["email"] for admin in review["admins"]] == [CONTACT["email"]]
+
+
 async def test_appointment_restores_a_former_admin(post_action, institution, factory, sign_in):
     former_admin = await factory.create_member(
         institution, "admin", email=CONTACT["email"], status="deactivated"

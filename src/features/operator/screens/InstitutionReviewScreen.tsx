@@ -90,7 +90,11 @@ function AdminSection({ institution }: { institution: InstitutionReview }): Reac
         {!institution.hasActiveAdmin && (
           <ListRow
             title="Appoint an administrator"
-            subtitle="Nobody can manage this institution"
+            subtitle={
+              institution.admins.length > 0
+                ? 'This revokes any open invitation above'
+                : 'Nobody can manage this institution'
+            }
             leading={<IconCircle icon="account-alert-outline" tone="danger" />}
             onPress={() => navigation.navigate('AppointAdmin', { institutionId: institution.id })}
           />
