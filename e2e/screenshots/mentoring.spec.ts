@@ -113,7 +113,7 @@ test('an admin oversees mentoring', async ({ preview, page }) => {
   await expect(preview.getText('Kept blocked')).toBeVisible();
   await preview.pressButton('Go back');
   await preview.openTab('Groups');
-  await preview.getText('Campus A').click();
+  await preview.pressButton(/^Campus A/);
   await page.getByRole('button', { name: '@northgate.example' }).first().click({ delay: 800 });
   await preview.pressButton(/^Mentor$/);
   await preview.chooseOption('Samira');
