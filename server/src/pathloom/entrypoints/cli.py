@@ -27,6 +27,8 @@ from pathloom.migrations.commands import upgrade_database
 SHUTDOWN_TIMEOUT_SECONDS = 20
 # Longer than a proxy keeps an idle connection, so that the proxy never reuses a closed one.
 KEEP_ALIVE_SECONDS = 150
+# With uvicorn's 5 s, a busy host kills each new worker process before its imports finish.
+WORKER_HEALTH_CHECK_SECONDS = 60
 
 ResultT = TypeVar("ResultT")
 
@@ -46,6 +48,7 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> No
         access_log=False,
         log_config=LOGGING_CONFIG,
         timeout_keep_alive=KEEP_ALIVE_SECONDS,
+        timeout_worker_healthcheck=WORKER_HEALTH_CHECK_SECONDS,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
     )
 
