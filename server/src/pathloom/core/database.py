@@ -1,12 +1,16 @@
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Mapping
 from contextlib import asynccontextmanager
+from typing import TypeVarTuple
 
-from sqlalchemy import make_url
+from sqlalchemy import Result, Select, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
+from sqlalchemy.orm import Session
 
 from pathloom.core.events import EventPublisher, pop_queued_events
 
 POOL_SIZE = 10
+
+ColumnTs = TypeVarTuple("ColumnTs")
 
 
 def create_database_engine(database_url: str) -> AsyncEngine:
@@ -16,6 +20,8 @@ def create_database_engine(database_url: str) -> AsyncEngine:
         max_overflow=0,
         # Bound parameters hold personal data, which must stay out of logged exceptions.
         hide_parameters=True,
+        # Compiling a query takes PostgreSQL longer than any of ours takes to run.
+        connect_args={"server_settings": {"jit": "off"}},
     )
 
 
@@ -29,3 +35,15 @@ async def open_transaction(
         await db_session.commit()
         for event in pop_queued_events(db_session):
             event_publisher.publish_event(event)
+
+
+async def execute_without_orm(
+    db_session: AsyncSession, statement: Select[*ColumnTs], parameters: Mapping[str, object]
+) -> Result[*ColumnTs]:
+    """Flush, then run a `statement` that loads no model. It halves the cost of a small query."""
+
+    def execute_statement(session: Session) -> Result[*ColumnTs]:
+        session.flush()
+        return session.connection().execute(statement, parameters)
+
+    return await db_session.run_sync(execute_statement)

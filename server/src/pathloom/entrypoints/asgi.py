@@ -1,3 +1,5 @@
+import gc
+
 import socketio
 from starlette.types import ASGIApp
 
@@ -12,4 +14,7 @@ def create_production_app() -> ASGIApp:
     socket_manager = socketio.AsyncRedisManager(str(settings.redis_url))
     adapters = create_production_adapters(settings, socket_manager)
     socket_server = create_socket_server(settings, socket_manager)
-    return mount_socket_server(create_app(settings, adapters), socket_server, settings, adapters)
+    app = create_app(settings, adapters)
+    # Without this, each full collection stalls every request while it walks the imported modules.
+    gc.freeze()
+    return mount_socket_server(app, socket_server, settings, adapters)

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pathloom.core.database import execute_without_orm
 from pathloom.core.events import ProgressEvent, queue_event
 from pathloom.core.queries import match_any
 from pathloom.domain.access.principal import Principal
@@ -96,7 +97,7 @@ async def _run_upsert(
         "sent_answers": list(newest_answers.values()),
         "current_time": current_time,
     }
-    row = (await db_session.execute(statement, parameters)).one_or_none()
+    row = (await execute_without_orm(db_session, statement, parameters)).one_or_none()
     if row is None:
         return None
     assignment_id, valid_count = row

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pathloom.core.database import execute_without_orm
 from pathloom.core.errors import UnauthenticatedError
 from pathloom.core.pagination import AnyRow
 from pathloom.domain.access.errors import MfaRequiredError
@@ -43,10 +44,8 @@ SELECT_LIVE_SESSION = SELECT_LIVE_SESSIONS.where(LoginSession.id == bindparam("l
 async def load_principal(
     db_session: AsyncSession, login_session_id: UUID, current_time: datetime
 ) -> UserPrincipal:
-    result = await db_session.execute(
-        SELECT_LIVE_SESSION, {"login_session_id": login_session_id, "current_time": current_time}
-    )
-    row = result.one_or_none()
+    parameters = {"login_session_id": login_session_id, "current_time": current_time}
+    row = (await execute_without_orm(db_session, SELECT_LIVE_SESSION, parameters)).one_or_none()
     if row is None:
         raise UnauthenticatedError(f"login session {login_session_id} has ended")
     principal = (

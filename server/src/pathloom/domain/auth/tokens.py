@@ -2,10 +2,12 @@
 
 from datetime import datetime, timedelta
 from enum import StrEnum
+from functools import cache
 from typing import Any
 from uuid import UUID
 
 import jwt
+from pydantic import SecretStr
 
 from pathloom.core.errors import UnauthenticatedError
 from pathloom.core.settings import Settings
@@ -28,7 +30,7 @@ def encode_token(
 ) -> str:
     expires_at = current_time + TOKEN_LIFETIMES[kind]
     claims = {"sub": str(login_session_id), "aud": kind, "exp": expires_at}
-    return jwt.encode(claims, _load_key(settings), ALGORITHM)
+    return jwt.encode(claims, _load_key(settings.secret_key), ALGORITHM)
 
 
 def decode_token(settings: Settings, kind: TokenKind, token: str, current_time: datetime) -> UUID:
@@ -41,7 +43,7 @@ def decode_token(settings: Settings, kind: TokenKind, token: str, current_time: 
 
 def encode_refresh_token(settings: Settings, login_session_id: UUID, generation: int) -> str:
     claims = {"sub": str(login_session_id), "aud": REFRESH_AUDIENCE, "generation": generation}
-    return jwt.encode(claims, _load_key(settings), ALGORITHM)
+    return jwt.encode(claims, _load_key(settings.secret_key), ALGORITHM)
 
 
 def decode_refresh_token(settings: Settings, token: str) -> tuple[UUID, int]:
@@ -54,7 +56,7 @@ def _decode_claims(settings: Settings, token: str, *, audience: str) -> dict[str
     try:
         return jwt.decode(
             token,
-            _load_key(settings),
+            _load_key(settings.secret_key),
             [ALGORITHM],
             audience=audience,
             # PyJWT would compare `exp` with the system clock instead of the handed-in one.
@@ -64,5 +66,6 @@ def _decode_claims(settings: Settings, token: str, *, audience: str) -> dict[str
         raise UnauthenticatedError(f"{audience} token is invalid") from error
 
 
-def _load_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.secret_key.get_secret_value(), ALGORITHM)
+@cache
+def _load_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), ALGORITHM)
