@@ -16,6 +16,7 @@ class LoopbackMailbox(Message):
         super().__init__()
         self.port = find_free_port()
         self.messages: list[EmailMessage] = []
+        self.recipients: list[str] = []
 
     def start(self) -> None:
         self._controller = Controller(
@@ -27,6 +28,7 @@ class LoopbackMailbox(Message):
         self._controller.stop()
 
     def handle_message(self, message: email.message.Message) -> None:
+        self.recipients.append(str(message["X-RcptTo"]))
         self.messages.append(
             email.message_from_bytes(message.as_bytes(), policy=email.policy.default)
         )

@@ -34,11 +34,13 @@ class ManagedProcess:
         log_path: Path,
         environment: Mapping[str, str] | None = None,
         port: int | None = None,
+        user: str | None = None,
     ) -> None:
         self.log_path = log_path
         self.port = port
         self._command = command
         self._environment = environment
+        self._user = user
 
     @property
     def pid(self) -> int:
@@ -50,10 +52,10 @@ class ManagedProcess:
         if self.port:
             await wait_until(self._is_listening)
 
-    def kill(self) -> None:
+    def kill(self, signal_number: int = signal.SIGKILL) -> None:
         if self._process.returncode is None:
             with contextlib.suppress(ProcessLookupError):
-                os.killpg(self.pid, signal.SIGKILL)
+                os.killpg(self.pid, signal_number)
             self._process.wait()
 
     def _spawn_process(self) -> None:
@@ -65,6 +67,7 @@ class ManagedProcess:
                 stdout=log_file,
                 stderr=log_file,
                 start_new_session=True,
+                user=self._user,
             )
 
     async def _is_listening(self) -> bool:
