@@ -8,7 +8,7 @@ import pytest
 async def test_login_session_ends_one_minute_after_its_idle_timeout(
     accounts, institution, clock, role, idle_minutes, expected_status
 ):
-    member = await accounts.create_member(institution, role, has_mfa=True)
+    member = await accounts.create_member(institution, role, has_mfa=role != "candidate")
     login = await accounts.complete_login(member.email)
 
     clock.advance_time(minutes=idle_minutes)

@@ -2,15 +2,11 @@ import pytest
 
 
 @pytest.fixture
-async def user(accounts):
-    return await accounts.create_user(has_mfa=True)
-
-
-@pytest.fixture
-def switch_role(accounts, factory, institution, user):
+def switch_role(accounts, factory, institution):
     """Sign in with one role, then ask for another role in another institution."""
 
     async def request_switch(current_role, target_role, **target_overrides):
+        user = await accounts.create_user(has_mfa=current_role != "candidate")
         await factory.create_member(institution, current_role, user=user)
         client = await accounts.sign_in(user.email)
         target = await factory.create_member(
@@ -22,7 +18,17 @@ def switch_role(accounts, factory, institution, user):
 
 
 async def test_switch_from_candidate_to_staff_needs_mfa(switch_role):
-    assert (await switch_role("candidate", "mentor")).json()["status"] == "mfa_required"
+    assert (await switch_role("candidate", "mentor")).json()["status"] == "mfa_setup_required"
+
+
+async def test_staff_member_needs_mfa_for_their_candidate_role_too(accounts, factory, institution):
+    user = await accounts.create_user(has_mfa=True)
+    await factory.create_member(await factory.create_institution(), "admin", user=user)
+    await factory.create_member(institution, "candidate", user=user)
+
+    response = await accounts.log_in(user.email, institutionCode=institution.code)
+
+    assert response.json()["status"] == "mfa_required"
 
 
 async def test_switch_between_staff_roles_needs_no_second_code(switch_role):

@@ -111,9 +111,12 @@ async def start_login_session(
 
 
 def _requires_mfa(user: User, membership: Membership | None) -> bool:
+    # Every role can rename, export and delete the whole account, so a candidate's is no exception.
+    if user.mfa_enabled:
+        return True
     if membership:
         return membership.role.is_staff
-    return user.is_operator or user.is_founder or user.mfa_enabled
+    return user.is_operator or user.is_founder
 
 
 async def _find_login_membership(
