@@ -34,3 +34,7 @@ async def test_staff_login_session_without_mfa_is_refused(admin_client, begin_tr
         await db_session.execute(update(LoginSession).values(is_mfa_verified=False))
 
     assert (await admin_client.get("/me")).json()["code"] == "mfa_required"
+
+
+async def test_personal_data_stays_out_of_http_caches(candidate_client):
+    assert (await candidate_client.get("/me")).headers["Cache-Control"] == "no-store"

@@ -3,6 +3,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
 
+from pathloom.api.cache_control import NoStoreMiddleware
 from pathloom.api.error_handlers import ErrorResponse, register_error_handlers
 from pathloom.api.rate_limit import SessionRateLimiter
 from pathloom.api.request_log import RequestLogMiddleware
@@ -33,6 +34,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.settings = settings
     app.state.adapters = adapters
     app.state.rate_limiter = SessionRateLimiter(settings.requests_per_minute)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLogMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=4)
     app.add_middleware(

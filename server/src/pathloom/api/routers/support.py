@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, File, Response, UploadFile
+from fastapi import APIRouter, File, UploadFile
 
 from pathloom.api.dependencies import CurrentTime, DbSession, PageQuery
 from pathloom.api.image_uploads import read_image_upload
@@ -55,9 +55,8 @@ async def get_ticket(db_session: DbSession, principal: AnyUser, ticket_id: UUID)
 
 @router.get("/{ticket_id}/screenshot")
 async def get_ticket_screenshot(
-    db_session: DbSession, principal: AnyUser, ticket_id: UUID, response: Response
+    db_session: DbSession, principal: AnyUser, ticket_id: UUID
 ) -> TicketScreenshot:
-    response.headers["Cache-Control"] = "no-store"
     return await queries.get_screenshot(db_session, principal, ticket_id)
 
 
