@@ -1,11 +1,12 @@
 from datetime import datetime
 
-from sqlalchemy import delete, exists, select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.domain.access.roles import Role
 from pathloom.domain.auth.models import LoginSession, RecoveryCode
 from pathloom.domain.codes.models import MailedCode
+from pathloom.domain.member_access.guards import list_active_admin_ids
 from pathloom.domain.memberships.models import Membership, MembershipStatus
 from pathloom.domain.notifications.models import Notification, NotificationKind
 from pathloom.domain.notifications.service import NotificationContent, notify_operators
@@ -31,9 +32,12 @@ async def anonymize_next_user_across_tenants(
     )
     if user is None:
         return False
-    # The address also matches invitations that were never accepted.
+    # The address also matches invitations that were never accepted. The lock waits for requests
+    # that are adding a row to one of the memberships, so that the row is erased too.
     memberships = await db_session.scalars(
-        select(Membership).where((Membership.user_id == user.id) | (Membership.email == user.email))
+        select(Membership)
+        .where((Membership.user_id == user.id) | (Membership.email == user.email))
+        .with_for_update()
     )
     for membership in memberships.all():
         await _anonymize_membership(db_session, membership, current_time)
@@ -72,12 +76,7 @@ def _erase_contact_details(person: User | Membership) -> None:
 async def _report_missing_admin(
     db_session: AsyncSession, former_admin: Membership, current_time: datetime
 ) -> None:
-    has_admin = exists().where(
-        Membership.institution_id == former_admin.institution_id,
-        Membership.role == Role.ADMIN,
-        Membership.status == MembershipStatus.ACTIVE,
-    )
-    if not await db_session.scalar(select(has_admin)):
+    if not await list_active_admin_ids(db_session, former_admin.institution_id):
         content = NotificationContent(
             NotificationKind.ACCOUNT,
             "An institution has no administrator",

@@ -1,13 +1,11 @@
 from datetime import datetime
-from typing import Annotated
-
-from pydantic import Field
 
 from pathloom.core.schemas import Schema
+from pathloom.domain.users.passwords import Password
 
 
 class DeletionRequest(Schema):
-    password: Annotated[str, Field(max_length=200)]
+    password: Password
 
 
 class DeletionStatus(Schema):
