@@ -81,6 +81,26 @@ async def test_temporary_failure_is_retried(
     assert len(await deliver_mails()) == 1
 
 
+@pytest.mark.parametrize(("is_permanent", "expected_counts"), [(False, [0, 1]), (True, [1, 1])])
+async def test_only_a_temporary_failure_ends_the_run(
+    notify_member,
+    admin,
+    candidate,
+    adapters,
+    deliver_mails,
+    fetch_all,
+    is_permanent,
+    expected_counts,
+):
+    await notify_member(admin)
+    await notify_member(candidate)
+    adapters.mail_sender.error = MailDeliveryError("refused", is_permanent=is_permanent)
+
+    await deliver_mails()
+
+    assert sorted(await fetch_all(select(Notification.failure_count))) == expected_counts
+
+
 async def test_permanent_failure_is_recorded(
     notify_member, candidate, adapters, deliver_mails, fetch_all
 ):

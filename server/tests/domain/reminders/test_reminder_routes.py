@@ -32,6 +32,40 @@ async def test_manual_reminder_is_mailed_at_once(
     assert len(await deliver_mails()) == 1
 
 
+async def test_manual_reminder_also_lists_another_assessment_that_is_due(
+    admin_client, attempt, candidate, create_open_attempt, set_june_time, deliver_mails
+):
+    await create_open_attempt(candidate, "Work Styles")
+    set_june_time(8, 0)
+
+    await admin_client.post("/reminders", json={"assignmentId": str(attempt.assignment_id)})
+
+    [message] = await deliver_mails()
+    assert message["Subject"] == "Reminder: finish 2 assessments"
+
+
+async def test_dropped_reminder_does_not_count_for_its_day(
+    admin_client,
+    attempt,
+    candidate,
+    factory,
+    create_open_attempt,
+    set_june_time,
+    run_reminder_job,
+    deliver_mails,
+):
+    set_june_time(8, 9)
+    await run_reminder_job()
+    attempt.state = AttemptState.SCORED
+    await factory.save_rows(attempt)
+    await deliver_mails()
+    await create_open_attempt(candidate, "Work Styles")
+
+    response = await admin_client.post("/reminders", json={"candidateIds": [str(candidate.id)]})
+
+    assert response.json()["sentCount"] == 1
+
+
 async def test_manager_cannot_remind_outside_their_scope(
     sign_in, factory, institution, attempt, deliver_mails
 ):

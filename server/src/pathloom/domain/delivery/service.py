@@ -5,6 +5,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.mail import MailDeliveryError, MailSender
+from pathloom.core.pagination import AnyRow
 from pathloom.core.settings import Settings
 from pathloom.domain.access.roles import InstitutionStatus
 from pathloom.domain.codes.models import CodePurpose
@@ -31,26 +32,12 @@ logger = logging.getLogger(__name__)
 async def deliver_next_mail_across_tenants(
     db_session: AsyncSession, settings: Settings, mail_sender: MailSender, current_time: datetime
 ) -> bool:
-    """Claim one due notification and try to mail it. Return False if none is due."""
-    is_held = (Membership.status == MembershipStatus.INVITED) & (
-        Institution.status != InstitutionStatus.ACTIVE
-    )
-    result = await db_session.execute(
-        select(Notification, Membership, User, Institution)
-        .outerjoin(Membership, Membership.id == Notification.membership_id)
-        .outerjoin(User, User.id == Notification.user_id)
-        .outerjoin(Institution, Institution.id == Notification.institution_id)
-        .where(
-            Notification.status == DeliveryStatus.PENDING,
-            Notification.deliver_after <= current_time,
-            is_held.is_not(True),
-        )
-        # Account codes go first: someone is waiting for each, however long a roster's queue is.
-        .order_by(Notification.user_id.is_(None), Notification.deliver_after)
-        .limit(1)
-        .with_for_update(of=Notification, skip_locked=True)
-    )
-    row = result.one_or_none()
+    """Claim one due notification and try to mail it. Return whether the run should continue.
+
+    A temporary failure ends the run. During an outage, waiting for one timeout per queued mail
+    would occupy every worker, and no other job would run.
+    """
+    row = await _claim_due_notification(db_session, current_time)
     if row is None:
         return False
     notification, membership, user, institution = row
@@ -75,6 +62,7 @@ async def deliver_next_mail_across_tenants(
             await mail_sender.send_mail(message)
     except MailDeliveryError as error:
         _record_failure(notification, error, current_time)
+        return error.is_permanent
     except ValueError as error:
         # A message that cannot be encoded must not block the queue behind it.
         logger.exception("failed to encode notification %s", notification.id)
@@ -84,6 +72,30 @@ async def deliver_next_mail_across_tenants(
         notification.status = DeliveryStatus.SENT
         notification.sent_at = current_time
     return True
+
+
+async def _claim_due_notification(
+    db_session: AsyncSession, current_time: datetime
+) -> AnyRow | None:
+    is_held = (Membership.status == MembershipStatus.INVITED) & (
+        Institution.status != InstitutionStatus.ACTIVE
+    )
+    result = await db_session.execute(
+        select(Notification, Membership, User, Institution)
+        .outerjoin(Membership, Membership.id == Notification.membership_id)
+        .outerjoin(User, User.id == Notification.user_id)
+        .outerjoin(Institution, Institution.id == Notification.institution_id)
+        .where(
+            Notification.status == DeliveryStatus.PENDING,
+            Notification.deliver_after <= current_time,
+            is_held.is_not(True),
+        )
+        # Account codes go first: someone is waiting for each, however long a roster's queue is.
+        .order_by(Notification.user_id.is_(None), Notification.deliver_after)
+        .limit(1)
+        .with_for_update(of=Notification, skip_locked=True)
+    )
+    return result.one_or_none()
 
 
 async def _issue_mail_code(

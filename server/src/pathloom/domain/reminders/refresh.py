@@ -22,6 +22,8 @@ async def refresh_reminder(
     )
     if not attempts:
         reminder.status = DeliveryStatus.DROPPED
+        # A reminder that was never sent does not count as the one of its day.
+        reminder.reminder_date = None
         return
     content = build_reminder_content(attempts)
     reminder.title = content.title

@@ -35,14 +35,7 @@ DUE_SEARCH_WINDOW = timedelta(days=max(DAYS_BEFORE_CLOSING) + 2)
 async def record_due_reminders_across_tenants(
     db_session: AsyncSession, current_time: datetime
 ) -> None:
-    attempts = await find_open_attempts_across_tenants(
-        db_session, current_time, Assignment.closes_at < current_time + DUE_SEARCH_WINDOW
-    )
-    due_attempts = [
-        attempt
-        for attempt in attempts
-        if get_local_date(current_time, attempt.time_zone) in get_reminder_dates(attempt)
-    ]
+    due_attempts = await _find_due_attempts(db_session, current_time)
     await _record_reminders(db_session, due_attempts, current_time, is_immediate=False)
 
 
@@ -52,7 +45,24 @@ async def send_reminders(
     require_active_institution(principal)
     filters = await _build_request_filters(db_session, principal, request)
     attempts = await find_open_attempts_across_tenants(db_session, current_time, *filters)
-    return await _record_reminders(db_session, attempts, current_time, is_immediate=True)
+    # It becomes the candidate's one reminder of the day, so it also lists whatever else is due.
+    is_reminded = match_any(Attempt.candidate_id, {attempt.candidate_id for attempt in attempts})
+    due_attempts = await _find_due_attempts(db_session, current_time, is_reminded)
+    unique_attempts = list(dict.fromkeys(attempts + due_attempts))
+    return await _record_reminders(db_session, unique_attempts, current_time, is_immediate=True)
+
+
+async def _find_due_attempts(
+    db_session: AsyncSession, current_time: datetime, *filters: ColumnElement[bool]
+) -> list[OpenAttempt]:
+    attempts = await find_open_attempts_across_tenants(
+        db_session, current_time, Assignment.closes_at < current_time + DUE_SEARCH_WINDOW, *filters
+    )
+    return [
+        attempt
+        for attempt in attempts
+        if get_local_date(current_time, attempt.time_zone) in get_reminder_dates(attempt)
+    ]
 
 
 async def _build_request_filters(
