@@ -85,3 +85,10 @@ async def test_member_event_reaches_only_its_membership(publish_events, candidat
     assert await publish_events(MemberEvent("message.created", (candidate.id,))) == [
         "message.created"
     ]
+
+
+@pytest.mark.usefixtures("admin_client", "operator_client")
+async def test_new_ticket_reaches_only_the_operator(publish_events, candidate_client, adapters):
+    await candidate_client.post("/tickets", data={"subject": "Help", "body": "Please"})
+
+    assert await publish_events(*adapters.event_publisher.events) == ["notification.created"]

@@ -25,7 +25,15 @@ class MemberEvent:
     membership_ids: tuple[UUID, ...]
 
 
-LiveEvent = ProgressEvent | MemberEvent
+@dataclass(frozen=True)
+class UserEvent:
+    """Reaches the login sessions of `user_id`, in any role."""
+
+    name: Literal["notification.created"]
+    user_id: UUID
+
+
+LiveEvent = ProgressEvent | MemberEvent | UserEvent
 
 
 class EventPublisher(Protocol):

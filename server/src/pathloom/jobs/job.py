@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pathloom.core.adapters import Adapters
 from pathloom.core.database import open_transaction
 from pathloom.core.settings import Settings
+from pathloom.domain.job_runs.intervals import JOB_INTERVALS
 from pathloom.domain.job_runs.service import record_job_run
 
 JobFunction = Callable[[Settings, Adapters], Awaitable[None]]
@@ -17,8 +18,11 @@ class Job:
     """Periodic work. `function` must be safe to repeat and to run concurrently with itself."""
 
     name: str
-    interval: timedelta
     function: JobFunction
+
+    @property
+    def interval(self) -> timedelta:
+        return JOB_INTERVALS[self.name]
 
 
 def wrap_in_transaction(
@@ -51,7 +55,6 @@ async def run_job(job: Job, settings: Settings, adapters: Adapters) -> None:
             await record_job_run(
                 db_session,
                 job.name,
-                interval=job.interval,
                 is_successful=is_successful,
                 current_time=adapters.clock.get_current_time(),
             )

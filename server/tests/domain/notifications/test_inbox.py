@@ -1,7 +1,11 @@
 import pytest
 
 from pathloom.domain.notifications.models import NotificationChannel, NotificationKind
-from pathloom.domain.notifications.service import NotificationContent, notify_members
+from pathloom.domain.notifications.service import (
+    NotificationContent,
+    notify_members,
+    notify_operators,
+)
 
 
 @pytest.fixture
@@ -50,6 +54,18 @@ async def test_list_omits_the_same_users_other_institution(
     await notify_member(
         await factory.create_member(await factory.create_institution(), "candidate", user=user)
     )
+
+    assert (await client.get("/notifications")).json()["items"] == []
+
+
+async def test_operators_notification_is_not_listed_in_their_memberships(
+    begin_transaction, clock, factory, institution, sign_in
+):
+    operator = await factory.create_user(is_operator=True)
+    client = await sign_in(await factory.create_member(institution, "admin", user=operator))
+    content = NotificationContent(NotificationKind.ACCOUNT, "Another school registered", "Body")
+    async with begin_transaction() as db_session:
+        await notify_operators(db_session, content, clock.current_time)
 
     assert (await client.get("/notifications")).json()["items"] == []
 

@@ -4,6 +4,7 @@ import pytest
 
 from pathloom.core.mail import MailDeliveryError
 from pathloom.domain.job_runs.models import JobRun
+from pathloom.jobs.schedule import load_schedule
 
 INVITATION = {"fullName": "Esi Badu", "email": "esi@example.org", "role": "mentor"}
 
@@ -21,6 +22,11 @@ def fail_delivery(admin_client, operator_client, adapters, deliver_mails):
         return delivery
 
     return refuse_invitation
+
+
+async def get_job_health(operator_client):
+    jobs = (await operator_client.get("/operator/jobs")).json()
+    return {job["jobName"]: job["health"] for job in jobs}
 
 
 async def test_failed_delivery_names_the_recipient_and_the_reason(fail_delivery):
@@ -79,13 +85,14 @@ async def test_hourly_job_health_follows_its_last_run(
 ):
     await factory.save_rows(
         JobRun(
-            job_name="send_reminders",
-            interval_seconds=3600,
+            job_name="purge_credentials",
             finished_at=clock.current_time - timedelta(minutes=age_minutes),
             is_successful=is_successful,
         )
     )
 
-    [job] = (await operator_client.get("/operator/jobs")).json()
+    assert (await get_job_health(operator_client))["purge_credentials"] == expected_health
 
-    assert job["health"] == expected_health
+
+async def test_every_scheduled_job_is_listed_before_its_first_run(operator_client):
+    assert await get_job_health(operator_client) == dict.fromkeys(load_schedule(), "never_run")

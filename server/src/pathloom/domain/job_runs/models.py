@@ -11,6 +11,5 @@ class JobRun(Base):
     __tablename__ = "job_runs"
 
     job_name: Mapped[str] = mapped_column(primary_key=True)
-    interval_seconds: Mapped[int]
     finished_at: Mapped[datetime]
     is_successful: Mapped[bool]

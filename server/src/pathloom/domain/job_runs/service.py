@@ -1,4 +1,4 @@
-from datetime import datetime, timedelta
+from datetime import datetime
 
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -7,18 +7,9 @@ from pathloom.domain.job_runs.models import JobRun
 
 
 async def record_job_run(
-    db_session: AsyncSession,
-    job_name: str,
-    *,
-    interval: timedelta,
-    is_successful: bool,
-    current_time: datetime,
+    db_session: AsyncSession, job_name: str, *, is_successful: bool, current_time: datetime
 ) -> None:
-    values = {
-        "interval_seconds": int(interval.total_seconds()),
-        "finished_at": current_time,
-        "is_successful": is_successful,
-    }
+    values = {"finished_at": current_time, "is_successful": is_successful}
     await db_session.execute(
         insert(JobRun)
         .values(job_name=job_name, **values)

@@ -8,11 +8,12 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pathloom.core.events import LiveEvent, MemberEvent, ProgressEvent
+from pathloom.core.events import LiveEvent, MemberEvent, ProgressEvent, UserEvent
 from pathloom.core.queries import match_any
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.access.roles import Role
-from pathloom.domain.auth.principals import load_principals_across_tenants
+from pathloom.domain.auth.models import LoginSession
+from pathloom.domain.auth.principals import SELECT_LIVE_SESSIONS, load_principals_across_tenants
 from pathloom.domain.groups.scope import build_scope_filter
 from pathloom.domain.memberships.models import Membership
 
@@ -25,10 +26,30 @@ async def find_recipients(
 ) -> Recipients:
     member_events = [event for event in events if isinstance(event, MemberEvent)]
     progress_events = [event for event in events if isinstance(event, ProgressEvent)]
-    return {
-        **await _find_member_recipients(db_session, member_events, current_time),
-        **await _find_progress_recipients(db_session, progress_events, current_time),
-    }
+    user_events = [event for event in events if isinstance(event, UserEvent)]
+    recipients: Recipients = defaultdict(set)
+    for partial_recipients in (
+        await _find_member_recipients(db_session, member_events, current_time),
+        await _find_progress_recipients(db_session, progress_events, current_time),
+        await _find_user_recipients(db_session, user_events, current_time),
+    ):
+        for event_key, login_session_ids in partial_recipients.items():
+            recipients[event_key] |= login_session_ids
+    return recipients
+
+
+async def _find_user_recipients(
+    db_session: AsyncSession, events: list[UserEvent], current_time: datetime
+) -> Recipients:
+    names_by_user_id = {event.user_id: event.name for event in events}
+    login_sessions = await db_session.execute(
+        SELECT_LIVE_SESSIONS.where(match_any(LoginSession.user_id, names_by_user_id)),
+        {"current_time": current_time},
+    )
+    recipients: Recipients = defaultdict(set)
+    for login_session in login_sessions:
+        recipients[names_by_user_id[login_session.user_id], None].add(login_session.id)
+    return recipients
 
 
 async def _find_member_recipients(

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pathloom.core.errors import NotFoundError
 from pathloom.core.pagination import Page, PageRequest, fetch_page
 from pathloom.domain.access.principal import Principal, UserPrincipal
+from pathloom.domain.access.roles import Role
 from pathloom.domain.notifications.models import DeliveryStatus, Notification, NotificationChannel
 from pathloom.domain.notifications.schemas import NotificationEntry, UnreadNotifications
 
@@ -71,6 +72,8 @@ async def mark_all_read(
 
 def _build_inbox_filter(principal: UserPrincipal) -> ColumnElement[bool]:
     is_addressed = Notification.user_id == principal.user_id
+    if principal.role is not Role.OPERATOR:
+        is_addressed &= ~Notification.is_for_operator
     if isinstance(principal, Principal):
         is_addressed |= Notification.membership_id == principal.membership_id
     return is_addressed & (Notification.status != DeliveryStatus.DROPPED)

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, false, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from pathloom.core.models import Base, IdMixin
@@ -59,6 +59,8 @@ class Notification(IdMixin, Base):
         ForeignKey("memberships.id", ondelete="CASCADE")
     )
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    is_for_operator: Mapped[bool] = mapped_column(server_default=false())
+    """It can concern any institution, so it is listed only in the operator's role."""
     kind: Mapped[NotificationKind]
     channel: Mapped[NotificationChannel]
     title: Mapped[str]

@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, func, insert, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pathloom.core.events import MemberEvent, queue_event
+from pathloom.core.events import MemberEvent, UserEvent, queue_event
 from pathloom.core.queries import match_any
 from pathloom.domain.access.roles import Role
 from pathloom.domain.memberships.models import CURRENT_STATUSES, Membership, MembershipStatus
@@ -73,17 +73,26 @@ async def notify_user(
     current_time: datetime,
     *,
     brand_institution_id: UUID | None = None,
+    is_for_operator: bool = False,
 ) -> None:
     values = build_notification_values(content, current_time)
-    db_session.add(Notification(user_id=user_id, institution_id=brand_institution_id, **values))
+    db_session.add(
+        Notification(
+            user_id=user_id,
+            institution_id=brand_institution_id,
+            is_for_operator=is_for_operator,
+            **values,
+        )
+    )
     await db_session.flush()
+    queue_event(db_session, UserEvent("notification.created", user_id))
 
 
 async def notify_operators(
     db_session: AsyncSession, content: NotificationContent, current_time: datetime
 ) -> None:
     for user_id in await db_session.scalars(select(User.id).where(User.is_operator)):
-        await notify_user(db_session, user_id, content, current_time)
+        await notify_user(db_session, user_id, content, current_time, is_for_operator=True)
 
 
 def build_notification_values(

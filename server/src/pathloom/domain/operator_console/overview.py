@@ -4,6 +4,7 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.domain.institutions.models import Institution
+from pathloom.domain.job_runs.intervals import JOB_INTERVALS
 from pathloom.domain.job_runs.models import JobRun
 from pathloom.domain.memberships.models import Membership
 from pathloom.domain.notifications.models import Notification
@@ -42,19 +43,26 @@ async def get_overview_across_tenants(
 
 
 async def list_job_statuses(db_session: AsyncSession, current_time: datetime) -> list[JobStatus]:
+    last_runs = {job_run.job_name: job_run for job_run in await db_session.scalars(select(JobRun))}
     return [
-        JobStatus(
-            job_name=job_run.job_name,
-            interval_seconds=job_run.interval_seconds,
-            finished_at=job_run.finished_at,
-            health=_assess_job_health(job_run, current_time),
-        )
-        for job_run in await db_session.scalars(select(JobRun).order_by(JobRun.job_name))
+        _build_job_status(job_name, last_runs.get(job_name), current_time)
+        for job_name in JOB_INTERVALS
     ]
 
 
-def _assess_job_health(job_run: JobRun, current_time: datetime) -> JobHealth:
-    if not job_run.is_successful:
+def _build_job_status(job_name: str, last_run: JobRun | None, current_time: datetime) -> JobStatus:
+    return JobStatus(
+        job_name=job_name,
+        interval_seconds=int(JOB_INTERVALS[job_name].total_seconds()),
+        finished_at=last_run.finished_at if last_run else None,
+        health=_assess_job_health(last_run, current_time),
+    )
+
+
+def _assess_job_health(last_run: JobRun | None, current_time: datetime) -> JobHealth:
+    if last_run is None:
+        return JobHealth.NEVER_RUN
+    if not last_run.is_successful:
         return JobHealth.FAILED
-    next_run_time = job_run.finished_at + timedelta(seconds=job_run.interval_seconds)
+    next_run_time = last_run.finished_at + JOB_INTERVALS[last_run.job_name]
     return JobHealth.OVERDUE if current_time > next_run_time + OVERDUE_MARGIN else JobHealth.HEALTHY

@@ -48,12 +48,13 @@ class JobHealth(StrEnum):
     HEALTHY = "healthy"
     FAILED = "failed"
     OVERDUE = "overdue"
+    NEVER_RUN = "never_run"
 
 
 class JobStatus(Schema):
     job_name: str
     interval_seconds: int
-    finished_at: datetime
+    finished_at: datetime | None
     health: JobHealth
 
 

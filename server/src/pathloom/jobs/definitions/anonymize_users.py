@@ -1,5 +1,3 @@
-from datetime import timedelta
-
 from pathloom.core.adapters import Adapters
 from pathloom.core.settings import Settings
 from pathloom.domain.privacy.anonymization import anonymize_next_user_across_tenants
@@ -10,5 +8,4 @@ async def anonymize_users(_settings: Settings, adapters: Adapters) -> None:
     await drain_queue(adapters, anonymize_next_user_across_tenants)
 
 
-# Beat counts an interval from its own start, so daily restarts would starve a daily job.
-JOB = Job("anonymize_users", timedelta(hours=1), anonymize_users)
+JOB = Job("anonymize_users", anonymize_users)

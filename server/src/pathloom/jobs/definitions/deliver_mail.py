@@ -1,5 +1,3 @@
-from datetime import timedelta
-
 from pathloom.core.adapters import Adapters
 from pathloom.core.settings import Settings
 from pathloom.domain.delivery.service import deliver_next_mail_across_tenants
@@ -15,4 +13,4 @@ async def deliver_mail(settings: Settings, adapters: Adapters) -> None:
     )
 
 
-JOB = Job("deliver_mail", timedelta(seconds=2), deliver_mail)
+JOB = Job("deliver_mail", deliver_mail)

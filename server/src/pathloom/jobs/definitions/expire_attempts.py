@@ -1,8 +1,4 @@
-from datetime import timedelta
-
 from pathloom.domain.attempts.service import expire_attempts_across_tenants
 from pathloom.jobs.job import Job, wrap_in_transaction
 
-JOB = Job(
-    "expire_attempts", timedelta(minutes=1), wrap_in_transaction(expire_attempts_across_tenants)
-)
+JOB = Job("expire_attempts", wrap_in_transaction(expire_attempts_across_tenants))

@@ -1,6 +1,4 @@
-from datetime import timedelta
-
 from pathloom.domain.auth.purge import purge_expired_credentials
 from pathloom.jobs.job import Job, wrap_in_transaction
 
-JOB = Job("purge_credentials", timedelta(hours=1), wrap_in_transaction(purge_expired_credentials))
+JOB = Job("purge_credentials", wrap_in_transaction(purge_expired_credentials))

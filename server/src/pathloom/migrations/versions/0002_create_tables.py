@@ -54,7 +54,6 @@ def upgrade() -> None:
     op.create_table(
         "job_runs",
         sa.Column("job_name", sa.Text(), nullable=False),
-        sa.Column("interval_seconds", sa.Integer(), nullable=False),
         sa.Column("finished_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("is_successful", sa.Boolean(), nullable=False),
         sa.PrimaryKeyConstraint("job_name", name=op.f("pk_job_runs")),
@@ -761,6 +760,7 @@ def upgrade() -> None:
         sa.Column("institution_id", sa.Uuid(), nullable=True),
         sa.Column("membership_id", sa.Uuid(), nullable=True),
         sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("is_for_operator", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column(
             "kind",
             sa.Enum(
