@@ -24,6 +24,8 @@ from pathloom.jobs.job import Job, run_job
 from pathloom.jobs.schedule import load_schedule
 from pathloom.migrations.commands import upgrade_database
 
+PREVIEW_URL = "http://localhost:8081/dev/preview/index.html"
+
 
 async def run_job_periodically(job: Job, settings: Settings, adapters: Adapters) -> None:
     while True:
@@ -45,8 +47,9 @@ async def prepare_database(settings: Settings) -> None:
     await seed_empty_database(settings)
 
 
-def print_logins() -> None:
-    print("Test logins (the Dev tab at the edge of the app signs in with one tap):")
+def print_instructions() -> None:
+    print(f"Browser preview, served by Metro: {PREVIEW_URL}")
+    print("Test logins (the wrench at the left edge of the app signs in with one tap):")
     for account in load_accounts():
         print(f"  {account.role:<14} {account.email:<26} {account.password}", flush=True)
 
@@ -55,7 +58,7 @@ async def serve_api() -> None:
     port = int(os.environ.get("PORT", DEFAULT_PORT))
     settings = create_dev_settings(get_database_url(), port)
     await prepare_database(settings)
-    print_logins()
+    print_instructions()
     app, adapters = create_dev_application(settings, SystemClock(), PrintingMailSender())
     host = os.environ.get("API_HOST", "127.0.0.1")
     async with asyncio.TaskGroup() as task_group:
