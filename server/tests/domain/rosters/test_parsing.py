@@ -97,6 +97,20 @@ def test_password_that_shifts_into_the_email_column_is_not_echoed():
     assert "Secret1" not in rows[0].model_dump_json()
 
 
+def test_password_that_shifts_into_the_group_column_is_not_a_group():
+    rows = parse_rows(
+        "email,name,password,group\nbo@example.org,Bo,x,\nana@example.org,Diallo, Ana,Secret1,"
+    )
+
+    assert rows[1].code == "too_many_cells"
+
+
+def test_delimiter_at_the_end_of_every_row_is_ignored():
+    rows = parse_rows("email,name\nana@example.org,Ana,\nbo@example.org,Bo,")
+
+    assert [row.full_name for row in rows] == ["Ana", "Bo"]
+
+
 @pytest.mark.parametrize(
     ("text", "expected_code"),
     [

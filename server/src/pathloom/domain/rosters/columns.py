@@ -24,6 +24,18 @@ class RosterColumns:
     phone_indexes: list[int]
     group_index: int | None
     role_index: int | None
+    min_cell_count: int
+    """The length of the shortest data row. It exceeds the header's if all end in a delimiter."""
+
+    def has_extra_cells(self, cells: Sequence[str]) -> bool:
+        """Return whether an unquoted delimiter may have shifted `cells` out of their columns."""
+        if any(cells[len(self.header) :]):
+            return True
+        # A shift that pushes out only empty cells is caught where it reaches the email column.
+        # Names and groups accept any text, so they are not trusted to the right of that column.
+        last_text_index = max(*self.name_indexes, self.group_index or 0)
+        is_longer = len(cells) > max(len(self.header), self.min_cell_count)
+        return is_longer and last_text_index > self.email_index
 
     def get_column_names(self) -> list[str]:
         indexes = [*self.name_indexes, self.email_index, *self.phone_indexes, self.group_index]
@@ -52,6 +64,7 @@ def find_roster_columns(rows: Sequence[list[str]]) -> RosterColumns:
                 phone_indexes=_find_indexes(names, headers.PHONE_PATTERNS),
                 group_index=_find_index(names, headers.GROUP_PATTERNS),
                 role_index=_find_index(names, headers.ROLE_PATTERNS),
+                min_cell_count=min(len(cells) for cells in rows[row_number:] if any(cells)),
             )
     if has_email_column:
         raise RosterNamesMissingError("header has no name column")

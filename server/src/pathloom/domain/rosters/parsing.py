@@ -81,7 +81,7 @@ def _parse_row(
 def _parse_candidate(
     row_number: int, cells: list[str], columns: RosterColumns, country: str
 ) -> RosterCandidate | RosterErrorCode:
-    if any(cells[len(columns.header) :]):
+    if columns.has_extra_cells(cells):
         return RosterErrorCode.TOO_MANY_CELLS
     if NON_CANDIDATE_ROLE_PATTERN.fullmatch(get_cell(cells, columns.role_index)):
         return RosterErrorCode.NOT_A_CANDIDATE
