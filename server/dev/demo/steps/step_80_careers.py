@@ -13,7 +13,7 @@ from pathloom.domain.careers.occupations import load_starter_occupations
 from pathloom.domain.careers.profiles import load_latest_profile
 from pathloom.domain.careers.schemas import CareerMatch, CareerMatchFilter
 from pathloom.domain.memberships.models import Membership, MembershipStatus
-from pathloom.domain.plans.schemas import PlanStepInput
+from pathloom.domain.plans.schemas import PlanStepCreation
 from pathloom.domain.plans.service import create_plan_step, set_step_completion
 from pathloom.domain.report_templates.models import ReportSection
 from pathloom.domain.report_templates.schemas import ReportTemplateInput
@@ -74,10 +74,10 @@ async def _seed_plan(
 ) -> None:
     created_at = demo.get_time(days=-12)
     step_inputs = [
-        PlanStepInput(title="Go through my report with my family"),
-        PlanStepInput(title="Join the science club", due_on=demo.get_time(days=-2).date()),
+        PlanStepCreation(title="Go through my report with my family"),
+        PlanStepCreation(title="Join the science club", due_on=demo.get_time(days=-2).date()),
         *(
-            PlanStepInput(
+            PlanStepCreation(
                 title="Talk to someone who does this job",
                 note="Ask which subjects matter most.",
                 due_on=demo.get_time(days=5).date(),

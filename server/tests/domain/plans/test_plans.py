@@ -81,6 +81,20 @@ async def test_unknown_career_is_refused(add_step):
     assert (await add_step(occupationId=str(uuid4()))).status_code == 404
 
 
+async def test_retried_step_is_added_once(add_step, list_step_values):
+    await asyncio.gather(add_step(idempotencyKey="key"), add_step(idempotencyKey="key"))
+
+    assert await list_step_values("title") == ["Visit a lab"]
+
+
+async def test_retry_with_changed_input_updates_the_step(add_step, list_step_values):
+    await add_step(idempotencyKey="key")
+
+    await add_step(idempotencyKey="key", title="Visit a farm")
+
+    assert await list_step_values("title") == ["Visit a farm"]
+
+
 async def test_candidate_edits_a_step(add_step, candidate_client, list_step_values):
     step = (await add_step()).json()
 

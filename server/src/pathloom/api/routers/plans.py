@@ -4,10 +4,11 @@ from fastapi import APIRouter
 
 from pathloom.api.dependencies import CurrentTime, DbSession
 from pathloom.api.policies import Candidate, CandidateOrMentor
-from pathloom.domain.plans import service
+from pathloom.domain.plans import listing, service
 from pathloom.domain.plans.schemas import (
     ActionPlan,
     PlanStepCompletion,
+    PlanStepCreation,
     PlanStepDetail,
     PlanStepInput,
 )
@@ -22,7 +23,7 @@ async def get_action_plan(
     candidate_id: UUID,
     current_time: CurrentTime,
 ) -> ActionPlan:
-    return await service.get_action_plan(db_session, principal, candidate_id, current_time)
+    return await listing.get_action_plan(db_session, principal, candidate_id, current_time)
 
 
 @router.post("/candidates/{candidate_id}/plan-steps", status_code=201)
@@ -30,7 +31,7 @@ async def create_plan_step(
     db_session: DbSession,
     principal: CandidateOrMentor,
     candidate_id: UUID,
-    body: PlanStepInput,
+    body: PlanStepCreation,
     current_time: CurrentTime,
 ) -> PlanStepDetail:
     return await service.create_plan_step(db_session, principal, candidate_id, body, current_time)

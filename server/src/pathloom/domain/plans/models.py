@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from pathloom.core.models import Base, IdMixin, TenantMixin
@@ -9,6 +9,7 @@ from pathloom.core.models import Base, IdMixin, TenantMixin
 
 class PlanStep(IdMixin, TenantMixin, Base):
     __tablename__ = "plan_steps"
+    __table_args__ = (UniqueConstraint("author_id", "candidate_id", "idempotency_key"),)
 
     candidate_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id"), index=True)
     author_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id"))
@@ -19,3 +20,4 @@ class PlanStep(IdMixin, TenantMixin, Base):
     due_on: Mapped[date | None]
     completed_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
+    idempotency_key: Mapped[str | None]

@@ -17,6 +17,10 @@ class PlanStepInput(Schema):
     occupation_id: UUID | None = None
 
 
+class PlanStepCreation(PlanStepInput):
+    idempotency_key: Name | None = None
+
+
 class PlanStepCompletion(Schema):
     is_completed: bool
 
