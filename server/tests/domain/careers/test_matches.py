@@ -69,6 +69,18 @@ async def test_equal_correlations_are_marked_as_tied(factory, chemist, list_matc
     assert ties == {"Narrow": True, "Wide": True, "Chemist": False}
 
 
+async def test_tie_is_marked_across_a_page_boundary(
+    factory, attempt, candidate_client, list_matches
+):
+    await create_occupation(factory, "Narrow", [2, 3, 1, 1, 1, 1])
+    await create_occupation(factory, "Wide", [4, 7, 1, 1, 1, 1])
+    response = await candidate_client.get(f"/attempts/{attempt.id}/career-matches?limit=1")
+
+    [match] = await list_matches(cursor=response.json()["nextCursor"])
+
+    assert match["isTied"]
+
+
 @pytest.mark.parametrize(("highest_score", "is_flat"), [(3.29, True), (3.3, False)])
 async def test_flat_profile_has_no_matches(
     results, chemist, candidate, candidate_client, highest_score, is_flat

@@ -20,6 +20,19 @@ async def test_groups_with_results_are_listed_parents_first(
     ]
 
 
+async def test_numbered_groups_page_in_numeric_order(
+    factory, institution, results, create_candidate, admin_client
+):
+    for name in ("Class 10", "Class 2", "Class 1"):
+        numbered_group = await factory.create_group(institution, name=name)
+        await results.create_result(await create_candidate(numbered_group), 3)
+    cursor = (await admin_client.get("/group-reports?limit=1")).json()["nextCursor"]
+
+    page = (await admin_client.get("/group-reports", params={"cursor": cursor})).json()
+
+    assert [item["groupName"] for item in page["items"]] == ["Class 2", "Class 10"]
+
+
 async def test_manager_list_names_no_group_outside_their_scope(
     factory, institution, group, results, create_candidate, sign_in
 ):

@@ -98,6 +98,18 @@ async def test_child_groups_have_their_own_means(
     ]
 
 
+async def test_child_groups_are_in_numeric_order(
+    factory, institution, group, results, create_candidate, request_report
+):
+    for name in ("Class 10", "Class 2"):
+        child = await factory.create_group(institution, parent=group, name=name)
+        await results.create_result(await create_candidate(child), 3)
+
+    children = (await request_report()).json()["childGroups"]
+
+    assert [child["groupName"] for child in children] == ["Class 2", "Class 10"]
+
+
 async def test_group_without_results_has_no_statistics(results, create_candidate, request_report):
     await results.create_attempt(await create_candidate())
 

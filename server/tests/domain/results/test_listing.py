@@ -45,12 +45,15 @@ async def test_results_filter_by_assessment(results, factory, candidate, admin_c
     ]
 
 
-async def test_results_filter_by_name(results, factory, institution, candidate, admin_client):
+@pytest.mark.parametrize("search", ["diallo", "ZOE", "diallo zoé"])
+async def test_results_filter_by_name(
+    results, factory, institution, candidate, admin_client, search
+):
     namesake = await factory.create_member(institution, "candidate", full_name="Zoé Diallo")
     attempt = await results.create_result(namesake, 3)
     await results.create_result(candidate, 3)
 
-    assert await list_attempt_ids(admin_client, search="diallo") == [str(attempt.id)]
+    assert await list_attempt_ids(admin_client, search=search) == [str(attempt.id)]
 
 
 async def test_query_count_does_not_grow_with_results(

@@ -14,21 +14,25 @@ from pathloom.domain.results.schemas import ResultSummary
 router = APIRouter()
 
 AssessmentId = Annotated[UUID, Query(alias="assessmentId")]
+OptionalAssessmentId = Annotated[UUID | None, Query(alias="assessmentId")]
 
 
 @router.get("/group-reports")
 async def list_group_reports(
     db_session: DbSession,
     principal: AdminOrManager,
-    assessment_id: AssessmentId,
     page_request: PageQuery,
+    assessment_id: OptionalAssessmentId = None,
 ) -> Page[GroupReportSummary]:
     return await listing.list_group_reports(db_session, principal, assessment_id, page_request)
 
 
 @router.get("/groups/{group_id}/report")
 async def get_group_report(
-    db_session: DbSession, principal: AdminOrManager, group_id: UUID, assessment_id: AssessmentId
+    db_session: DbSession,
+    principal: AdminOrManager,
+    group_id: UUID,
+    assessment_id: OptionalAssessmentId = None,
 ) -> GroupReport:
     return await service.get_group_report(db_session, principal, group_id, assessment_id)
 
@@ -38,8 +42,8 @@ async def list_group_results(
     db_session: DbSession,
     principal: AdminOrManager,
     group_id: UUID,
-    assessment_id: AssessmentId,
     page_request: PageQuery,
+    assessment_id: OptionalAssessmentId = None,
 ) -> Page[ResultSummary]:
     return await listing.list_group_results(
         db_session, principal, group_id, assessment_id, page_request

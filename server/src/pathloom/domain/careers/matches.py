@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.errors import NotFoundError
 from pathloom.core.pagination import AnyRow, AnySelect, PageRequest, fetch_page
+from pathloom.core.text_search import match_words
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.careers.interests import (
     MIN_CORRELATIONS,
@@ -60,18 +61,13 @@ async def fetch_matches(
     match_filter: CareerMatchFilter,
     page_request: PageRequest,
 ) -> CareerMatchPage:
-    correlations = select_correlations(profile)
-    correlation = correlations.c.correlation
-    statement = (
-        select_careers(candidate_id, correlations)
-        .add_columns((func.count().over(partition_by=correlation) > 1).label("is_tied"))
-        .where(Occupation.is_listed, correlation >= MIN_CORRELATIONS[FitLevel.GOOD])
-    )
+    fits = _select_listed_fits(profile)
+    statement = select_careers(candidate_id, fits).add_columns(fits.c.is_tied)
     page = await fetch_page(
         db_session,
         _apply_filter(statement, match_filter),
         page_request,
-        sort_columns=[-correlation, Occupation.title, Occupation.id],
+        sort_columns=[-fits.c.correlation, Occupation.title, Occupation.id],
         build_item=lambda row: CareerMatch(
             **dict(build_career_summary(row, profile)), is_tied=row.is_tied
         ),
@@ -125,13 +121,21 @@ def build_career_summary(row: AnyRow, profile: InterestProfile | None) -> Career
     )
 
 
+def _select_listed_fits(profile: InterestProfile) -> Subquery:
+    """Ties are counted in a subquery, so that a page's cursor cannot cut off a tied row."""
+    correlations = select_correlations(profile)
+    correlation = correlations.c.correlation
+    return (
+        select(correlations, (func.count().over(partition_by=correlation) > 1).label("is_tied"))
+        .join(Occupation, Occupation.id == correlations.c.occupation_id)
+        .where(Occupation.is_listed, correlation >= MIN_CORRELATIONS[FitLevel.GOOD])
+        .subquery()
+    )
+
+
 def _apply_filter(statement: AnySelect, match_filter: CareerMatchFilter) -> AnySelect:
     is_dismissed = CareerChoice.kind.is_not_distinct_from(CareerChoiceKind.DISMISSED)
     statement = statement.where(is_dismissed if match_filter.is_dismissed else ~is_dismissed)
     if match_filter.education_level:
         statement = statement.where(Occupation.education_level == match_filter.education_level)
-    if match_filter.search:
-        statement = statement.where(
-            Occupation.title.icontains(match_filter.search, autoescape=True)
-        )
-    return statement
+    return statement.where(match_words(Occupation.title, match_filter.search))

@@ -61,7 +61,7 @@ def _read_item_rows(content: bytes) -> list[ItemRow]:
     item_rows = []
     for row_number, cells in enumerate(read_csv_rows(content), start=1):
         if not columns:
-            columns = _parse_header(row_number, cells)
+            columns = _parse_header(cells)
         elif any(cells[len(columns) :]):
             # A text with an unquoted delimiter has pushed the cells past the last column.
             raise _build_cell_error(row_number, "text")
@@ -70,7 +70,7 @@ def _read_item_rows(content: bytes) -> list[ItemRow]:
     return item_rows
 
 
-def _parse_header(row_number: int, cells: list[str]) -> list[str]:
+def _parse_header(cells: list[str]) -> list[str]:
     """Return the column names, or none if the row is not the header."""
     columns = [normalize_header(cell) for cell in cells]
     if not REQUIRED_COLUMNS.issubset(columns):

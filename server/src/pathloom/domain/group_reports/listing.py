@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import any_, func, select
+from sqlalchemy import Uuid, any_, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -15,20 +15,33 @@ from pathloom.domain.group_reports.population import (
     select_attempt_totals,
     select_counted_attempts,
     select_member_ids,
-    select_subtrees,
 )
 from pathloom.domain.group_reports.schemas import GroupReportSummary
-from pathloom.domain.groups.models import Group, GroupCandidate
-from pathloom.domain.groups.scope import select_visible_group_ids
+from pathloom.domain.groups.models import NATURAL_NAME_ORDER, Group, GroupCandidate
+from pathloom.domain.groups.scope import select_subtrees, select_visible_group_ids
 from pathloom.domain.memberships.models import Membership
-from pathloom.domain.results.listing import ResultSelect, fetch_result_page, select_results
+from pathloom.domain.results.listing import (
+    ResultSelect,
+    fetch_result_page,
+    find_most_reported_id,
+    select_results,
+)
 from pathloom.domain.results.schemas import ResultSummary
 
 
 async def list_group_reports(
-    db_session: AsyncSession, principal: Principal, assessment_id: UUID, page_request: PageRequest
+    db_session: AsyncSession,
+    principal: Principal,
+    assessment_id: UUID | None,
+    page_request: PageRequest,
 ) -> Page[GroupReportSummary]:
-    """List the visible groups with a result of `assessment_id`, parents before children."""
+    """List the visible groups with a result of `assessment_id`, parents before children.
+
+    Without `assessment_id`, take the assessment with the most results.
+    """
+    assessment_id = assessment_id or await find_most_reported_id(db_session, principal)
+    if assessment_id is None:
+        return Page(items=[], next_cursor=None)
     visible_ids = select_visible_group_ids(principal)
     subtrees = select_subtrees(Group.id.in_(visible_ids))
     cohorts = (
@@ -43,6 +56,7 @@ async def list_group_reports(
     parent = aliased(Group)
     statement = (
         select(
+            literal(assessment_id, Uuid).label("assessment_id"),
             Group.id.label("group_id"),
             Group.name.label("group_name"),
             parent.name.label("parent_name"),
@@ -56,7 +70,7 @@ async def list_group_reports(
         db_session,
         statement,
         page_request,
-        sort_columns=[Group.depth, Group.name, Group.id],
+        sort_columns=[Group.depth, NATURAL_NAME_ORDER, Group.id],
         build_item=GroupReportSummary.model_validate,
     )
 
@@ -65,7 +79,7 @@ async def list_group_results(
     db_session: AsyncSession,
     principal: Principal,
     group_id: UUID,
-    assessment_id: UUID,
+    assessment_id: UUID | None,
     page_request: PageRequest,
 ) -> Page[ResultSummary]:
     """List each candidate's counted result by name, flagged ones first."""

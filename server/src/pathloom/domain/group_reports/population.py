@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import CTE, BindParameter, ColumnElement, Select, Subquery, any_, func, select
+from sqlalchemy import BindParameter, Select, Subquery, any_, func, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.sql.selectable import LateralFromClause
@@ -15,6 +15,7 @@ from pathloom.domain.attempts.models import COMPLETED_STATES, Attempt, AttemptSt
 from pathloom.domain.catalog.models import Assessment, AssessmentStatus
 from pathloom.domain.groups.models import Group
 from pathloom.domain.groups.scope import get_visible_group, select_candidate_ids, select_subtree_ids
+from pathloom.domain.results.listing import find_most_reported_id
 
 AssessmentId = UUID | BindParameter[UUID]
 
@@ -26,9 +27,13 @@ class ReportSubject:
 
 
 async def get_report_subject(
-    db_session: AsyncSession, principal: Principal, group_id: UUID, assessment_id: UUID
+    db_session: AsyncSession, principal: Principal, group_id: UUID, assessment_id: UUID | None
 ) -> ReportSubject:
+    """Without `assessment_id`, take the assessment with the most results in the group."""
     group = await get_visible_group(db_session, principal, group_id)
+    assessment_id = assessment_id or await find_most_reported_id(db_session, principal, group_id)
+    if assessment_id is None:
+        raise NotFoundError(f"group {group_id} has no result")
     assessment = await db_session.get(Assessment, assessment_id)
     if assessment is None or assessment.status is AssessmentStatus.DRAFT:
         raise NotFoundError(f"assessment {assessment_id} does not exist")
@@ -37,18 +42,6 @@ async def get_report_subject(
 
 def select_member_ids(group: Group) -> Select[UUID]:
     return select_candidate_ids(select_subtree_ids([group.id]))
-
-
-def select_subtrees(root_filter: ColumnElement[bool]) -> CTE:
-    """Pair each `root_id` that `root_filter` admits with every `group_id` of its subtree."""
-    roots = (
-        select(Group.id.label("root_id"), Group.id.label("group_id"))
-        .where(root_filter)
-        .cte(recursive=True)
-    )
-    return roots.union_all(
-        select(roots.c.root_id, Group.id).join(Group, Group.parent_id == roots.c.group_id)
-    )
 
 
 def select_counted_attempts(assessment_id: AssessmentId) -> AnySelect:

@@ -15,12 +15,9 @@ from sqlalchemy.types import NullType
 
 from pathloom.core.pagination import AnyRow, AnySelect
 from pathloom.domain.attempts.models import ScaleScore
-from pathloom.domain.group_reports.population import (
-    ReportSubject,
-    select_attempt_totals,
-    select_subtrees,
-)
-from pathloom.domain.groups.models import Group, GroupCandidate
+from pathloom.domain.group_reports.population import ReportSubject, select_attempt_totals
+from pathloom.domain.groups.models import NATURAL_NAME_ORDER, Group, GroupCandidate
+from pathloom.domain.groups.scope import select_subtrees
 
 
 @dataclass
@@ -99,7 +96,7 @@ def _select_cohort_results() -> AnySelect:
         .join_from(cohorts, Group, Group.id == cohorts.c.root_id)
         .join(totals, totals.c.assigned_count > 0)
         .join(scores, true())
-        .order_by(Group.name)
+        .order_by(NATURAL_NAME_ORDER)
     )
 
 

@@ -18,6 +18,7 @@ class GroupCompletion(Schema):
 
 
 class GroupReportSummary(GroupCompletion):
+    assessment_id: UUID
     parent_name: str | None
 
 

@@ -19,12 +19,12 @@ from pathloom.domain.scoring.service import load_benchmark
 
 
 async def get_group_report(
-    db_session: AsyncSession, principal: Principal, group_id: UUID, assessment_id: UUID
+    db_session: AsyncSession, principal: Principal, group_id: UUID, assessment_id: UUID | None
 ) -> GroupReport:
     subject = await get_report_subject(db_session, principal, group_id, assessment_id)
     sample, child_samples = await load_samples(db_session, subject)
-    benchmark = await load_benchmark(db_session, assessment_id)
-    scales = await load_scales(db_session, assessment_id) if sample.result_count else []
+    benchmark = await load_benchmark(db_session, subject.assessment.id)
+    scales = await load_scales(db_session, subject.assessment.id) if sample.result_count else []
     statistics = [
         calculate_scale_statistics(scale, sample.scores[scale.key], benchmark) for scale in scales
     ]

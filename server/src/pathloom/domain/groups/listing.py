@@ -6,17 +6,16 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pathloom.core.queries import match_any
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.access.roles import Role
-from pathloom.domain.groups.models import Group, GroupCandidate
+from pathloom.domain.groups.models import NATURAL_NAME_ORDER, Group, GroupCandidate
 from pathloom.domain.groups.schemas import GroupList, GroupNode
-from pathloom.domain.groups.scope import build_scope_filter, select_visible_group_ids
+from pathloom.domain.groups.scope import (
+    build_scope_filter,
+    select_subtrees,
+    select_visible_group_ids,
+)
 from pathloom.domain.memberships.models import CURRENT_STATUSES, Membership, MembershipStatus
 
 IS_UNGROUPED = ~exists().where(GroupCandidate.candidate_id == Membership.id)
-
-# Pads each number to six digits, so that "Class 2" sorts before "Class 10".
-NATURAL_NAME_ORDER = Group.name.regexp_replace(r"\d+", r"00000\&", flags="g").regexp_replace(
-    r"0*(\d{6,})", r"\1", flags="g"
-)
 
 
 def build_visible_candidate_filter(principal: Principal) -> ColumnElement[bool]:
@@ -60,18 +59,11 @@ async def list_groups(db_session: AsyncSession, principal: Principal) -> GroupLi
 async def _count_subtree_candidates(
     db_session: AsyncSession, group_ids: list[UUID]
 ) -> dict[UUID, int]:
-    roots = (
-        select(Group.id.label("root_id"), Group.id)
-        .where(match_any(Group.id, group_ids))
-        .cte(recursive=True)
-    )
-    subtrees = roots.union_all(
-        select(roots.c.root_id, Group.id).join(roots, Group.parent_id == roots.c.id)
-    )
+    subtrees = select_subtrees(match_any(Group.id, group_ids))
     rows = await db_session.execute(
         select(subtrees.c.root_id, func.count(Membership.id.distinct()).label("candidate_count"))
         .select_from(subtrees)
-        .join(GroupCandidate, GroupCandidate.group_id == subtrees.c.id)
+        .join(GroupCandidate, GroupCandidate.group_id == subtrees.c.group_id)
         .join(Membership, Membership.id == GroupCandidate.candidate_id)
         .where(Membership.status.in_(CURRENT_STATUSES))
         .group_by(subtrees.c.root_id)

@@ -30,6 +30,12 @@ class Group(IdMixin, TenantMixin, Base):
     depth: Mapped[int]
 
 
+# Pads each number to six digits, so that "Class 2" sorts before "Class 10".
+NATURAL_NAME_ORDER = Group.name.regexp_replace(r"\d+", r"00000\&", flags="g").regexp_replace(
+    r"0*(\d{6,})", r"\1", flags="g"
+)
+
+
 class GroupCandidate(TenantMixin, Base):
     __tablename__ = "group_candidates"
 

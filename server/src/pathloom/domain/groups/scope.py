@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, select, true
+from sqlalchemy import CTE, ColumnElement, Select, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -20,6 +20,18 @@ def select_subtree_ids(root_ids: GroupIds) -> Select[UUID]:
     roots = select(Group.id).where(Group.id.in_(root_ids)).cte(recursive=True)
     subtree = roots.union(select(Group.id).join(roots, Group.parent_id == roots.c.id))
     return select(subtree.c.id)
+
+
+def select_subtrees(root_filter: ColumnElement[bool]) -> CTE:
+    """Pair each `root_id` that `root_filter` admits with every `group_id` of its subtree."""
+    roots = (
+        select(Group.id.label("root_id"), Group.id.label("group_id"))
+        .where(root_filter)
+        .cte(recursive=True)
+    )
+    return roots.union_all(
+        select(roots.c.root_id, Group.id).join(Group, Group.parent_id == roots.c.group_id)
+    )
 
 
 def select_candidate_ids(group_ids: GroupIds) -> Select[UUID]:

@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pathloom.core.errors import NotFoundError
 from pathloom.core.pagination import Page
 from pathloom.domain.access.principal import Principal
-from pathloom.domain.institutions.models import Institution
+from pathloom.domain.institutions.service import lock_institution
 from pathloom.domain.report_templates.errors import (
     TemplateLimitReachedError,
     TemplateNameTakenError,
@@ -89,7 +89,7 @@ async def _load_templates(db_session: AsyncSession, principal: Principal) -> lis
 
 async def _lock_templates(db_session: AsyncSession, principal: Principal) -> list[ReportTemplate]:
     """Load the templates under the institution's row lock, which serializes their changes."""
-    await db_session.get(Institution, principal.institution_id, with_for_update={"key_share": True})
+    await lock_institution(db_session, principal.institution_id)
     return await _load_templates(db_session, principal)
 
 

@@ -8,6 +8,7 @@ from sqlalchemy import Select, SQLColumnExpression, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.pagination import AnyRow, Page, PageRequest, fetch_page
+from pathloom.core.text_search import match_words
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.attempts.models import Attempt, AttemptState
 from pathloom.domain.careers.interests import is_flat_profile, parse_interest_profile
@@ -41,16 +42,14 @@ async def list_results(
     result_filter: ResultFilter,
     page_request: PageRequest,
 ) -> Page[ResultSummary]:
-    statement = select_results(principal)
+    statement = select_results(principal).where(
+        match_words(Membership.full_name, result_filter.search)
+    )
     if result_filter.candidate_id:
         await get_readable_candidate(db_session, principal, result_filter.candidate_id)
         statement = statement.where(Attempt.candidate_id == result_filter.candidate_id)
     if result_filter.assessment_id:
         statement = statement.where(Attempt.assessment_id == result_filter.assessment_id)
-    if result_filter.search:
-        statement = statement.where(
-            Membership.full_name.icontains(result_filter.search, autoescape=True)
-        )
     return await fetch_result_page(
         db_session,
         principal,
@@ -84,6 +83,14 @@ async def list_reported_assessments(
         is_descending=True,
         build_item=lambda row: ReportedAssessment.model_validate(row.Assessment),
     )
+
+
+async def find_most_reported_id(
+    db_session: AsyncSession, principal: Principal, group_id: UUID | None = None
+) -> UUID | None:
+    """Return the ID of the assessment that `list_reported_assessments` lists first."""
+    page = await list_reported_assessments(db_session, principal, group_id, PageRequest(limit=1))
+    return page.items[0].id if page.items else None
 
 
 async def fetch_result_page(

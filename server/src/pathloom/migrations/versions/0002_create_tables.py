@@ -865,6 +865,7 @@ def upgrade() -> None:
         sa.Column("due_on", sa.Date(), nullable=True),
         sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
         sa.ForeignKeyConstraint(
             ["author_id"], ["memberships.id"], name=op.f("fk_plan_steps_author_id")
         ),
@@ -878,6 +879,12 @@ def upgrade() -> None:
             ["occupation_id"], ["occupations.id"], name=op.f("fk_plan_steps_occupation_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_plan_steps")),
+        sa.UniqueConstraint(
+            "author_id",
+            "candidate_id",
+            "idempotency_key",
+            name=op.f("uq_plan_steps_author_id_candidate_id_idempotency_key"),
+        ),
     )
     op.create_index(
         op.f("ix_plan_steps_candidate_id"), "plan_steps", ["candidate_id"], unique=False
