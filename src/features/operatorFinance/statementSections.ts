@@ -33,7 +33,14 @@ export function getSection(row: StatementRow): Section {
   return OUTCOMES[row.outcome].section;
 }
 
-export function describeOutcome({ outcome, returnReason }: StatementRow): string {
+export function describeOutcome({
+  outcome,
+  returnReason,
+  matchesManualRecord,
+}: StatementRow): string {
+  if (matchesManualRecord) {
+    return 'Matches money that was entered by hand';
+  }
   return returnReason ? RETURN_REASONS[returnReason] : OUTCOMES[outcome].text;
 }
 

@@ -5,7 +5,7 @@ from sqlalchemy import select
 
 from pathloom.domain.access.roles import InstitutionStatus
 from pathloom.domain.attempts.models import AttemptState
-from pathloom.domain.attempts.service import mark_attempt_paid
+from pathloom.domain.attempts.service import mark_attempts_paid
 from pathloom.domain.audit.models import AuditAction, AuditEntry
 
 
@@ -90,7 +90,7 @@ async def test_start_names_why_it_is_refused(
 async def test_paid_attempt_can_start(create_driver, begin_transaction, clock):
     driver = await create_driver(retail_price=2000)
     async with begin_transaction() as db_session:
-        assert await mark_attempt_paid(db_session, driver.attempt.id, clock.current_time)
+        assert await mark_attempts_paid(db_session, [driver.attempt.id], clock.current_time)
 
     assert (await driver.start_attempt()).json()["state"] == "started"
 
@@ -100,7 +100,7 @@ async def test_attempt_cannot_be_marked_paid_after_closing(create_driver, begin_
     clock.advance_time(days=7)
 
     async with begin_transaction() as db_session:
-        assert not await mark_attempt_paid(db_session, driver.attempt.id, clock.current_time)
+        assert not await mark_attempts_paid(db_session, [driver.attempt.id], clock.current_time)
 
 
 async def test_suspension_blocks_a_new_start(create_driver, factory, institution):

@@ -125,3 +125,38 @@ async def test_money_is_marked_returned_once(seller, fetch_returns):
     )
 
     assert sorted(response.status_code for response in responses) == [204, 409]
+
+
+async def test_attempt_restored_onto_a_seat_owes_no_wholesale(seller, fetch_all):
+    payment = await seller.start_sale()
+    [candidate_id] = await fetch_all(select(Attempt.candidate_id))
+    await seller.admin_client.post(f"/attempts/{payment.body['attemptId']}/cancel")
+    await seller.update_row(seller.subscription, pricing_model="bulk", seats_remaining=1)
+    await seller.admin_client.post(
+        f"/assignments/{seller.assignment.id}/candidates",
+        json={"candidateIds": [str(candidate_id)]},
+    )
+
+    await payment.confirm_transfer()
+
+    assert await seller.fetch_entries() == [("sale", 2000, 2000), ("platform_fee", -200, 1800)]
+
+
+async def test_dismissed_return_leaves_the_queue(seller, fetch_returns):
+    await (await seller.start_sale()).confirm_transfer(amount=100)
+    [item] = await fetch_returns()
+
+    await seller.operator_client.post(f"/operator/returns/{item['id']}/dismiss")
+
+    assert await fetch_returns() == []
+
+
+async def test_dismissed_typing_error_frees_its_transaction_id(seller, fetch_returns):
+    payment = await seller.start_sale()
+    await payment.confirm_transfer(externalRef="TX100", amount=200)
+    [item] = await fetch_returns()
+    await seller.operator_client.post(f"/operator/returns/{item['id']}/dismiss")
+
+    await payment.confirm_transfer(externalRef="TX100", amount=2000)
+
+    assert await payment.fetch_status() == "succeeded"

@@ -1,6 +1,9 @@
 import asyncio
 
 import pytest
+from sqlalchemy import select
+
+from pathloom.domain.notifications.models import Notification
 
 
 @pytest.fixture
@@ -76,3 +79,68 @@ async def test_suspended_institution_does_not_block_other_rows(create_seller, im
     await sellers[0].update_row(sellers[0].institution, status="suspended")
 
     assert await import_rows(*rows) == ["institution_suspended", "confirmed"]
+
+
+async def test_row_without_an_id_matches_a_single_confirmation(seller, import_rows, fetch_returns):
+    payment = await seller.complete_sale()
+
+    assert await import_rows(f",{payment.reference},20.00") == ["already_recorded"]
+    assert await fetch_returns() == []
+
+
+async def test_single_confirmation_accounts_for_one_row_only(seller, import_rows):
+    row = f",{(await seller.complete_sale()).reference},20.00"
+    await import_rows(row)
+
+    assert await import_rows(row, row) == ["already_recorded", "to_return"]
+
+
+async def test_row_with_another_id_than_the_confirmation_is_paid_twice(seller, import_rows):
+    payment = await seller.complete_sale()
+
+    assert await import_rows(f"T2,{payment.reference},20.00") == ["to_return"]
+
+
+async def test_import_keeps_a_running_balance_per_institution(create_seller, import_rows):
+    first, second = await create_seller(), await create_seller()
+    payments = [await seller.start_sale() for seller in (first, second, first)]
+
+    await import_rows(*(f",{payment.reference},20.00" for payment in payments))
+
+    assert [balance for _, _, balance in await first.fetch_entries()] == [1500, 1300, 2800, 2600]
+
+
+async def test_import_delivers_purchased_seats(seller, import_rows):
+    initial_count = (await seller.fetch_subscription())["seatsRemaining"]
+    payment = await seller.start_purchase(4)
+
+    await import_rows(f"T1,{payment.reference},20.00")
+
+    assert (await seller.fetch_subscription())["seatsRemaining"] == initial_count + 4
+
+
+async def test_payer_who_corrected_the_amount_is_not_asked_to_pay(seller, import_rows, fetch_all):
+    reference = (await seller.start_sale()).reference
+
+    await import_rows(f"T1,{reference},19.00", f"T2,{reference},20.00")
+
+    assert await fetch_all(select(Notification.title)) == ["Payment received"]
+
+
+async def test_query_count_does_not_grow_with_rows(seller, import_rows, executed_statements):
+    async def count_statements(row_count):
+        rows = [f",{(await seller.start_sale()).reference},20.00" for _ in range(row_count)]
+        executed_statements.clear()
+        assert await import_rows(*rows) == ["confirmed"] * row_count
+        return len(executed_statements)
+
+    assert await count_statements(6) == await count_statements(1)
+
+
+async def test_dismissed_row_is_not_listed_again(seller, import_rows, fetch_returns):
+    row = f"T2,{(await seller.complete_sale()).reference},20.00"
+    await import_rows(row)
+    [item] = await fetch_returns()
+    await seller.operator_client.post(f"/operator/returns/{item['id']}/dismiss")
+
+    assert await import_rows(row) == ["already_recorded"]

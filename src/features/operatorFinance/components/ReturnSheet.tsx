@@ -23,7 +23,7 @@ export function ReturnSheet({ transfer, onClose }: ReturnSheetProps): ReactEleme
     const isConfirmed = await confirm({
       title: 'Dismiss this record?',
       message:
-        'Do this only if the money never arrived, as when one transfer was recorded under two IDs.',
+        'Do this only if this money never arrived: the amount was mistyped, or one transfer was recorded under two IDs.',
       confirmLabel: 'Dismiss',
       isDestructive: true,
     });

@@ -40,7 +40,8 @@ export function StatementReview({ statement, onChangeFile }: StatementReviewProp
   );
   const matchCount = countRows(rows, SECTIONS.confirmed);
   const returnCount = countRows(rows, SECTIONS.to_return);
-  const hasWork = !importStatement.isSuccess && matchCount + returnCount > 0;
+  const changeCount = matchCount + returnCount + rows.filter(row => row.matchesManualRecord).length;
+  const hasChanges = !importStatement.isSuccess && changeCount > 0;
 
   return (
     <Screen
@@ -48,9 +49,9 @@ export function StatementReview({ statement, onChangeFile }: StatementReviewProp
       footer={
         result && (
           <Button
-            label={hasWork ? `Record ${formatCount(matchCount + returnCount, 'transfer')}` : 'Done'}
+            label={hasChanges ? `Record ${formatCount(changeCount, 'transfer')}` : 'Done'}
             isBusy={importStatement.isPending}
-            onPress={hasWork ? importStatement.mutate : navigation.goBack}
+            onPress={hasChanges ? importStatement.mutate : navigation.goBack}
           />
         )
       }

@@ -1,11 +1,13 @@
 """The state changes of an attempt before its submission."""
 
+from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pathloom.core.queries import match_any
 from pathloom.domain.access.principal import Principal, require_active_institution
 from pathloom.domain.assignments.models import Assignment
 from pathloom.domain.attempts import errors, rules
@@ -20,14 +22,14 @@ from pathloom.domain.audit.service import record_audit_entry
 from pathloom.domain.catalog.models import Item
 
 
-async def mark_attempt_paid(
-    db_session: AsyncSession, attempt_id: UUID, current_time: datetime
-) -> bool:
-    """Return False, and change nothing, if the attempt is already paid, expired or cancelled."""
-    attempt = await db_session.scalar(
+async def mark_attempts_paid(
+    db_session: AsyncSession, attempt_ids: Iterable[UUID], current_time: datetime
+) -> list[Attempt]:
+    """Return the attempts that changed. One that is paid, expired or cancelled stays as it is."""
+    result = await db_session.scalars(
         update(Attempt)
         .where(
-            Attempt.id == attempt_id,
+            match_any(Attempt.id, attempt_ids),
             Attempt.state == AttemptState.INVITED,
             Attempt.assignment_id == Assignment.id,
             Assignment.closes_at > current_time,
@@ -35,9 +37,10 @@ async def mark_attempt_paid(
         .values(state=AttemptState.PAID, paid_at=current_time)
         .returning(Attempt)
     )
-    if attempt:
+    attempts = list(result)
+    for attempt in attempts:
         queue_state_event(db_session, attempt)
-    return attempt is not None
+    return attempts
 
 
 async def start_attempt(

@@ -1,5 +1,6 @@
 """What a payment buys: an attempt, seats or a year."""
 
+from collections.abc import Sequence
 from datetime import date, datetime, timedelta
 
 from sqlalchemy import exists, func, select
@@ -7,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.clock import get_day_start, get_local_date
 from pathloom.domain.attempts.models import Attempt, AttemptState
-from pathloom.domain.attempts.service import mark_attempt_paid
+from pathloom.domain.attempts.service import mark_attempts_paid
 from pathloom.domain.enrollment.cancellation import cancel_unsubmitted_attempt
 from pathloom.domain.institutions.models import Institution
 from pathloom.domain.payments.errors import PurchaseAlreadyUsedError
@@ -26,21 +27,18 @@ def calculate_next_period(subscription_end: date | None, local_date: date) -> tu
     return start, anniversary - ONE_DAY
 
 
-async def grant_entitlement(
-    db_session: AsyncSession, payment: Payment, current_time: datetime
+async def grant_entitlements(
+    db_session: AsyncSession, payments: Sequence[Payment], current_time: datetime
 ) -> None:
-    if payment.attempt_id:
-        await mark_attempt_paid(db_session, payment.attempt_id, current_time)
-    elif payment.purpose is PaymentPurpose.SEATS:
-        subscription = await _lock_subscription(db_session, payment)
-        subscription.seats_remaining += payment.seat_count
-    elif payment.purpose is PaymentPurpose.YEAR:
-        subscription = await _lock_subscription(db_session, payment)
-        institution = await db_session.get_one(Institution, payment.institution_id)
-        payment.period_start, payment.period_end = calculate_next_period(
-            subscription.subscription_end, get_local_date(current_time, institution.time_zone)
-        )
-        subscription.subscription_end = payment.period_end
+    sales_by_attempt_id = {
+        payment.attempt_id: payment for payment in payments if payment.attempt_id
+    }
+    for attempt in await mark_attempts_paid(db_session, sales_by_attempt_id, current_time):
+        # Cancelling and restoring an attempt can change its seat while its payment is pending.
+        sales_by_attempt_id[attempt.id].wholesale_amount = attempt.wholesale_owed
+    for payment in payments:
+        if payment.purpose is not PaymentPurpose.ATTEMPT:
+            await _grant_purchase(db_session, payment, current_time)
 
 
 async def revoke_entitlement(db_session: AsyncSession, payment: Payment) -> None:
@@ -50,6 +48,20 @@ async def revoke_entitlement(db_session: AsyncSession, payment: Payment) -> None
         await _revoke_seats(db_session, payment)
     elif payment.period_start:
         await _revoke_year(db_session, payment, payment.period_start)
+
+
+async def _grant_purchase(
+    db_session: AsyncSession, payment: Payment, current_time: datetime
+) -> None:
+    subscription = await _lock_subscription(db_session, payment)
+    if payment.purpose is PaymentPurpose.SEATS:
+        subscription.seats_remaining += payment.seat_count
+    else:
+        institution = await db_session.get_one(Institution, payment.institution_id)
+        payment.period_start, payment.period_end = calculate_next_period(
+            subscription.subscription_end, get_local_date(current_time, institution.time_zone)
+        )
+        subscription.subscription_end = payment.period_end
 
 
 async def _revoke_seats(db_session: AsyncSession, payment: Payment) -> None:

@@ -89,7 +89,7 @@ class TransferStatus(StrEnum):
     TO_RETURN = "to_return"
     RETURNED = "returned"
     DISMISSED = "dismissed"
-    """The same money was recorded under two transaction IDs, so nothing is owed."""
+    """Recorded by mistake, so nothing is owed."""
 
 
 class ReturnReason(StrEnum):
@@ -110,12 +110,20 @@ class IncomingTransfer(IdMixin, TenantMixin, Base):
             unique=True,
             postgresql_where=text("status = 'applied'"),
         ),
+        Index(
+            "uq_incoming_transfers_transaction_key",
+            "transaction_key",
+            unique=True,
+            postgresql_where=text("status <> 'dismissed'"),
+        ),
         Index(None, "status", "created_at", "id"),
     )
 
-    payment_id: Mapped[UUID] = mapped_column(ForeignKey("payments.id"))
-    transaction_key: Mapped[str] = mapped_column(unique=True)
+    payment_id: Mapped[UUID] = mapped_column(ForeignKey("payments.id"), index=True)
+    transaction_key: Mapped[str] = mapped_column(index=True)
     """The provider's transaction ID in upper case, without white space."""
+    statement_key: Mapped[str | None]
+    """The key of the statement row that shows this money. None until one is imported."""
     amount: Mapped[int] = mapped_column(BigInteger)
     currency: Mapped[str] = mapped_column(String(3))
     status: Mapped[TransferStatus]

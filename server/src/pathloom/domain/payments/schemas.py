@@ -117,6 +117,11 @@ class TransferOutcome(StrEnum):
     ALREADY_RECORDED = "already_recorded"
 
 
+class TransferRefusal(StrEnum):
+    TRANSACTION_REUSED = "transaction_reused"
+    INSTITUTION_SUSPENDED = "institution_suspended"
+
+
 class PaymentConfirmation(PaymentView):
     outcome: TransferOutcome
 

@@ -18,6 +18,7 @@ from pathloom.domain.payments.errors import (
     PaymentNotPendingError,
     PurchasePendingError,
 )
+from pathloom.domain.payments.matching import Transfer
 from pathloom.domain.payments.models import Payment, PaymentMethod, PaymentPurpose, PaymentStatus
 from pathloom.domain.payments.orders import (
     Order,
@@ -28,8 +29,8 @@ from pathloom.domain.payments.orders import (
 from pathloom.domain.payments.queries import lock_payment
 from pathloom.domain.payments.references import generate_reference
 from pathloom.domain.payments.schemas import PaymentCreate, TransferOutcome
-from pathloom.domain.payments.settlement import settle_payment
-from pathloom.domain.payments.transfers import Transfer, record_transfer
+from pathloom.domain.payments.settlement import settle_payments
+from pathloom.domain.payments.transfers import record_transfer
 from pathloom.domain.subscriptions.service import require_assessment_on_sale
 
 
@@ -67,8 +68,8 @@ async def verify_payment(
     claim = PaymentClaim(payment.reference, payment.amount, payment.currency, external_ref)
     status = await verifier.verify_payment(claim)
     if status == "succeeded":
-        transfer = Transfer(external_ref, payment.amount, payment.currency)
-        outcome = await record_transfer(db_session, payment, transfer, current_time)
+        transfer = Transfer(payment, external_ref, payment.amount, payment.currency)
+        outcome = await record_transfer(db_session, transfer, current_time)
         if outcome is TransferOutcome.CONFIRMED:
             payment.method = PaymentMethod.STORE
     elif status == "failed" and payment.status is PaymentStatus.PENDING:
@@ -128,7 +129,7 @@ async def _insert_payment(
     db_session.add(payment)
     await db_session.flush()
     if payment.amount == 0:
-        await settle_payment(db_session, payment, current_time)
+        await settle_payments(db_session, [payment], current_time)
     return payment
 
 

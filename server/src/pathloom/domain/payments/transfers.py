@@ -1,123 +1,100 @@
-"""Money that arrives. Every function here needs `lock_institution` to be held."""
+"""Records incoming money. The caller holds `lock_institution` for each payment's institution."""
 
-from dataclasses import dataclass
+from collections.abc import Sequence
 from datetime import datetime
 
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pathloom.core.queries import match_any
 from pathloom.domain.access.errors import InstitutionSuspendedError
-from pathloom.domain.access.roles import InstitutionStatus
 from pathloom.domain.attempts.models import Attempt
-from pathloom.domain.institutions.models import Institution
 from pathloom.domain.payments.errors import TransactionAlreadyUsedError
-from pathloom.domain.payments.models import (
-    IncomingTransfer,
-    Payment,
-    ReturnReason,
-    TransferStatus,
-)
-from pathloom.domain.payments.notices import notify_wrong_amount
-from pathloom.domain.payments.queries import build_payable_filter
-from pathloom.domain.payments.schemas import TransferOutcome
-from pathloom.domain.payments.settlement import settle_payment
-
-
-@dataclass(frozen=True)
-class Transfer:
-    external_ref: str
-    amount: int
-    currency: str
-
-
-def build_transaction_key(external_ref: str) -> str:
-    return "".join(external_ref.upper().split())
-
-
-def find_return_reason(
-    transfer: Transfer, payment: Payment, *, is_paid: bool, is_payable: bool
-) -> ReturnReason | None:
-    """Return None if `transfer` can fund `payment`."""
-    if is_paid:
-        return ReturnReason.PAID_TWICE
-    if not is_payable:
-        return ReturnReason.NOT_PAYABLE
-    if (transfer.amount, transfer.currency) != (payment.amount, payment.currency):
-        return ReturnReason.WRONG_AMOUNT
-    return None
+from pathloom.domain.payments.matching import Transfer, TransferMatch, match_transfers
+from pathloom.domain.payments.models import IncomingTransfer, ReturnReason, TransferStatus
+from pathloom.domain.payments.notices import WRONG_AMOUNT_NOTICE, notify_payers
+from pathloom.domain.payments.schemas import TransferOutcome, TransferRefusal
+from pathloom.domain.payments.settlement import settle_payments
 
 
 async def record_transfer(
-    db_session: AsyncSession, payment: Payment, transfer: Transfer, current_time: datetime
+    db_session: AsyncSession, transfer: Transfer, current_time: datetime
 ) -> TransferOutcome:
-    """Fund `payment` with `transfer`, or list the money for return. A repeat changes nothing."""
-    is_payable = await _lock_and_check_payable(db_session, payment, current_time)
-    return_reason = find_return_reason(
-        transfer, payment, is_paid=payment.paid_at is not None, is_payable=is_payable
-    )
-    if not await _insert_transfer(db_session, payment, transfer, return_reason, current_time):
-        return TransferOutcome.ALREADY_RECORDED
-    if return_reason is ReturnReason.WRONG_AMOUNT:
-        await notify_wrong_amount(db_session, payment, current_time)
-    if return_reason:
-        return TransferOutcome.TO_RETURN
-    payment.external_ref = transfer.external_ref
-    await settle_payment(db_session, payment, current_time)
-    return TransferOutcome.CONFIRMED
+    """Record one transfer, and raise if it is refused."""
+    [match] = await record_transfers(db_session, [transfer], current_time)
+    if match.outcome is TransferRefusal.INSTITUTION_SUSPENDED:
+        institution_id = transfer.payment.institution_id
+        raise InstitutionSuspendedError(f"institution {institution_id} is suspended")
+    if match.outcome is TransferRefusal.TRANSACTION_REUSED:
+        raise TransactionAlreadyUsedError("external_ref is already recorded for another payment")
+    return match.outcome
 
 
-async def _lock_and_check_payable(
-    db_session: AsyncSession, payment: Payment, current_time: datetime
-) -> bool:
-    """Lock the attempt first, so that it cannot be cancelled between this check and settlement."""
+async def record_transfers(
+    db_session: AsyncSession, transfers: Sequence[Transfer], current_time: datetime
+) -> list[TransferMatch]:
+    """Fund each payment with its transfer, or list the money for return. A repeat posts nothing."""
+    await _lock_attempts(db_session, transfers)
+    matches = await match_transfers(db_session, transfers, current_time)
+    await _insert_records(db_session, matches, current_time)
+    funded_payments, mismatched_payments = [], []
+    for match in matches:
+        transfer = match.transfer
+        if match.manual_record:
+            match.manual_record.statement_key = transfer.transaction_key
+        elif match.outcome is TransferOutcome.CONFIRMED:
+            transfer.payment.external_ref = transfer.external_ref
+            funded_payments.append(transfer.payment)
+        elif match.return_reason is ReturnReason.WRONG_AMOUNT:
+            mismatched_payments.append(transfer.payment)
+    await settle_payments(db_session, funded_payments, current_time)
+    # A later transfer of the same statement may have funded a mismatched payment.
+    due_payments = [payment for payment in mismatched_payments if payment.paid_at is None]
+    await notify_payers(db_session, due_payments, WRONG_AMOUNT_NOTICE, current_time)
+    return matches
+
+
+async def _lock_attempts(db_session: AsyncSession, transfers: Sequence[Transfer]) -> None:
+    """Keep the attempts from being cancelled between matching and settlement."""
+    attempt_ids = filter(None, (transfer.payment.attempt_id for transfer in transfers))
     await db_session.execute(
-        select(Attempt.id).where(Attempt.id == payment.attempt_id).with_for_update()
+        select(Attempt.id).where(match_any(Attempt.id, attempt_ids)).with_for_update(key_share=True)
     )
-    result = await db_session.execute(
-        select(build_payable_filter(current_time), Institution.status)
-        .join_from(Payment, Institution)
-        .where(Payment.id == payment.id)
-    )
-    is_payable, institution_status = result.one()
-    if institution_status is InstitutionStatus.SUSPENDED:
-        raise InstitutionSuspendedError(f"institution {payment.institution_id} is suspended")
-    return is_payable
 
 
-async def _insert_transfer(
-    db_session: AsyncSession,
-    payment: Payment,
-    transfer: Transfer,
-    return_reason: ReturnReason | None,
-    current_time: datetime,
-) -> bool:
-    """Return False if `transfer` is already recorded for `payment`."""
-    transaction_key = build_transaction_key(transfer.external_ref)
-    inserted_id = await db_session.scalar(
+async def _insert_records(
+    db_session: AsyncSession, matches: Sequence[TransferMatch], current_time: datetime
+) -> None:
+    rows = [
+        _build_record_values(match, current_time)
+        # Sorted, so that concurrent imports take the unique keys in one order and cannot deadlock.
+        for match in sorted(matches, key=lambda match: match.transfer.transaction_key)
+        if match.outcome in (TransferOutcome.CONFIRMED, TransferOutcome.TO_RETURN)
+    ]
+    if not rows:
+        return
+    inserted_ids = await db_session.scalars(
         insert(IncomingTransfer)
-        .values(
-            institution_id=payment.institution_id,
-            payment_id=payment.id,
-            transaction_key=transaction_key,
-            amount=transfer.amount,
-            currency=transfer.currency,
-            status=TransferStatus.TO_RETURN if return_reason else TransferStatus.APPLIED,
-            return_reason=return_reason,
-            created_at=current_time,
-        )
-        .on_conflict_do_nothing(index_elements=[IncomingTransfer.transaction_key])
+        .on_conflict_do_nothing()
         .returning(IncomingTransfer.id)
+        .execution_options(render_nulls=True),
+        rows,
     )
-    if inserted_id:
-        return True
-    recorded_payment_id = await db_session.scalar(
-        select(IncomingTransfer.payment_id).where(
-            IncomingTransfer.transaction_key == transaction_key
-        )
-    )
-    if recorded_payment_id != payment.id:
-        raise TransactionAlreadyUsedError(
-            f"external_ref is already recorded for payment {recorded_payment_id}"
-        )
-    return False
+    if len(inserted_ids.all()) < len(rows):
+        raise TransactionAlreadyUsedError("a concurrent request recorded the same external_ref")
+
+
+def _build_record_values(match: TransferMatch, current_time: datetime) -> dict[str, object]:
+    transfer = match.transfer
+    return {
+        "institution_id": transfer.payment.institution_id,
+        "payment_id": transfer.payment.id,
+        "transaction_key": transfer.transaction_key,
+        "statement_key": transfer.transaction_key if transfer.is_from_statement else None,
+        "amount": transfer.amount,
+        "currency": transfer.currency,
+        "status": TransferStatus.TO_RETURN if match.return_reason else TransferStatus.APPLIED,
+        "return_reason": match.return_reason,
+        "created_at": current_time,
+    }

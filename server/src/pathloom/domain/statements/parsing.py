@@ -11,8 +11,7 @@ from pathloom.domain.statements.amounts import find_currency_code, is_debit, par
 from pathloom.domain.statements.columns import StatementColumns, find_columns
 from pathloom.domain.statements.errors import StatementTooLongError
 
-# An import settles row by row while it holds the locks of the institutions concerned.
-MAX_ROW_COUNT = 500
+MAX_ROW_COUNT = 5000
 DEBIT_DIRECTIONS = {"d", "dr", "debit", "dbit", "s", "soll", "out", "withdrawal", "refund"}
 UNSETTLED_STATUSES = {
     "pending",
@@ -38,6 +37,7 @@ class StatementRow:
     """None if the cell is not an amount of `currency`."""
     currency: str
     external_ref: str
+    has_derived_ref: bool
 
 
 def parse_statement(content: bytes, account_currency: str) -> list[StatementRow]:
@@ -59,11 +59,19 @@ def parse_statement(content: bytes, account_currency: str) -> list[StatementRow]
         references = sorted(find_references("|".join(row)))
         identity = f"{columns.get_cell(row, 'date')} {references} {amount} {currency}"
         occurrence_counts[identity] += 1
-        external_ref = _get_transaction_id(columns, row) or _derive_transaction_id(
+        transaction_id = _get_transaction_id(columns, row)
+        external_ref = transaction_id or _derive_transaction_id(
             identity, occurrence_counts[identity]
         )
         statement_rows.append(
-            StatementRow(row_index + 1, references, amount, currency, external_ref)
+            StatementRow(
+                row_index + 1,
+                references,
+                amount,
+                currency,
+                external_ref,
+                has_derived_ref=transaction_id is None,
+            )
         )
     return statement_rows
 

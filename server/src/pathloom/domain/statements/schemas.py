@@ -3,7 +3,7 @@ from enum import StrEnum
 from pathloom.core.money import Currency
 from pathloom.core.schemas import Schema
 from pathloom.domain.payments.models import ReturnReason
-from pathloom.domain.payments.schemas import TransferOutcome
+from pathloom.domain.payments.schemas import TransferOutcome, TransferRefusal
 
 
 class StatementProblem(StrEnum):
@@ -13,8 +13,6 @@ class StatementProblem(StrEnum):
     UNKNOWN_REFERENCE = "unknown_reference"
     SEVERAL_REFERENCES = "several_references"
     UNREADABLE_AMOUNT = "unreadable_amount"
-    TRANSACTION_REUSED = "transaction_reused"
-    INSTITUTION_SUSPENDED = "institution_suspended"
 
 
 class StatementRowResult(Schema):
@@ -22,8 +20,10 @@ class StatementRowResult(Schema):
     references: list[str]
     amount: int | None
     currency: Currency
-    outcome: TransferOutcome | StatementProblem
+    outcome: TransferOutcome | TransferRefusal | StatementProblem
     return_reason: ReturnReason | None
+    matches_manual_record: bool
+    """True if the row is the first on any statement to show a singly entered transfer."""
 
 
 class StatementImport(Schema):

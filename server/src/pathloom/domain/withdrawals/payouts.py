@@ -15,7 +15,7 @@ from pathloom.domain.access.roles import InstitutionStatus
 from pathloom.domain.institutions.models import Institution
 from pathloom.domain.institutions.service import lock_institution
 from pathloom.domain.ledger.models import LedgerEntryType
-from pathloom.domain.ledger.service import post_entry
+from pathloom.domain.ledger.service import Posting, post_entries
 from pathloom.domain.withdrawals.announcements import announce_status
 from pathloom.domain.withdrawals.destinations import decrypt_destination
 from pathloom.domain.withdrawals.errors import WithdrawalStatusError
@@ -86,14 +86,13 @@ async def reject_withdrawal(
     withdrawal = await _change_status(db_session, withdrawal_id, WithdrawalStatus.REJECTED)
     withdrawal.reason = reason
     withdrawal.resolved_at = current_time
-    await post_entry(
-        db_session,
+    credit = Posting(
         withdrawal.institution_id,
         LedgerEntryType.WITHDRAWAL,
         withdrawal.amount,
         withdrawal_id=withdrawal.id,
-        current_time=current_time,
     )
+    await post_entries(db_session, [credit], current_time)
     await announce_status(db_session, withdrawal, operator.user_id, current_time)
 
 

@@ -12,7 +12,7 @@ from pathloom.domain.access.principal import Principal, require_active_instituti
 from pathloom.domain.auth.mfa import check_totp_code
 from pathloom.domain.institutions.service import lock_institution
 from pathloom.domain.ledger.models import LedgerEntryType
-from pathloom.domain.ledger.service import get_balance, post_entry
+from pathloom.domain.ledger.service import Posting, get_balance, post_entries
 from pathloom.domain.withdrawals.announcements import announce_status
 from pathloom.domain.withdrawals.destinations import (
     encrypt_destination,
@@ -86,14 +86,13 @@ async def request_withdrawal(
     )
     db_session.add(withdrawal)
     await db_session.flush()
-    await post_entry(
-        db_session,
+    debit = Posting(
         principal.institution_id,
         LedgerEntryType.WITHDRAWAL,
         -amount_minor,
         withdrawal_id=withdrawal.id,
-        current_time=current_time,
     )
+    await post_entries(db_session, [debit], current_time)
     await announce_status(db_session, withdrawal, principal.user_id, current_time)
     return withdrawal
 
