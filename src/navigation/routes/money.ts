@@ -31,7 +31,12 @@ export const moneyRoutes: FeatureRoutes = {
     { name: 'Finance', component: OperatorFinanceScreen, audiences: ['operator'] },
   ],
   screens: [
-    { name: 'CatalogDetail', component: OfferDetailScreen, audiences: ['admin'] },
+    {
+      name: 'CatalogDetail',
+      component: OfferDetailScreen,
+      audiences: ['admin'],
+      linkPath: 'catalog/:assessmentId',
+    },
     {
       name: 'AttemptCheckout',
       component: AttemptCheckoutScreen,

@@ -104,3 +104,15 @@ async def test_cancelled_candidate_cannot_join_again(create_offer, admin_client,
     await admin_client.post(f"/attempts/{attempt_id}/cancel")
 
     assert (await candidate_client.post(join_url)).json()["code"] == "enrollment_cancelled"
+
+
+async def test_offer_with_an_outdated_price_has_no_places(
+    create_offer, candidate_client, factory, subscription
+):
+    await create_offer(payer="candidate")
+    subscription.retail_price = 499
+    await factory.save_rows(subscription)
+
+    [offer] = await list_offers(candidate_client)
+
+    assert offer["isFull"] is True

@@ -14,6 +14,7 @@ export function OfferRow({ offer }: { offer: Schemas['Offer'] }): ReactElement {
       title={title}
       subtitle={`${category} · ${durationMin} min · costs ${formatMoney(wholesaleCost, currency)}`}
       leading={<AssessmentIcon category={category} size={44} />}
+      trailing={subscription ? null : undefined}
       onPress={() => navigation.navigate('CatalogDetail', { assessmentId: id })}
     >
       {subscription && (
@@ -23,6 +24,7 @@ export function OfferRow({ offer }: { offer: Schemas['Offer'] }): ReactElement {
             label={`${PRICING_MODELS[subscription.pricingModel].label} · ${formatMoney(subscription.retailPrice, currency)}`}
           />
           <Badge {...describeAllowance(subscription)} />
+          {offer.isPriceOutdated && <Badge tone="danger" label="Price below cost" />}
         </Row>
       )}
     </ListRow>

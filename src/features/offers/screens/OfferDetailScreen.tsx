@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { Schemas } from '@/api/types';
 import {
+  Banner,
   Button,
   DetailSkeleton,
   HelpButton,
@@ -17,7 +18,7 @@ import { useOffer, useSavePriceTerms } from '@/hooks/api/useOffers';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useRouteParams } from '@/hooks/useRouteParams';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
-import { parseValidAmount } from '@/utils/money';
+import { formatMoney, parseValidAmount } from '@/utils/money';
 import { formatCount } from '@/utils/text';
 
 import { AllowanceCard } from '../components/AllowanceCard';
@@ -106,6 +107,12 @@ function OfferForm({
           ]}
         />
         {subscription && <AllowanceCard subscription={subscription} isOnSale={offer.isOnSale} />}
+        {offer.isPriceOutdated && (
+          <Banner
+            tone="danger"
+            message={`The wholesale cost has risen to ${formatMoney(offer.wholesaleCost, offer.currency)}. Raise your price to at least that.`}
+          />
+        )}
         <PriceFields offer={offer} control={control} />
         <OfferContents offer={offer} />
       </ScrollBody>

@@ -15,6 +15,7 @@ from pathloom.domain.catalog.schemas import (
     OperatorAssessment,
     OperatorAssessmentSummary,
 )
+from pathloom.domain.subscriptions.wholesale_changes import change_assessment_prices
 
 router = APIRouter(prefix="/operator/assessments")
 
@@ -70,9 +71,13 @@ async def delete_assessment_draft(
 
 @router.put("/{assessment_id}/prices")
 async def update_assessment_prices(
-    db_session: DbSession, _operator: Operator, assessment_id: UUID, body: AssessmentPrices
+    db_session: DbSession,
+    _operator: Operator,
+    assessment_id: UUID,
+    body: AssessmentPrices,
+    current_time: CurrentTime,
 ) -> OperatorAssessment:
-    return await service.update_prices(db_session, assessment_id, body)
+    return await change_assessment_prices(db_session, assessment_id, body, current_time)
 
 
 @router.post("/{assessment_id}/publish")

@@ -8,11 +8,11 @@ from pathloom.api.policies import Operator
 from pathloom.core.money import CurrencyCode
 from pathloom.core.pagination import Page
 from pathloom.domain.currencies.schemas import CurrencySettingInput, CurrencyUsage
-from pathloom.domain.currencies.service import save_currency_setting
 from pathloom.domain.finance.currency_usage import list_currencies_across_tenants
 from pathloom.domain.finance.monthly_summary import summarize_month_across_tenants
 from pathloom.domain.finance.queues import count_operator_queues
 from pathloom.domain.finance.schemas import MonthlySummary, OperatorQueues
+from pathloom.domain.subscriptions.wholesale_changes import change_currency_setting
 
 router = APIRouter(prefix="/operator")
 
@@ -41,6 +41,10 @@ async def list_currency_settings(db_session: DbSession, _operator: Operator) -> 
 
 @router.put("/currencies/{currency}", status_code=204)
 async def save_currency(
-    db_session: DbSession, _operator: Operator, currency: CurrencyCode, body: CurrencySettingInput
+    db_session: DbSession,
+    _operator: Operator,
+    currency: CurrencyCode,
+    body: CurrencySettingInput,
+    current_time: CurrentTime,
 ) -> None:
-    await save_currency_setting(db_session, currency, body)
+    await change_currency_setting(db_session, currency, body, current_time)

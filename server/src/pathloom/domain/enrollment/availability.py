@@ -14,8 +14,9 @@ from pathloom.domain.access.principal import Principal
 from pathloom.domain.assignments.models import Assignment, AssignmentGroup, EnrollmentMode
 from pathloom.domain.attempts.models import Attempt
 from pathloom.domain.catalog.models import Assessment
+from pathloom.domain.currencies.exchange_rates import ExchangeRates, load_exchange_rates
 from pathloom.domain.enrollment.attempt_creation import ENROLLED_COUNT
-from pathloom.domain.enrollment.pricing import get_candidate_price, needs_seat
+from pathloom.domain.enrollment.pricing import find_terms_error, get_candidate_price, needs_seat
 from pathloom.domain.enrollment.schemas import AvailableAssignment
 from pathloom.domain.groups.models import Group, GroupCandidate
 from pathloom.domain.institutions.models import Institution
@@ -46,12 +47,13 @@ async def list_available_assignments(
         build_offer_filter(principal.membership_id),
         ~has_attempt,
     )
+    rates = await load_exchange_rates(db_session)
     return await fetch_page(
         db_session,
         statement,
         page_request,
         sort_columns=[Assignment.closes_at, Assignment.id],
-        build_item=partial(_build_offer, current_time=current_time),
+        build_item=partial(_build_offer, rates=rates, current_time=current_time),
     )
 
 
@@ -59,7 +61,7 @@ async def describe_available_assignment(
     db_session: AsyncSession, assignment: Assignment, current_time: datetime
 ) -> AvailableAssignment:
     result = await db_session.execute(_select_offers().where(Assignment.id == assignment.id))
-    return _build_offer(result.one(), current_time)
+    return _build_offer(result.one(), await load_exchange_rates(db_session), current_time)
 
 
 def _select_containing_group_ids(candidate_id: UUID) -> Select[UUID]:
@@ -92,9 +94,12 @@ def _select_offers() -> AnySelect:
     )
 
 
-def _build_offer(row: AnyRow, current_time: datetime) -> AvailableAssignment:
+def _build_offer(row: AnyRow, rates: ExchangeRates, current_time: datetime) -> AvailableAssignment:
     assignment: Assignment = row.Assignment
     subscription: Subscription = row.Subscription
+    assessment: Assessment = row.Assessment
+    cost = rates.convert_amount(assessment.wholesale_cost, assessment.currency, row.currency)
+    terms_error = find_terms_error(subscription, assessment, assignment.payer, cost)
     is_at_limit = assignment.seat_limit is not None and row.enrolled_count >= assignment.seat_limit
     lacks_seat = needs_seat(subscription, assignment.payer) and subscription.seats_remaining == 0
     is_expired = is_subscription_expired(subscription, get_local_date(current_time, row.time_zone))
@@ -105,5 +110,5 @@ def _build_offer(row: AnyRow, current_time: datetime) -> AvailableAssignment:
         closes_at=assignment.closes_at,
         price=get_candidate_price(subscription, assignment.payer),
         currency=Currency.model_validate(row.currency),
-        is_full=is_at_limit or lacks_seat or is_expired,
+        is_full=is_at_limit or lacks_seat or is_expired or terms_error is not None,
     )

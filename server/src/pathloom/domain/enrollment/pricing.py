@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pathloom.core.errors import ConflictError
 from pathloom.domain.assignments.models import Payer
 from pathloom.domain.catalog.models import Assessment, AssessmentStatus
 from pathloom.domain.currencies.exchange_rates import load_exchange_rates
@@ -32,6 +33,21 @@ def get_candidate_price(subscription: Subscription, payer: Payer) -> int | None:
     return subscription.retail_price if is_charged else None
 
 
+def find_terms_error(
+    subscription: Subscription, assessment: Assessment, payer: Payer, wholesale_cost: int
+) -> ConflictError | None:
+    """Return why no attempt can be sold now. A prepaid seat or year is always usable."""
+    if is_wholesale_prepaid(subscription, payer):
+        return None
+    if assessment.status is not AssessmentStatus.ACTIVE:
+        return AssessmentWithdrawnError(f"assessment {assessment.id} is no longer sold")
+    if subscription.retail_price < wholesale_cost:
+        return RetailPriceOutdatedError(
+            f"retail_price of subscription {subscription.id} is below the wholesale cost"
+        )
+    return None
+
+
 async def convert_wholesale_cost(
     db_session: AsyncSession, assessment: Assessment, currency: str
 ) -> int:
@@ -49,14 +65,9 @@ async def calculate_attempt_terms(
 ) -> AttemptTerms:
     wholesale_owed = 0
     if not is_wholesale_prepaid(subscription, payer):
-        if assessment.status is not AssessmentStatus.ACTIVE:
-            raise AssessmentWithdrawnError(f"assessment {assessment.id} is no longer sold")
         wholesale_owed = await convert_wholesale_cost(db_session, assessment, currency)
-    # An exchange rate can raise the wholesale cost after the retail price was accepted.
-    if subscription.retail_price < wholesale_owed:
-        raise RetailPriceOutdatedError(
-            f"retail_price of subscription {subscription.id} is below the wholesale cost"
-        )
+    if error := find_terms_error(subscription, assessment, payer, wholesale_owed):
+        raise error
     return AttemptTerms(
         retail_price=get_candidate_price(subscription, payer),
         wholesale_owed=wholesale_owed,

@@ -13,7 +13,7 @@ from pathloom.core.money import convert_to_major_units
 from pathloom.core.pagination import AnyRow, AnySelect, Page, PageRequest, fetch_page
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.audit.models import AuditAction
-from pathloom.domain.audit.service import record_audit_entry
+from pathloom.domain.audit.service import record_member_action
 from pathloom.domain.catalog.models import Assessment
 from pathloom.domain.finance.schemas import LedgerEntryView, LedgerPeriod
 from pathloom.domain.ledger.models import LedgerEntry, LedgerEntryType
@@ -66,13 +66,12 @@ async def export_entries(
         _select_entries(principal, period).order_by(LedgerEntry.sequence_number)
     )
     csv_rows = [_build_csv_row(_build_entry_view(row, principal), principal) for row in rows]
-    record_audit_entry(
+    record_member_action(
         db_session,
+        principal,
         AuditAction.LEDGER_EXPORTED,
-        institution_id=principal.institution_id,
-        actor_user_id=principal.user_id,
+        current_time,
         details={"row_count": len(csv_rows)},
-        current_time=current_time,
     )
     return write_csv_rows([EXPORT_HEADER, *csv_rows])
 

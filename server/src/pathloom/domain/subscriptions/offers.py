@@ -145,6 +145,7 @@ def _build_offer(
     def convert_price(amount_minor: int) -> int:
         return rates.convert_amount(amount_minor, assessment.currency, principal.currency)
 
+    wholesale_cost = convert_price(assessment.wholesale_cost)
     return Offer(
         id=assessment.id,
         title=assessment.title,
@@ -153,7 +154,8 @@ def _build_offer(
         item_count=assessment.item_count,
         is_timed=assessment.is_timed,
         is_on_sale=assessment.status is AssessmentStatus.ACTIVE,
-        wholesale_cost=convert_price(assessment.wholesale_cost),
+        wholesale_cost=wholesale_cost,
+        is_price_outdated=subscription is not None and subscription.retail_price < wholesale_cost,
         yearly_price=assessment.yearly_price and convert_price(assessment.yearly_price),
         currency=Currency.model_validate(principal.currency),
         subscription=(

@@ -65,6 +65,8 @@ class Offer(Schema):
     yearly_price: int | None
     currency: Currency
     subscription: SubscriptionView | None
+    is_price_outdated: bool
+    """True if `wholesale_cost` has risen above the subscription's retail price."""
 
 
 class OfferScale(Schema):

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pathloom.core.errors import ConflictError, NotFoundError
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.audit.models import AuditAction, AuditDetails
-from pathloom.domain.audit.service import record_audit_entry
+from pathloom.domain.audit.service import record_member_action
 from pathloom.domain.catalog.models import Assessment, AssessmentStatus
 from pathloom.domain.institutions.service import lock_institution
 from pathloom.domain.subscriptions.errors import (
@@ -102,12 +102,11 @@ def _audit_price(
     prices: AuditDetails,
     current_time: datetime,
 ) -> None:
-    record_audit_entry(
+    record_member_action(
         db_session,
+        principal,
         AuditAction.PRICE_CHANGED,
-        institution_id=principal.institution_id,
-        actor_user_id=principal.user_id,
+        current_time,
         subject_id=subscription.id,
         details=prices | {"pricing_model": subscription.pricing_model},
-        current_time=current_time,
     )
