@@ -80,6 +80,12 @@ test('the builder', async ({ preview }) => {
   await preview.pressButton('Send invitations');
   await preview.getText('Buy more seats?').waitFor();
   await preview.captureScreen('assignments/builder-buy-more');
+  await preview.pressButton(/^Buy more$/);
+  await preview.getText('Number of seats').waitFor();
+  await preview.signIn(ACCOUNTS.admin);
+  await preview.captureScreen('assignments/home-draft');
+  await preview.pressButton('Draft: Reasoning Skills');
+  await preview.captureScreen('assignments/builder-draft');
 });
 
 test('self-registration', async ({ preview }) => {

@@ -1,27 +1,15 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { NEW_PASSWORD, readTotpSecret } from '../accountActions';
+import { registerFounder } from '../founderActions';
 import { pickImage } from '../imagePicking';
 import { fillField, pressButton, pressControl } from '../interactions';
 import { launchApp, setUpTestServer } from '../testPhone';
 
 const server = setUpTestServer();
 
-async function registerFounder(email: string): Promise<void> {
-  await pressButton('Create an account');
-  await fillField('Full name', 'Abena Ofori');
-  await fillField('Email', email);
-  await fillField('Password', NEW_PASSWORD);
-  await pressButton('Continue');
-  await screen.findByLabelText('6-digit code');
-  await fillField('6-digit code', await server.readMailedCode(email));
-  await fillField('6-digit code', await server.generateFreshTotpCode(await readTotpSecret()));
-  await pressButton('I have saved my codes');
-}
-
 test('the dashboard header of a new institution shows its logo and color', async () => {
   const phone = await launchApp(server);
-  await registerFounder('abena@volta.example');
+  await registerFounder(server, 'abena@volta.example');
 
   await fillField('Name of your center', 'Volta Skills');
   await pressButton(/^Country:/);

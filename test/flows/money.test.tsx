@@ -1,23 +1,46 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import type { FakeBilling } from '@dev/fakes/billing';
 import { ACCOUNTS } from '@dev/testAccounts';
 
 import { assignTest } from '../assignTest';
+import { registerFounder } from '../founderActions';
 import { fillField, openTab, pressButton, pressControl } from '../interactions';
+import { confirmLatestPayment } from '../paymentActions';
 import { launchApp, setUpTestServer, type TestPhone } from '../testPhone';
 
 const server = setUpTestServer();
 
-async function payForNewTest(behavior: FakeBilling['behavior']): Promise<TestPhone> {
+async function payForNewTest(
+  behavior: FakeBilling['behavior'],
+  methodLabel = 'Mobile money',
+): Promise<TestPhone> {
   const { title } = await assignTest(server, { payer: 'candidate' });
   const phone = await launchApp(server, ACCOUNTS.candidate);
   phone.services.billing.behavior = behavior;
   await pressButton(title);
   await pressButton('Buy for $20.00');
+  await pressControl('radio', methodLabel);
   await pressButton('Pay $20.00');
   return phone;
 }
+
+test('the catalog of a new institution asks for its first subscription', async () => {
+  await launchApp(server);
+  await registerFounder(server, 'abena@volta.example');
+  await fillField('Name of your center', 'Volta Skills');
+  await pressButton(/^Country:/);
+  await fillField('Search', 'Ghana');
+  await pressControl('radio', 'Ghana');
+  await pressButton('Continue');
+  await pressButton('Continue');
+  await pressButton('Create center');
+
+  await openTab('Catalog');
+
+  expect(await screen.findByText('Subscribe to your first assessment.')).toBeOnTheScreen();
+});
 
 test('a failed payment can be tried again', async () => {
   const { services } = await payForNewTest('fail');
@@ -41,14 +64,60 @@ test('the waiting screen unlocks when the operator confirms the money', async ()
   const operator = await server.createClient(ACCOUNTS.operator);
   await payForNewTest('defer');
   await screen.findByText('Waiting for your payment');
-  const { items } = await operator.get('/operator/payments', { query: { limit: 1 } });
 
-  await operator.post('/operator/payments/{payment_id}/confirm', {
-    path: { payment_id: String(items[0]?.id) },
-    body: { externalRef: 'TX-1' },
-  });
+  await confirmLatestPayment(operator);
 
   expect(await screen.findByRole('button', { name: 'Share receipt' })).toBeOnTheScreen();
+});
+
+test('a card payment opens the payment page of its currency', async () => {
+  jest.mocked(Linking.openURL).mockResolvedValueOnce(undefined);
+  await payForNewTest('defer', 'Card');
+
+  await pressButton('Open payment page');
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith('https://pay.example.org/usd');
+});
+
+test('a receipt is shared as a PDF with its total', async () => {
+  const { services } = await payForNewTest('succeed');
+
+  await pressButton('Share receipt');
+
+  await waitFor(() =>
+    expect(services.sharing.sharePdf.mock.lastCall?.[0].html).toContain('$20.00'),
+  );
+});
+
+test('the transactions are exported as a CSV file', async () => {
+  const { services } = await launchApp(server, ACCOUNTS.admin);
+  await openTab('Finance');
+
+  await pressButton('Export');
+
+  await waitFor(() =>
+    expect(services.sharing.shareTextFile.mock.lastCall?.[0].content).toMatch(
+      /,sale,.*,USD,15\.00,/,
+    ),
+  );
+});
+
+test('the operator dismisses money that was recorded by mistake', async () => {
+  const operator = await server.createClient(ACCOUNTS.operator);
+  const { items } = await operator.get('/operator/payments', { query: { limit: 1 } });
+  await operator.post('/operator/payments/{payment_id}/confirm', {
+    path: { payment_id: String(items[0]?.id) },
+    body: { externalRef: 'MISTYPED', amount: 123 },
+  });
+  await launchApp(server, ACCOUNTS.operator);
+  await openTab('Finance');
+  await pressButton('Money to return');
+
+  await pressButton('$1.23');
+  await pressButton('Recorded by mistake');
+  await pressButton('Dismiss');
+
+  await waitFor(() => expect(screen.queryAllByText('$1.23')).toHaveLength(0));
 });
 
 test('a withdrawal typed with a decimal comma is requested to the cent', async () => {

@@ -64,6 +64,16 @@ export function createDefaultValues(
   };
 }
 
+export function restoreValues(draft: Schemas['DraftContent']): AssignmentValues {
+  return {
+    ...draft,
+    destinationGroupId: draft.destinationGroupId ?? '',
+    seatLimit: String(draft.seatLimit ?? ''),
+    opensAt: new Date(draft.opensAt),
+    closesAt: new Date(draft.closesAt),
+  };
+}
+
 /** 17:00 in `timeZone`, two weeks after `startTime`. */
 export function suggestClosingTime(startTime: Date | number, timeZone: string): Date {
   const closingDay = addMinutes(startOfMinute(startTime), DEFAULT_OPEN_MINUTES);

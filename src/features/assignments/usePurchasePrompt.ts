@@ -2,16 +2,19 @@ import { describeError } from '@/api/describeError';
 import { type ApiError, hasErrorCode } from '@/api/errors';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useIdentity } from '@/hooks/useSession';
-import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useToast } from '@/hooks/useToast';
+import type { StackParams } from '@/types/navigation';
+
+export type PurchaseParams = StackParams['InstitutionPurchase'];
 
 export function isShortageError(error: unknown): error is ApiError {
   return hasErrorCode(error, 'seats_exhausted', 'subscription_expired');
 }
 
-/** Returns an error handler that offers to buy more. The purchase opens above the current form. */
-export function usePurchasePrompt(): (error: Error) => Promise<void> {
-  const navigation = useStackNavigation();
+/** Returns an error handler that offers to buy more, and calls `onPurchase` if an admin agrees. */
+export function usePurchasePrompt(
+  onPurchase: (params: PurchaseParams) => void,
+): (error: Error) => Promise<void> {
   const confirm = useConfirm();
   const toast = useToast();
   const { role } = useIdentity();
@@ -28,12 +31,12 @@ export function usePurchasePrompt(): (error: Error) => Promise<void> {
     }
     const isConfirmed = await confirm({
       title: `${remedy}?`,
-      message: `${describeError(error)} What you entered stays here while you buy.`,
+      message: `${describeError(error)} What you entered is kept while you buy.`,
       confirmLabel: lacksSeats ? 'Buy more' : 'Renew',
       cancelLabel: 'Not now',
     });
     if (isConfirmed) {
-      navigation.navigate('InstitutionPurchase', {
+      onPurchase({
         subscriptionId: String(error.details.subscriptionId),
         missingSeatCount: lacksSeats ? Number(error.details.missingSeatCount) : undefined,
       });

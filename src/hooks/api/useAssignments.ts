@@ -29,7 +29,7 @@ export function useAssignableSubscriptions(): PagedQuery<Schemas['AssignableSubs
 }
 
 export function useAssignmentPreview(
-  body: Schemas['AssignmentDraft'],
+  body: Schemas['AssignmentTerms'],
 ): Query<Schemas['AssignmentPreview']> {
   return usePreviewQuery(['/assignments/preview', body], api =>
     api.post('/assignments/preview', { body }),

@@ -10,8 +10,8 @@ export interface LedgerPeriod {
   toDate: string;
 }
 
-export function useFinanceSummary({ isEnabled = true } = {}): Query<Schemas['FinanceSummary']> {
-  return useApiQuery('/finance/summary', { isEnabled, liveEvents: ['notification.created'] });
+export function useFinanceSummary(): Query<Schemas['FinanceSummary']> {
+  return useApiQuery('/finance/summary', { liveEvents: ['notification.created'] });
 }
 
 export function useEarnings(query: LedgerPeriod): Query<Schemas['Earnings']> {

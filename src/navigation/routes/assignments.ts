@@ -1,6 +1,7 @@
 import { AddCandidatesScreen } from '@/features/assignments/screens/AddCandidatesScreen';
 import { AssignmentBuilderScreen } from '@/features/assignments/screens/AssignmentBuilderScreen';
 import { AssignmentDetailScreen } from '@/features/assignments/screens/AssignmentDetailScreen';
+import { AssignmentDraftScreen } from '@/features/assignments/screens/AssignmentDraftScreen';
 import { AssignmentPeopleScreen } from '@/features/assignments/screens/AssignmentPeopleScreen';
 import { AssignmentsScreen } from '@/features/assignments/screens/AssignmentsScreen';
 import { ClosingTimeScreen } from '@/features/assignments/screens/ClosingTimeScreen';
@@ -24,6 +25,12 @@ export const assignmentsRoutes: FeatureRoutes = {
       name: 'AssignmentBuilder',
       component: AssignmentBuilderScreen,
       audiences: MANAGERS,
+      isModal: true,
+    },
+    {
+      name: 'AssignmentDraft',
+      component: AssignmentDraftScreen,
+      audiences: ['admin'],
       isModal: true,
     },
     {

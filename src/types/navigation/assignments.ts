@@ -2,6 +2,7 @@ export type AssignmentsParams = {
   Assignments: undefined;
   AssignmentBuilder:
     { subscriptionId?: string; groupIds?: string[]; candidateIds?: string[] } | undefined;
+  AssignmentDraft: { idempotencyKey: string };
   AssignmentDetail: { assignmentId: string };
   AssignmentPeople: {
     assignmentId: string;

@@ -63,3 +63,24 @@ async def test_answering_now_omits_idle_candidates(
     progress = await fetch_progress(admin_client, assignment)
 
     assert [person["fullName"] for person in progress["answeringNow"]] == ["Ana"]
+
+
+async def test_attempts_count_as_expired_before_the_expiry_job(
+    admin_client, assignment, groups, create_participant, clock
+):
+    await create_participant("Ana", groups[:1], state="started")
+    clock.current_time = assignment.closes_at
+
+    progress = await fetch_progress(admin_client, assignment)
+
+    assert progress["assignment"]["counts"]["expired"] == 1
+    assert progress["groups"][0]["counts"]["expired"] == 1
+
+
+async def test_deactivated_candidate_is_not_remindable(
+    admin_client, assignment, create_participant
+):
+    await create_participant("Ana")
+    await create_participant("Bo", status="deactivated")
+
+    assert (await fetch_progress(admin_client, assignment))["remindableCount"] == 1

@@ -50,3 +50,12 @@ async def test_group_filter_outside_scope_is_not_found(
     await create_participant("Ana", groups)
 
     assert (await manager_client.get(url, params={"groupId": str(groups[1].id)})).status_code == 404
+
+
+async def test_expired_filter_does_not_wait_for_the_expiry_job(
+    admin_client, url, assignment, create_participant, clock
+):
+    await create_participant("Ana")
+    clock.current_time = assignment.closes_at
+
+    assert await fetch_names(admin_client, url, stage="expired") == ["Ana"]

@@ -6,13 +6,17 @@ import { GroupsField } from '@/components/groups/GroupFields';
 import { useAddAssignmentCandidates } from '@/hooks/api/useAssignments';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useRouteParams } from '@/hooks/useRouteParams';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
 
 import { usePurchasePrompt } from '../usePurchasePrompt';
 
 export function AddCandidatesScreen(): ReactElement {
   const { assignmentId } = useRouteParams<'AddAssignmentCandidates'>();
   const addCandidates = useAddAssignmentCandidates(assignmentId);
-  const promptPurchase = usePurchasePrompt();
+  const navigation = useStackNavigation();
+  const promptPurchase = usePurchasePrompt(params =>
+    navigation.navigate('InstitutionPurchase', params),
+  );
   const [groupIds, setGroupIds] = useState<string[]>([]);
   const [candidateIds, setCandidateIds] = useState<string[]>([]);
   const hasSelection = groupIds.length + candidateIds.length > 0;

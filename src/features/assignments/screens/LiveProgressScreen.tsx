@@ -12,6 +12,7 @@ import {
 } from '@/components';
 import { describeAudience } from '@/components/assignments/assignmentText';
 import { useAssignments } from '@/hooks/api/useAssignments';
+import { useCachedDashboard } from '@/hooks/api/useDashboard';
 import { useLiveProgress } from '@/hooks/api/useProgress';
 import { useRouteParams } from '@/hooks/useRouteParams';
 
@@ -44,12 +45,14 @@ export function LiveProgressScreen(): ReactElement {
 
 function ActiveAssignmentsProgress(): ReactElement {
   const assignmentsQuery = useAssignments('active');
+  // Home has loaded the same first assignment, so its progress need not wait for the list.
+  const cachedAssignments = useCachedDashboard()?.activeAssignments;
   const [selectedId, setSelectedId] = useState<string>();
   const options = (assignmentsQuery.data ?? []).map(assignment => ({
     value: assignment.id,
     label: `${assignment.assessment.title} · ${describeAudience(assignment)}`,
   }));
-  const assignmentId = selectedId ?? options[0]?.value;
+  const assignmentId = selectedId ?? (assignmentsQuery.data ?? cachedAssignments)?.[0]?.id;
   if (!assignmentId) {
     return (
       <Screen header={header}>
@@ -77,15 +80,14 @@ function AssignmentProgress({
   picker?: ReactNode;
 }): ReactElement {
   const progressQuery = useLiveProgress(assignmentId);
-  const assignment = progressQuery.data?.assignment;
-  const unfinishedCount =
-    assignment?.status === 'active' ? assignment.counts.invited + assignment.counts.started : 0;
+  const { data } = progressQuery;
+  const remindableCount = data?.assignment.status === 'active' ? data.remindableCount : 0;
   return (
     <Screen
       header={header}
       footer={
-        unfinishedCount > 0 && (
-          <RemindButton assignmentId={assignmentId} candidateCount={unfinishedCount} />
+        remindableCount > 0 && (
+          <RemindButton assignmentId={assignmentId} candidateCount={remindableCount} />
         )
       }
     >

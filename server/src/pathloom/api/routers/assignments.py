@@ -9,9 +9,9 @@ from pathloom.domain.enrollment import cancellation, creation, deadlines, previe
 from pathloom.domain.enrollment.schemas import (
     AssignableSubscription,
     AssignmentCreation,
-    AssignmentDraft,
     AssignmentPreview,
     AssignmentTargets,
+    AssignmentTerms,
     ClosingTimeChange,
     EnrollmentChange,
     ExtraTimeChange,
@@ -33,7 +33,7 @@ async def list_assignable_subscriptions(
 async def preview_assignment(
     db_session: DbSession,
     principal: AdminOrManager,
-    body: AssignmentDraft,
+    body: AssignmentTerms,
     current_time: CurrentTime,
 ) -> AssignmentPreview:
     return await preview.preview_assignment(db_session, principal, body, current_time)

@@ -26,7 +26,8 @@ async def list_participants(
     assignment_id: UUID,
     participant_filter: Annotated[ParticipantFilter, Depends()],
     page: PageQuery,
+    current_time: CurrentTime,
 ) -> Page[Participant]:
     return await participants.list_participants(
-        db_session, principal, assignment_id, participant_filter, page
+        db_session, principal, assignment_id, participant_filter, page, current_time
     )

@@ -3,6 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from pathloom.core.models import Base, IdMixin, TenantMixin
@@ -51,3 +52,15 @@ class AssignmentGroup(TenantMixin, Base):
     group_id: Mapped[UUID] = mapped_column(
         ForeignKey("groups.id", ondelete="CASCADE"), primary_key=True, index=True
     )
+
+
+class AssignmentDraft(TenantMixin, Base):
+    """A request for an assignment that its author has put off until a purchase succeeds."""
+
+    __tablename__ = "assignment_drafts"
+
+    author_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id"), primary_key=True)
+    idempotency_key: Mapped[str] = mapped_column(primary_key=True)
+    assessment_id: Mapped[UUID] = mapped_column(ForeignKey("assessments.id"))
+    content: Mapped[dict[str, object]] = mapped_column(JSONB)
+    saved_at: Mapped[datetime]

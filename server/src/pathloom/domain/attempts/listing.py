@@ -2,16 +2,15 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import case
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.errors import NotFoundError
 from pathloom.core.pagination import AnyRow, Page, PageRequest, fetch_page
 from pathloom.domain.access.principal import Principal
-from pathloom.domain.assignments.models import Assignment
 from pathloom.domain.attempts import rules
 from pathloom.domain.attempts.access import select_assignment_attempts, select_visible_attempts
-from pathloom.domain.attempts.models import OPEN_STATES, Attempt, AttemptState
+from pathloom.domain.attempts.current_state import build_current_state_column
+from pathloom.domain.attempts.models import Attempt, AttemptState
 from pathloom.domain.attempts.schemas import AttemptSummary
 from pathloom.domain.memberships.models import Membership
 
@@ -28,9 +27,7 @@ async def list_attempts(
 ) -> Page[AttemptSummary]:
     statement = await select_assignment_attempts(db_session, principal, assignment_id)
     if states:
-        has_expired = Attempt.state.in_(OPEN_STATES) & (Assignment.closes_at <= current_time)
-        current_state = case((has_expired, AttemptState.EXPIRED.value), else_=Attempt.state)
-        statement = statement.where(current_state.in_(states))
+        statement = statement.where(build_current_state_column(current_time).in_(states))
     if is_synced_late is not None:
         statement = statement.where(Attempt.is_synced_late == is_synced_late)
     return await fetch_page(

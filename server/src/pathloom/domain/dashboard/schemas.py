@@ -1,6 +1,7 @@
 from enum import StrEnum
 
 from pathloom.core.schemas import Schema
+from pathloom.domain.enrollment.schemas import DraftSummary
 from pathloom.domain.progress.schemas import AssignmentSummary, ProgressCounts
 
 
@@ -30,3 +31,5 @@ class Dashboard(Schema):
     failed_delivery_count: int
     setup_steps: list[SetupStep]
     """Empty for a group manager."""
+    drafts: list[DraftSummary]
+    """The caller's own. Empty for a group manager, who cannot buy."""

@@ -13,11 +13,12 @@ from pathloom.domain.attempts.models import Attempt, AttemptState
 from pathloom.domain.dashboard.schemas import Dashboard
 from pathloom.domain.dashboard.setup_steps import list_setup_steps
 from pathloom.domain.delivery.failures import count_failed_deliveries
+from pathloom.domain.enrollment.drafts import list_drafts
 from pathloom.domain.enrollment.scope import (
     build_visible_assignment_filter,
     build_visible_attempt_filter,
 )
-from pathloom.domain.progress.counts import COUNT_COLUMNS, build_status_column
+from pathloom.domain.progress.counts import build_count_columns, build_status_column
 from pathloom.domain.progress.schemas import AssignmentStatus, ProgressCounts
 from pathloom.domain.progress.summaries import list_assignments
 
@@ -30,7 +31,9 @@ async def get_dashboard(
     active_ids = await _list_active_assignment_ids(db_session, principal, current_time)
     is_visible = build_visible_attempt_filter(principal)
     counts = await db_session.execute(
-        select(*COUNT_COLUMNS).where(is_visible, match_any(Attempt.assignment_id, active_ids))
+        select(*build_count_columns(Attempt.state)).where(
+            is_visible, match_any(Attempt.assignment_id, active_ids)
+        )
     )
     late_submission_counts = await db_session.scalars(
         select(func.count()).where(is_visible, Attempt.state == AttemptState.SUBMITTED)
@@ -38,9 +41,10 @@ async def get_dashboard(
     assignments = await list_assignments(
         db_session, principal, AssignmentStatus.ACTIVE, LISTED_ASSIGNMENTS, current_time
     )
-    setup_steps = []
+    setup_steps, drafts = [], []
     if principal.role is Role.ADMIN:
         setup_steps = await list_setup_steps(db_session, principal.institution_id)
+        drafts = await list_drafts(db_session, principal)
     return Dashboard(
         counts=ProgressCounts.model_validate(counts.one()),
         active_assignment_count=len(active_ids),
@@ -48,6 +52,7 @@ async def get_dashboard(
         late_submission_count=late_submission_counts.one(),
         failed_delivery_count=await count_failed_deliveries(db_session, principal),
         setup_steps=setup_steps,
+        drafts=drafts,
     )
 
 

@@ -13,6 +13,7 @@ from pathloom.domain.enrollment.scope import (
     get_visible_assignment,
     lock_visible_attempt,
 )
+from pathloom.domain.institutions.service import lock_institution
 from pathloom.domain.subscriptions.seats import return_seats
 
 IS_UNUSED = Attempt.started_at.is_(None) & Attempt.paid_at.is_(None)
@@ -34,6 +35,8 @@ async def cancel_unused_attempts(
     db_session: AsyncSession, principal: Principal, assignment_id: UUID
 ) -> int:
     """Cancel every attempt in the caller's scope that is neither started nor paid."""
+    # A statement import holds this lock while it locks many attempts, so the two cannot deadlock.
+    await lock_institution(db_session, principal.institution_id)
     assignment = await get_visible_assignment(db_session, principal, assignment_id)
     attempt_filter = build_visible_attempt_filter(principal) & IS_CANCELLABLE
     return await _cancel_attempts(db_session, assignment, attempt_filter)

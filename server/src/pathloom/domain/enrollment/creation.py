@@ -16,11 +16,15 @@ from pathloom.domain.enrollment.announcements import (
 )
 from pathloom.domain.enrollment.attempt_creation import enroll_candidates
 from pathloom.domain.enrollment.deadlines import validate_closing_time
+from pathloom.domain.enrollment.drafts import delete_draft
 from pathloom.domain.enrollment.errors import AssignmentAlreadyCreatedError, NoCandidatesError
 from pathloom.domain.enrollment.schemas import AssignmentCreation, AssignmentTargets
 from pathloom.domain.enrollment.scope import get_visible_assignment
-from pathloom.domain.enrollment.targets import filter_initial_enrollees, resolve_targets
-from pathloom.domain.groups.scope import get_visible_group
+from pathloom.domain.enrollment.targets import (
+    filter_initial_enrollees,
+    resolve_creation_targets,
+    resolve_targets,
+)
 from pathloom.domain.institutions.service import lock_institution
 from pathloom.domain.subscriptions.seats import lock_subscription
 
@@ -35,9 +39,8 @@ async def create_assignment(
     require_active_institution(principal)
     # Deleting a group takes this lock too, so the groups that are checked below stay.
     await lock_institution(db_session, principal.institution_id)
-    target_ids = await resolve_targets(db_session, principal, creation)
-    if creation.destination_group_id:
-        await get_visible_group(db_session, principal, creation.destination_group_id)
+    target_ids = await resolve_creation_targets(db_session, principal, creation)
+    await delete_draft(db_session, principal, creation.idempotency_key)
     assignment = await _insert_assignment(db_session, principal, creation, current_time)
     if assignment is None:
         return await _get_retried_assignment(db_session, principal, creation)

@@ -15,6 +15,7 @@ from pathloom.domain.enrollment.announcements import (
 )
 from pathloom.domain.enrollment.errors import ClosingTimeError, ExtraTimeUnavailableError
 from pathloom.domain.enrollment.scope import get_editable_assignment, lock_visible_attempt
+from pathloom.domain.institutions.service import lock_institution
 
 STATE_BEFORE_EXPIRY = case(
     (Attempt.started_at.is_not(None), AttemptState.STARTED.value),
@@ -36,6 +37,8 @@ async def change_closing_time(
     current_time: datetime,
 ) -> None:
     """Move `closes_at`, reopen expired attempts, and notify everyone who has yet to submit."""
+    # A statement import holds this lock while it locks many attempts, so the two cannot deadlock.
+    await lock_institution(db_session, principal.institution_id)
     assignment = await get_editable_assignment(db_session, principal, assignment_id)
     validate_closing_time(closes_at, assignment.opens_at, current_time)
     if closes_at == assignment.closes_at:

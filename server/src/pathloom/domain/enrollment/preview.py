@@ -18,8 +18,8 @@ from pathloom.domain.enrollment.pricing import (
 )
 from pathloom.domain.enrollment.schemas import (
     AssignableSubscription,
-    AssignmentDraft,
     AssignmentPreview,
+    AssignmentTerms,
 )
 from pathloom.domain.enrollment.targets import filter_initial_enrollees, resolve_targets
 from pathloom.domain.subscriptions.models import Subscription
@@ -55,16 +55,16 @@ async def list_assignable_subscriptions(
 
 
 async def preview_assignment(
-    db_session: AsyncSession, principal: Principal, draft: AssignmentDraft, current_time: datetime
+    db_session: AsyncSession, principal: Principal, terms: AssignmentTerms, current_time: datetime
 ) -> AssignmentPreview:
-    statement = _select_subscriptions(principal).where(Subscription.id == draft.subscription_id)
+    statement = _select_subscriptions(principal).where(Subscription.id == terms.subscription_id)
     row = (await db_session.execute(statement)).one_or_none()
     if row is None:
-        raise NotFoundError(f"subscription {draft.subscription_id} does not exist")
+        raise NotFoundError(f"subscription {terms.subscription_id} does not exist")
     subscription, assessment = row
-    target_ids = await resolve_targets(db_session, principal, draft)
-    needs_seats = needs_seat(subscription, draft.payer)
-    seat_count = len(filter_initial_enrollees(draft, target_ids)) if needs_seats else 0
+    target_ids = await resolve_targets(db_session, principal, terms)
+    needs_seats = needs_seat(subscription, terms.payer)
+    seat_count = len(filter_initial_enrollees(terms, target_ids)) if needs_seats else 0
     wholesale_cost = await convert_wholesale_cost(db_session, assessment, principal.currency)
     local_date = get_local_date(current_time, principal.time_zone)
     is_admin = principal.role is Role.ADMIN
@@ -75,7 +75,7 @@ async def preview_assignment(
         seats_remaining=subscription.seats_remaining,
         missing_seat_count=max(seat_count - subscription.seats_remaining, 0),
         is_subscription_expired=is_subscription_expired(subscription, local_date),
-        retail_price=get_candidate_price(subscription, draft.payer) if is_admin else None,
+        retail_price=get_candidate_price(subscription, terms.payer) if is_admin else None,
         seat_cost=seat_count * wholesale_cost if is_admin else None,
     )
 

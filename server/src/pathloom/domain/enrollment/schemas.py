@@ -22,13 +22,13 @@ class AssignmentTargets(Schema):
     candidate_ids: list[UUID] = Field(default_factory=list, max_length=MAX_TARGET_CANDIDATE_COUNT)
 
 
-class AssignmentDraft(AssignmentTargets):
+class AssignmentTerms(AssignmentTargets):
     subscription_id: UUID
     payer: Payer
     mode: EnrollmentMode
 
 
-class AssignmentCreation(AssignmentDraft):
+class AssignmentCreation(AssignmentTerms):
     opens_at: Timestamp
     closes_at: Timestamp
     idempotency_key: Name
@@ -46,6 +46,24 @@ class AssignmentCreation(AssignmentDraft):
                 raise ValueError("mode self_register needs destinationGroupId or groupIds")
             self.destination_group_id = self.group_ids[0]
         return self
+
+
+class DraftSummary(Schema):
+    idempotency_key: str
+    assessment_title: str
+    saved_at: datetime
+
+
+class DraftContent(Schema):
+    subscription_id: UUID
+    group_ids: list[UUID]
+    candidate_ids: list[UUID]
+    payer: Payer
+    mode: EnrollmentMode
+    opens_at: datetime
+    closes_at: datetime
+    destination_group_id: UUID | None
+    seat_limit: int | None
 
 
 class AssignmentPreview(Schema):
@@ -93,6 +111,7 @@ class AvailableAssignment(Schema):
     """None when the candidate pays nothing."""
     currency: Currency
     is_full: bool
+    """True whenever the seats or the subscription's terms would refuse another attempt."""
 
 
 class JoinCodeRequest(Schema):

@@ -9,9 +9,14 @@ from pathloom.core.queries import match_any
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.access.roles import Role
 from pathloom.domain.assignments.models import EnrollmentMode
-from pathloom.domain.enrollment.schemas import AssignmentDraft, AssignmentTargets
+from pathloom.domain.enrollment.schemas import (
+    AssignmentCreation,
+    AssignmentTargets,
+    AssignmentTerms,
+)
 from pathloom.domain.groups.scope import (
     build_scope_filter,
+    get_visible_group,
     require_visible_groups,
     select_candidate_ids,
     select_subtree_ids,
@@ -41,8 +46,17 @@ async def resolve_targets(
     return {candidate_id for candidate_id, status in statuses.items() if status in CURRENT_STATUSES}
 
 
-def filter_initial_enrollees(draft: AssignmentDraft, target_ids: Collection[UUID]) -> set[UUID]:
+async def resolve_creation_targets(
+    db_session: AsyncSession, principal: Principal, creation: AssignmentCreation
+) -> set[UUID]:
+    """Resolve the targets, and require the destination group to be in the caller's scope too."""
+    if creation.destination_group_id:
+        await get_visible_group(db_session, principal, creation.destination_group_id)
+    return await resolve_targets(db_session, principal, creation)
+
+
+def filter_initial_enrollees(terms: AssignmentTerms, target_ids: Collection[UUID]) -> set[UUID]:
     """Return who gets an attempt at creation. With self-registration, only the named do."""
-    if draft.mode is EnrollmentMode.SELF_REGISTER:
-        return set(target_ids).intersection(draft.candidate_ids)
+    if terms.mode is EnrollmentMode.SELF_REGISTER:
+        return set(target_ids).intersection(terms.candidate_ids)
     return set(target_ids)

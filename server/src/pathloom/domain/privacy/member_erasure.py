@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pathloom.domain.assignments.models import AssignmentDraft
 from pathloom.domain.attempts.models import Answer, Attempt, ScaleScore
 from pathloom.domain.careers.models import CareerChoice
 from pathloom.domain.codes.models import MailedCode
@@ -23,6 +24,7 @@ from pathloom.domain.thread_reports.models import ThreadReport
 
 # A row is deleted when one of these columns names the membership.
 OWNER_COLUMNS = (
+    AssignmentDraft.author_id,
     CareerChoice.candidate_id,
     GroupCandidate.candidate_id,
     GroupManager.manager_id,

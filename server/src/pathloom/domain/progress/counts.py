@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, Label, case, func
+from sqlalchemy import ColumnElement, Label, SQLColumnExpression, case, func
 
 from pathloom.domain.assignments.models import Assignment
 from pathloom.domain.attempts.models import COMPLETED_STATES, Attempt, AttemptState
@@ -16,21 +16,24 @@ STATES_BY_STAGE: dict[ProgressStage, tuple[AttemptState, ...]] = {
     ProgressStage.CANCELLED: (AttemptState.CANCELLED,),
 }
 
-STAGE = case(
-    *((Attempt.state.in_(states), stage.value) for stage, states in STATES_BY_STAGE.items())
-)
-
 IS_COUNTED = Attempt.state != AttemptState.CANCELLED
 
-# The labels are the fields of ProgressCounts.
-COUNT_COLUMNS: list[Label[int]] = [
-    *(
-        func.count().filter(Attempt.state.in_(states)).label(stage.value)
-        for stage, states in STATES_BY_STAGE.items()
-    ),
-    func.count().filter(IS_COUNTED).label("total"),
-    func.coalesce(func.sum(Attempt.answered_count).filter(IS_COUNTED), 0).label("answered_items"),
-]
+
+def build_stage_column(state: SQLColumnExpression[AttemptState]) -> ColumnElement[str]:
+    return case(*((state.in_(states), stage.value) for stage, states in STATES_BY_STAGE.items()))
+
+
+def build_count_columns(state: SQLColumnExpression[AttemptState]) -> list[Label[int]]:
+    """Count attempts by `state`. The labels are the fields of ProgressCounts."""
+    answered_count = func.coalesce(func.sum(Attempt.answered_count).filter(IS_COUNTED), 0)
+    return [
+        *(
+            func.count().filter(state.in_(states)).label(stage.value)
+            for stage, states in STATES_BY_STAGE.items()
+        ),
+        func.count().filter(IS_COUNTED).label("total"),
+        answered_count.label("answered_items"),
+    ]
 
 
 def build_status_column(current_time: datetime) -> ColumnElement[str]:

@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -5,6 +6,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.pagination import AnySelect, Page, PageRequest, fetch_page
 from pathloom.domain.access.principal import Principal
+from pathloom.domain.assignments.models import Assignment
+from pathloom.domain.attempts.current_state import build_current_state_column
 from pathloom.domain.attempts.models import Attempt, AttemptState
 from pathloom.domain.candidates.search import build_search_filter
 from pathloom.domain.enrollment.cancellation import IS_CANCELLABLE
@@ -16,10 +19,8 @@ from pathloom.domain.groups.scope import (
     select_visible_group_ids,
 )
 from pathloom.domain.memberships.models import Membership, MembershipStatus
-from pathloom.domain.progress.counts import STAGE, STATES_BY_STAGE
+from pathloom.domain.progress.counts import STATES_BY_STAGE, build_stage_column
 from pathloom.domain.progress.schemas import Participant, ParticipantFilter
-
-IS_PAYMENT_DUE = (Attempt.state == AttemptState.INVITED) & Attempt.retail_price.is_not(None)
 
 
 async def list_participants(
@@ -28,13 +29,15 @@ async def list_participants(
     assignment_id: UUID,
     participant_filter: ParticipantFilter,
     page_request: PageRequest,
+    current_time: datetime,
 ) -> Page[Participant]:
     await get_visible_assignment(db_session, principal, assignment_id)
-    statement = select_participants(principal, assignment_id).where(
+    statement = select_participants(principal, assignment_id, current_time).where(
         build_search_filter(participant_filter.search)
     )
     if participant_filter.stage:
-        statement = statement.where(Attempt.state.in_(STATES_BY_STAGE[participant_filter.stage]))
+        state = build_current_state_column(current_time)
+        statement = statement.where(state.in_(STATES_BY_STAGE[participant_filter.stage]))
     if participant_filter.group_id:
         group = await get_visible_group(db_session, principal, participant_filter.group_id)
         statement = statement.where(Attempt.candidate_id.in_(select_candidate_ids([group.id])))
@@ -47,8 +50,12 @@ async def list_participants(
     )
 
 
-def select_participants(principal: Principal, assignment_id: UUID) -> AnySelect:
+def select_participants(
+    principal: Principal, assignment_id: UUID, current_time: datetime
+) -> AnySelect:
     """Select the fields of Participant for the people in the caller's scope."""
+    state = build_current_state_column(current_time)
+    is_payment_due = (state == AttemptState.INVITED.value) & Attempt.retail_price.is_not(None)
     group_name = (
         select(func.min(Group.name))
         .join(GroupCandidate, GroupCandidate.group_id == Group.id)
@@ -64,15 +71,18 @@ def select_participants(principal: Principal, assignment_id: UUID) -> AnySelect:
             Attempt.candidate_id,
             Membership.full_name,
             group_name.label("group_name"),
-            Attempt.state,
-            STAGE.label("stage"),
+            (Membership.status == MembershipStatus.DEACTIVATED).label("is_deactivated"),
+            state.label("state"),
+            build_stage_column(state).label("stage"),
             Attempt.answered_count,
             Attempt.extra_time_min,
-            IS_PAYMENT_DUE.label("is_payment_due"),
+            is_payment_due.label("is_payment_due"),
             Attempt.is_synced_late,
             IS_CANCELLABLE.label("is_cancellable"),
             Attempt.submitted_at,
         )
+        .select_from(Attempt)
+        .join(Assignment, Assignment.id == Attempt.assignment_id)
         .join(Membership, Membership.id == Attempt.candidate_id)
         .where(
             Attempt.assignment_id == assignment_id,

@@ -73,6 +73,7 @@ class Participant(Schema):
     candidate_id: UUID
     full_name: str
     group_name: str | None
+    is_deactivated: bool
     state: AttemptState
     stage: ProgressStage
     answered_count: int
@@ -94,3 +95,5 @@ class LiveProgress(Schema):
     assignment: AssignmentSummary
     groups: list[GroupProgress]
     answering_now: list[Participant]
+    remindable_count: int
+    """The candidates with an open attempt, except the deactivated."""

@@ -11,6 +11,7 @@ from pathloom.core.errors import NotFoundError
 from pathloom.core.pagination import AnyRow, AnySelect, Page, PageRequest, fetch_page
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.assignments.models import Assignment, AssignmentGroup, EnrollmentMode
+from pathloom.domain.attempts.current_state import build_current_state_column
 from pathloom.domain.attempts.models import Attempt, AttemptState
 from pathloom.domain.catalog.models import Assessment
 from pathloom.domain.enrollment.cancellation import IS_CANCELLABLE
@@ -21,7 +22,7 @@ from pathloom.domain.enrollment.scope import (
 )
 from pathloom.domain.groups.models import Group
 from pathloom.domain.groups.scope import select_visible_group_ids
-from pathloom.domain.progress.counts import COUNT_COLUMNS, build_status_column
+from pathloom.domain.progress.counts import build_count_columns, build_status_column
 from pathloom.domain.progress.schemas import (
     AssignmentDetail,
     AssignmentStatus,
@@ -95,7 +96,7 @@ async def get_assignment_detail(
 
 def _select_summaries(principal: Principal, current_time: datetime) -> AnySelect:
     counts = (
-        select(*COUNT_COLUMNS)
+        select(*build_count_columns(build_current_state_column(current_time)))
         .where(Attempt.assignment_id == Assignment.id, build_visible_attempt_filter(principal))
         .lateral()
     )

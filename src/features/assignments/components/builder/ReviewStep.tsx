@@ -18,13 +18,14 @@ import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { ReviewSummary } from './ReviewSummary';
 import { ShortageBanner } from './ShortageBanner';
 import { describeAssessment } from '../../labels';
-import { isShortageError, usePurchasePrompt } from '../../usePurchasePrompt';
+import { isShortageError, type PurchaseParams, usePurchasePrompt } from '../../usePurchasePrompt';
 import { AssessmentHeading } from '../AssessmentHeading';
 
 interface ReviewStepProps {
   creation: Schemas['AssignmentCreation'];
   assessment: Schemas['AssignedAssessment'];
   onBack(): void;
+  onPurchase(params: PurchaseParams): void;
   onCreated(assignment: Schemas['AssignmentDetail']): void;
 }
 
@@ -32,11 +33,12 @@ export function ReviewStep({
   creation,
   assessment,
   onBack,
+  onPurchase,
   onCreated,
 }: ReviewStepProps): ReactElement {
   const previewQuery = useAssignmentPreview(creation);
   const createAssignment = useCreateAssignment();
-  const promptPurchase = usePurchasePrompt();
+  const promptPurchase = usePurchasePrompt(onPurchase);
   useHardwareBack(useIsFocused() ? onBack : undefined);
 
   return (
@@ -67,7 +69,11 @@ export function ReviewStep({
         <QueryView query={previewQuery} skeleton={<DetailSkeleton />}>
           {preview => (
             <>
-              <ShortageBanner subscriptionId={creation.subscriptionId} preview={preview} />
+              <ShortageBanner
+                subscriptionId={creation.subscriptionId}
+                preview={preview}
+                onPurchase={onPurchase}
+              />
               <ReviewSummary creation={creation} preview={preview} />
             </>
           )}

@@ -3,19 +3,21 @@ import type { ReactElement } from 'react';
 import type { Schemas } from '@/api/types';
 import { Banner } from '@/components';
 import { useIdentity } from '@/hooks/useSession';
-import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { formatCount } from '@/utils/text';
+
+import type { PurchaseParams } from '../../usePurchasePrompt';
 
 interface ShortageBannerProps {
   subscriptionId: string;
   preview: Schemas['AssignmentPreview'];
+  onPurchase(params: PurchaseParams): void;
 }
 
 export function ShortageBanner({
   subscriptionId,
   preview,
+  onPurchase,
 }: ShortageBannerProps): ReactElement | null {
-  const navigation = useStackNavigation();
   const { role } = useIdentity();
   const message = describeShortage(preview);
   if (!message) {
@@ -31,8 +33,7 @@ export function ShortageBanner({
       message={message}
       action={{
         label: preview.isSubscriptionExpired ? 'Renew now' : 'Buy seats',
-        onPress: () =>
-          navigation.navigate('InstitutionPurchase', { subscriptionId, missingSeatCount }),
+        onPress: () => onPurchase({ subscriptionId, missingSeatCount }),
       }}
     />
   );

@@ -30,6 +30,7 @@ export function ParticipantRow({
   const { fullName, state, answeredCount, extraTimeMin, submittedAt } = participant;
   const notes = [
     participant.groupName,
+    participant.isDeactivated && 'Deactivated',
     participant.isPaymentDue && 'Not paid yet',
     extraTimeMin > 0 && `${extraTimeMin} min extra`,
     participant.isSyncedLate &&

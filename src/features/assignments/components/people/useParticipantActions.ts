@@ -46,7 +46,7 @@ export function useParticipantActions(
 
   return participant => {
     const { attemptId, candidateId, state, stage } = participant;
-    const isOpen = stage === 'invited' || stage === 'started';
+    const isOpen = !participant.isDeactivated && (stage === 'invited' || stage === 'started');
     const actions: (SheetAction | false)[] = [
       state === 'scored' && {
         label: 'Open report',

@@ -33,7 +33,7 @@ export function GroupProgressRow({
       onPress={() => navigation.navigate('AssignmentPeople', { assignmentId, groupId: group.id })}
     >
       <Column gap="sm" style={{ paddingHorizontal: 14, paddingVertical: spacing.md }}>
-        <Row gap="xs" justify="space-between" isWrapping>
+        <Row gap="xs" justify="space-between" isWrapping style={{ columnGap: spacing.md }}>
           <Text variant="subtitle" style={layout.shrink}>
             {name}
           </Text>
