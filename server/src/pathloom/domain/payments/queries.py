@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.errors import NotFoundError
 from pathloom.core.pagination import AnyRow, AnySelect, Page, PageRequest, fetch_page
+from pathloom.core.text_search import match_words
 from pathloom.domain.access.principal import Principal, UserPrincipal
 from pathloom.domain.access.roles import Role
 from pathloom.domain.assignments.models import Assignment
@@ -82,7 +83,7 @@ async def list_payments(
     if payment_filter.search:
         columns = (Payment.reference, Payment.external_ref, Membership.full_name, Institution.name)
         statement = statement.where(
-            or_(*(column.icontains(payment_filter.search, autoescape=True) for column in columns))
+            or_(*(match_words(column, payment_filter.search) for column in columns))
         )
     return await fetch_page(
         db_session,

@@ -10,6 +10,7 @@ from pathloom.core.clock import get_local_date
 from pathloom.core.errors import NotFoundError
 from pathloom.core.money import Currency
 from pathloom.core.pagination import Page, PageRequest, fetch_page
+from pathloom.core.text_search import match_words
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.catalog.models import Assessment, AssessmentStatus, Item, Scale
 from pathloom.domain.currencies.exchange_rates import ExchangeRates, load_exchange_rates
@@ -38,8 +39,8 @@ async def list_offers(
 ) -> Page[Offer]:
     """List subscribed assessments first, then by title."""
     statement = _select_offers(principal).where(
-        Assessment.title.icontains(offer_filter.search, autoescape=True)
-        | Assessment.category.icontains(offer_filter.search, autoescape=True)
+        match_words(Assessment.title, offer_filter.search)
+        | match_words(Assessment.category, offer_filter.search)
     )
     if offer_filter.category:
         statement = statement.where(Assessment.category == offer_filter.category)

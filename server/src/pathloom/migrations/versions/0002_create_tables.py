@@ -520,6 +520,27 @@ def upgrade() -> None:
         postgresql_where=sa.text("status IN ('requested', 'approved')"),
     )
     op.create_table(
+        "assignment_drafts",
+        sa.Column("institution_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=False),
+        sa.Column("assessment_id", sa.Uuid(), nullable=False),
+        sa.Column("content", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("saved_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["assessment_id"], ["assessments.id"], name=op.f("fk_assignment_drafts_assessment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["memberships.id"], name=op.f("fk_assignment_drafts_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["institution_id"],
+            ["institutions.id"],
+            name=op.f("fk_assignment_drafts_institution_id"),
+        ),
+        sa.PrimaryKeyConstraint("author_id", "idempotency_key", name=op.f("pk_assignment_drafts")),
+    )
+    op.create_table(
         "assignments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("institution_id", sa.Uuid(), nullable=False),
@@ -1345,6 +1366,7 @@ def upgrade() -> None:
         sa.Column("institution_id", sa.Uuid(), nullable=False),
         sa.Column("payment_id", sa.Uuid(), nullable=False),
         sa.Column("transaction_key", sa.Text(), nullable=False),
+        sa.Column("statement_key", sa.Text(), nullable=True),
         sa.Column("amount", sa.BigInteger(), nullable=False),
         sa.Column("currency", sa.String(length=3), nullable=False),
         sa.Column(
@@ -1388,7 +1410,9 @@ def upgrade() -> None:
             ["payment_id"], ["payments.id"], name=op.f("fk_incoming_transfers_payment_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_incoming_transfers")),
-        sa.UniqueConstraint("transaction_key", name=op.f("uq_incoming_transfers_transaction_key")),
+    )
+    op.create_index(
+        op.f("ix_incoming_transfers_payment_id"), "incoming_transfers", ["payment_id"], unique=False
     )
     op.create_index(
         op.f("ix_incoming_transfers_status_created_at_id"),
@@ -1397,11 +1421,24 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_incoming_transfers_transaction_key"),
+        "incoming_transfers",
+        ["transaction_key"],
+        unique=False,
+    )
+    op.create_index(
         "uq_incoming_transfers_applied",
         "incoming_transfers",
         ["payment_id"],
         unique=True,
         postgresql_where=sa.text("status = 'applied'"),
+    )
+    op.create_index(
+        "uq_incoming_transfers_transaction_key",
+        "incoming_transfers",
+        ["transaction_key"],
+        unique=True,
+        postgresql_where=sa.text("status <> 'dismissed'"),
     )
     op.create_table(
         "ledger_entries",
