@@ -5,7 +5,8 @@ module.exports = {
   globalSetup: '<rootDir>/test/server/globalSetup.ts',
   globalTeardown: '<rootDir>/test/server/globalTeardown.ts',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  // The label check is first, so that its afterEach runs before Testing Library unmounts the tree.
+  setupFilesAfterEnv: ['<rootDir>/test/controlLabels.ts', '<rootDir>/test/setup.ts'],
   // Metro bundles these two from their source, which the worklets plugin needs.
   moduleNameMapper: {
     '^react-native-gesture-handler/ReanimatedSwipeable$':

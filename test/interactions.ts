@@ -1,5 +1,7 @@
 import { fireEventAsync, screen, within } from '@testing-library/react-native';
 
+import { expectLabelledControls } from './controlLabels';
+
 type Name = string | RegExp;
 
 /** Waits for an enabled control, then presses it. A row matches by any of its texts. */
@@ -7,7 +9,9 @@ export async function pressControl(
   role: 'button' | 'radio' | 'checkbox',
   name: Name,
 ): Promise<void> {
-  await fireEventAsync.press(await screen.findByRole(role, { name, disabled: false }));
+  const control = await screen.findByRole(role, { name, disabled: false });
+  expectLabelledControls();
+  await fireEventAsync.press(control);
 }
 
 export function pressButton(name: Name): Promise<void> {
