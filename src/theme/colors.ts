@@ -8,7 +8,8 @@ export const BLACK = '#000000';
 
 const TINT_OPACITY = 0.11;
 const MIN_FILL_CONTRAST = 1.5;
-const BLEND_STEP_COUNT = 50;
+const STEP_COUNT = 50;
+const STEP_RATIOS = Array.from({ length: STEP_COUNT - 1 }, (_, index) => (index + 1) / STEP_COUNT);
 
 /** Whether `foreground` reaches WCAG's 4.5:1 on `background`. */
 export function isReadable(foreground: string, background: string): boolean {
@@ -51,16 +52,12 @@ export function shiftColor(
   target: string,
   isAcceptable: (candidate: string) => boolean,
 ): string {
-  for (let step = 0; step < BLEND_STEP_COUNT; step += 1) {
-    const candidate = step === 0 ? color : blendColors(color, target, step / BLEND_STEP_COUNT);
-    if (isAcceptable(candidate)) {
-      return candidate;
-    }
-  }
-  return target;
+  const candidates = STEP_RATIOS.map(ratio => blendColors(color, target, ratio));
+  return [color, ...candidates].find(isAcceptable) ?? target;
 }
 
-/** Keeps the hue and saturation of `color`. `lightness` is 0 to 100. */
-export function setLightness(color: string, lightness: number): string {
-  return colord({ ...colord(color).toHsl(), l: lightness }).toHex();
+/** Raises the lightness of `color` until `isAcceptable` admits it, and keeps its saturation. */
+export function lightenColor(color: string, isAcceptable: (candidate: string) => boolean): string {
+  const candidates = STEP_RATIOS.map(ratio => colord(color).lighten(ratio).toHex());
+  return [color, ...candidates].find(isAcceptable) ?? WHITE;
 }

@@ -4,7 +4,7 @@ import {
   isDistinct,
   isReadable,
   isReadableOnSurface,
-  setLightness,
+  lightenColor,
   shiftColor,
   WHITE,
 } from './colors';
@@ -42,19 +42,21 @@ export interface Theme {
 }
 
 const GRADIENT_SAMPLE_RATIOS = [0.25, 0.5, 0.75, 1];
-const PALE_LIGHTNESS = 90;
 
 export function createTheme(branding: BrandColors, colorScheme: ColorScheme): Theme {
   const palette = palettes[colorScheme];
   const { primaryColor: primary, secondaryColor: secondary } = branding;
 
-  function makeReadable(color: string): string {
-    const target = colorScheme === 'light' ? BLACK : setLightness(color, PALE_LIGHTNESS);
-    return shiftColor(color, target, candidate =>
-      [palette.surface, palette.background].every(surface =>
-        isReadableOnSurface(candidate, surface),
-      ),
+  function isReadableAsText(color: string): boolean {
+    return [palette.surface, palette.background].every(surface =>
+      isReadableOnSurface(color, surface),
     );
+  }
+
+  function makeReadable(color: string): string {
+    return colorScheme === 'light'
+      ? shiftColor(color, BLACK, isReadableAsText)
+      : lightenColor(color, isReadableAsText);
   }
 
   const brand = makeReadable(primary);

@@ -4,6 +4,10 @@ export const radius = { field: 10, card: 14, sheet: 20, round: 999 } as const;
 
 export const MIN_TOUCH_SIZE = 44;
 
+export const MAX_FONT_SCALE = 2;
+/** Headers and footers do not scroll, so their text grows less and leaves room for the content. */
+export const MAX_FIXED_BAR_FONT_SCALE = 1.3;
+
 export const fonts = {
   regular: 'Inter-Regular',
   medium: 'Inter-Medium',

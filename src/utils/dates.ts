@@ -22,7 +22,9 @@ export function formatDate(instant: Instant, timeZone?: string): string {
 
 /** "17:00" */
 export function formatTime(instant: Instant, timeZone?: string): string {
-  return formatInstant(instant, { hour: 'numeric', minute: '2-digit', timeZone });
+  const time = formatInstant(instant, { hour: 'numeric', minute: '2-digit', timeZone });
+  // A no-break space keeps "pm" on the line of its time.
+  return time.replaceAll(' ', '\u00A0');
 }
 
 /** "Mon 11 Jan, 17:00" */

@@ -3,8 +3,9 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRuntime } from '@/hooks/useRuntime';
+import { MaxFontScaleContext } from '@/hooks/useScreenLayout';
 import { useTheme } from '@/hooks/useTheme';
-import { radius, spacing } from '@/theme/tokens';
+import { MAX_FIXED_BAR_FONT_SCALE, radius, spacing } from '@/theme/tokens';
 
 import { ScreenStatusBar } from '../layout/ScreenStatusBar';
 
@@ -27,7 +28,7 @@ export function BrandHeader({ children }: { children: ReactNode }): ReactElement
   return (
     <BrandSurface role="banner" style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
       <ScreenStatusBar backgroundColor={colors.primary} />
-      {children}
+      <MaxFontScaleContext value={MAX_FIXED_BAR_FONT_SCALE}>{children}</MaxFontScaleContext>
     </BrandSurface>
   );
 }

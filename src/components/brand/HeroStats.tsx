@@ -9,6 +9,8 @@ import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { Row } from '../layout/Flex';
 
+const MAX_STAT_FONT_SCALE = 1.3;
+
 export interface HeroStat {
   value: string;
   label: string;
@@ -24,10 +26,20 @@ export function HeroStats({ stats }: { stats: readonly HeroStat[] }): ReactEleme
         const style = [styles.stat, index > 0 && styles.dividedStat, { borderColor }];
         const content = (
           <>
-            <Text variant="title" color="onPrimary" isTabular>
+            <Text
+              variant="title"
+              color="onPrimary"
+              isTabular
+              maxFontSizeMultiplier={MAX_STAT_FONT_SCALE}
+            >
               {value}
             </Text>
-            <Text variant="small" weight="regular" color="onPrimary">
+            <Text
+              variant="small"
+              weight="regular"
+              color="onPrimary"
+              maxFontSizeMultiplier={MAX_STAT_FONT_SCALE}
+            >
               {label}
             </Text>
           </>
@@ -47,6 +59,6 @@ export function HeroStats({ stats }: { stats: readonly HeroStat[] }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  stat: { flex: 1, minHeight: MIN_TOUCH_SIZE, paddingTop: 2 },
+  stat: { flex: 1, minHeight: MIN_TOUCH_SIZE, paddingRight: spacing.xs, paddingTop: 2 },
   dividedStat: { borderLeftWidth: 1, paddingLeft: spacing.md },
 });

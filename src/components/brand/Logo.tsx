@@ -1,8 +1,9 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { Image, View } from 'react-native';
 
 import { PLATFORM_BRANDING, useBranding } from '@/hooks/useBranding';
+import { useIsOnline } from '@/hooks/useConnection';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useTheme } from '@/hooks/useTheme';
 import { BLACK, isReadable, shiftColor, WHITE } from '@/theme/colors';
@@ -22,6 +23,14 @@ export function Logo({ size = 40, imageUri }: LogoProps): ReactElement {
   const markColor = shiftColor(useTheme().colors.primary, BLACK, color => isReadable(color, WHITE));
   const [failedUri, setFailedUri] = useState<string | null>(null);
   const uri = imageUri === undefined ? branding.logoUrl && apiUrl + branding.logoUrl : imageUri;
+  const isOnline = useIsOnline();
+
+  // A tab's header stays mounted, so an image that failed offline is retried on reconnection.
+  useEffect(() => {
+    if (isOnline) {
+      setFailedUri(null);
+    }
+  }, [isOnline]);
 
   function renderContent(): ReactElement {
     if (uri && uri !== failedUri) {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { useIsNarrowScreen } from '@/hooks/useScreenLayout';
 import { useTheme } from '@/hooks/useTheme';
 import type { ThemeColors } from '@/theme/createTheme';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens';
@@ -43,6 +44,7 @@ export function Button({
   isDisabled,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowScreen();
   const { fill, outline, content } = VARIANTS[variant];
   return (
     <Touchable
@@ -53,6 +55,7 @@ export function Button({
       style={[
         styles.button,
         { backgroundColor: colors[fill], borderColor: colors[outline] },
+        isNarrow && !isCompact && styles.narrow,
         isCompact && styles.compact,
         isDisabled && styles.disabled,
       ]}
@@ -82,6 +85,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
   },
+  narrow: { paddingHorizontal: spacing.sm },
   compact: { borderRadius: radius.round, minHeight: MIN_TOUCH_SIZE },
   disabled: { opacity: 0.45 },
 });

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { TextColor } from '@/theme/createTheme';
+import { spacing } from '@/theme/tokens';
 
 import { Text } from './Text';
 import { Row } from '../layout/Flex';
@@ -12,16 +14,20 @@ interface DetailRowProps {
   valueColor?: TextColor;
 }
 
-/** A label and its value, for a summary or a receipt inside a Card. */
+/** A label and its value, inside a Card. A value that does not fit moves below its label. */
 export function DetailRow({ label, value, valueColor }: DetailRowProps): ReactElement {
   return (
-    <Row accessible align="flex-start">
-      <Text color="muted" style={{ maxWidth: '60%' }}>
+    <Row accessible isWrapping justify="space-between" style={styles.row}>
+      <Text color="muted" style={layout.shrink}>
         {label}
       </Text>
-      <Text weight="semibold" color={valueColor} align="right" isTabular style={layout.fill}>
+      <Text weight="semibold" color={valueColor} isTabular style={layout.shrink}>
         {value}
       </Text>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { columnGap: spacing.md, rowGap: 0 },
+});

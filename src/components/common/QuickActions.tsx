@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/useScreenLayout';
 import type { Tone } from '@/theme/createTheme';
 import { spacing } from '@/theme/tokens';
 
@@ -14,12 +15,18 @@ export interface QuickAction extends Required<Action> {
   tone: Tone;
 }
 
-/** The three-column grid of shortcuts on a home screen. */
+/** The grid of shortcuts on a home screen. */
 export function QuickActions({ actions }: { actions: readonly QuickAction[] }): ReactElement {
+  const width = useHasLargeText() ? '50%' : '33.33%';
   return (
     <Card style={styles.grid}>
       {actions.map(({ label, icon, tone, onPress }) => (
-        <Touchable key={label} aria-label={label} onPress={onPress} style={styles.action}>
+        <Touchable
+          key={label}
+          aria-label={label}
+          onPress={onPress}
+          style={[styles.action, { width }]}
+        >
           <IconCircle icon={icon} tone={tone} size={44} />
           <Text variant="small" align="center">
             {label}
@@ -32,5 +39,5 @@ export function QuickActions({ actions }: { actions: readonly QuickAction[] }): 
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: spacing.sm },
-  action: { alignItems: 'center', gap: 6, paddingVertical: spacing.sm, width: '33.33%' },
+  action: { alignItems: 'center', gap: 6, paddingVertical: spacing.sm },
 });

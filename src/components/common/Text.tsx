@@ -1,9 +1,13 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { MaxFontScaleContext } from '@/hooks/useScreenLayout';
 import { useTheme } from '@/hooks/useTheme';
 import type { TextColor } from '@/theme/createTheme';
 import { fonts, typography } from '@/theme/tokens';
+
+// Headings grow less than body text, as in the system's own apps, so that a word fits one line.
+const MAX_SCALED_FONT_SIZE = 36;
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -24,9 +28,13 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={Math.min(
+        maxFontScale,
+        MAX_SCALED_FONT_SIZE / typography[variant].fontSize,
+      )}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/theme/tokens';
 
 import { Field, type FieldProps, useFieldBoxStyle } from './Field';
 import { Icon, type IconName } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
-import { layout } from '../layout/styles';
 
 export interface PickerFieldProps extends FieldProps {
   valueText: string | undefined;
@@ -29,7 +31,7 @@ export function PickerField({
         style={useFieldBoxStyle(!!fieldProps.error)}
       >
         {icon && <Icon name={icon} size={20} color="muted" />}
-        <Text color={valueText ? 'text' : 'muted'} numberOfLines={2} style={layout.fill}>
+        <Text color={valueText ? 'text' : 'muted'} numberOfLines={2} style={styles.value}>
           {valueText || placeholder}
         </Text>
         <Icon name="chevron-down" size={20} color="muted" />
@@ -37,3 +39,8 @@ export function PickerField({
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  // The chevron's glyph has its own margin. Without the gap, a date fits half of a small phone.
+  value: { flex: 1, marginRight: -spacing.md, paddingVertical: spacing.xs },
+});

@@ -16,6 +16,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
     <TextField
       label={label}
       isLabelHidden
+      maxFontSizeMultiplier={1.4}
       placeholder={label}
       icon="magnify"
       value={value}

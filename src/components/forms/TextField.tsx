@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { useRuntime } from '@/hooks/useRuntime';
 import { useTheme } from '@/hooks/useTheme';
-import { fonts, spacing } from '@/theme/tokens';
+import { fonts, MAX_FONT_SCALE, spacing } from '@/theme/tokens';
 
 import { Field, type FieldProps, useFieldBoxStyle } from './Field';
 import { Icon, type IconName } from '../common/Icon';
@@ -48,7 +48,7 @@ export function TextField(props: TextFieldProps): ReactElement {
           aria-label={label}
           placeholderTextColor={colors.muted}
           keyboardAppearance={colorScheme}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...inputProps}
           secureTextEntry={props.secureTextEntry && !isRevealed}
           style={[styles.input, props.multiline && styles.multiline, { color: colors.text }, style]}

@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MaxFontScaleContext } from '@/hooks/useScreenLayout';
 import { useTheme } from '@/hooks/useTheme';
-import { spacing } from '@/theme/tokens';
+import { MAX_FIXED_BAR_FONT_SCALE, spacing } from '@/theme/tokens';
 
 import { layout } from './styles';
 
@@ -44,7 +45,7 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
               },
             ]}
           >
-            {footer}
+            <MaxFontScaleContext value={MAX_FIXED_BAR_FONT_SCALE}>{footer}</MaxFontScaleContext>
           </View>
         </KeyboardStickyView>
       ) : null}

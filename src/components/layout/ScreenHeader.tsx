@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '@/hooks/useTheme';
-import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
+import { MAX_FIXED_BAR_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 
 import { ScreenStatusBar } from './ScreenStatusBar';
 import { layout } from './styles';
@@ -48,7 +48,8 @@ export function TitleBar({
         variant="title"
         color={color}
         align="center"
-        numberOfLines={1}
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_FIXED_BAR_FONT_SCALE}
         style={layout.fill}
       >
         {title}

@@ -1,13 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeText, useIsNarrowScreen } from '@/hooks/useScreenLayout';
 import type { TextColor } from '@/theme/createTheme';
 import { spacing } from '@/theme/tokens';
 
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
-import { Column } from '../layout/Flex';
+import { Column, Row } from '../layout/Flex';
+import { layout } from '../layout/styles';
 
 interface ListRowProps {
   title: string;
@@ -41,24 +43,32 @@ export function ListRow(props: ListRowProps): ReactElement {
   const {
     trailing = onPress && !selection && !accessory && <Icon name="chevron-right" color="muted" />,
   } = props;
+  const gap = useIsNarrowScreen() ? 'sm' : 'md';
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
       {leading}
-      <Column isFilling>
-        <Text variant="subtitle" color={titleColor} numberOfLines={3}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="muted" numberOfLines={3}>
-            {subtitle}
+      <Row isFilling gap={gap} isWrapping={hasLargeText}>
+        <Column style={hasLargeText ? styles.largeTexts : layout.fill}>
+          <Text variant="subtitle" color={titleColor}>
+            {title}
           </Text>
-        ) : null}
-        {children ? <View style={styles.details}>{children}</View> : null}
-      </Column>
-      {trailing}
+          {subtitle ? (
+            <Text variant="caption" color="muted">
+              {subtitle}
+            </Text>
+          ) : null}
+          {children ? <View style={styles.details}>{children}</View> : null}
+        </Column>
+        {trailing}
+      </Row>
     </>
   );
-  const contentStyle = [styles.content, accessory ? styles.contentBeforeAccessory : null];
+  const contentStyle = [
+    styles.content,
+    { gap: spacing[gap] },
+    accessory ? styles.contentBeforeAccessory : null,
+  ];
   return (
     <View style={styles.row}>
       {onPress ? (
@@ -85,11 +95,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flex: 1,
     flexDirection: 'row',
-    gap: spacing.md,
     minHeight: 52,
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
   },
   contentBeforeAccessory: { paddingRight: 0 },
+  // Leaves room beside the texts for a chevron or a switch. Anything wider wraps below them.
+  largeTexts: { flexBasis: '70%', flexGrow: 1, minWidth: 0 },
   details: { marginTop: spacing.sm },
 });

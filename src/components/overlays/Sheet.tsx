@@ -73,7 +73,16 @@ export function Sheet({ title, isTall, onClose, children }: SheetProps): ReactEl
 }
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+  const style = [props.style, { backgroundColor: useTheme().colors.scrim }];
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      style={style}
+      opacity={1}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

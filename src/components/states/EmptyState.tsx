@@ -54,5 +54,5 @@ export function EmptyState({
 const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingHorizontal: spacing.sm, paddingVertical: spacing.xxl * 1.5 },
   text: { maxWidth: 300, width: '100%' },
-  actions: { minWidth: 210 },
+  actions: { minWidth: 232 },
 });

@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 
 import { Avatar, Badge, Column, SelectionMark, Text, Touchable } from '@/components';
 import type { Candidate } from '@/hooks/api/useCandidates';
+import { useIsNarrowScreen } from '@/hooks/useScreenLayout';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { spacing } from '@/theme/tokens';
 
 import { CANDIDATE_STATUS_BADGES } from '../candidateStatuses';
-import { useIsNarrowScreen } from '../useIsNarrowScreen';
 
 interface CandidateRowProps {
   candidate: Candidate;

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Column, IconButton, ListRow } from '@/components';
 import { GROUP_KINDS, GroupIcon } from '@/components/groups/GroupIcon';
 import type { Group } from '@/hooks/api/useGroups';
+import { useIsNarrowScreen } from '@/hooks/useScreenLayout';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { formatCount } from '@/utils/text';
@@ -11,7 +12,6 @@ import type { TreeEntry } from '@/utils/trees';
 
 import { SwipeRow } from './SwipeRow';
 import { useGroupActions } from '../useGroupActions';
-import { useIsNarrowScreen } from '../useIsNarrowScreen';
 
 interface GroupTreeRowProps {
   entry: TreeEntry<Group>;

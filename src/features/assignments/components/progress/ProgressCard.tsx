@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { Card, Column, Divider, layout, ProgressBar, Row, Text, Touchable } from '@/components';
@@ -12,18 +12,21 @@ import { CompletionDonut } from './CompletionDonut';
 import { getStageSegments, type StageSegment } from './stageSegments';
 import { STAGE_LABELS } from '../../labels';
 
+const MIN_LEGEND_WIDTH = 150;
+
 export function ProgressCard({
   assignment,
 }: {
   assignment: Schemas['AssignmentSummary'];
 }): ReactElement {
   const { counts } = assignment;
+  const { fontScale } = useWindowDimensions();
   const totalItemCount = counts.total * assignment.assessment.itemCount;
   return (
     <Card>
       <Row gap="lg" justify="center" isWrapping>
         <CompletionDonut counts={counts} />
-        <Column style={styles.legend}>
+        <Column style={[styles.legend, { flexBasis: MIN_LEGEND_WIDTH * fontScale }]}>
           {getStageSegments(counts).map(segment => (
             <StageCount key={segment.stage} assignmentId={assignment.id} segment={segment} />
           ))}
@@ -71,7 +74,7 @@ function StageCount({
 }
 
 const styles = StyleSheet.create({
-  legend: { flexBasis: 150, flexGrow: 1 },
+  legend: { flexGrow: 1 },
   count: { minHeight: MIN_TOUCH_SIZE },
   dot: { borderRadius: radius.round, height: 10, width: 10 },
 });

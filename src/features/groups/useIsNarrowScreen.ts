@@ -1,9 +1,0 @@
-import { useWindowDimensions } from 'react-native';
-
-const NARROW_SCREEN_WIDTH = 360;
-
-/** True on a small phone, and on any phone with large text. */
-export function useIsNarrowScreen(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < NARROW_SCREEN_WIDTH;
-}
