@@ -1,5 +1,6 @@
 import importlib
 import pkgutil
+from datetime import timedelta
 from random import Random
 
 from sqlalchemy import select, update
@@ -12,6 +13,8 @@ from pathloom.core.database import create_database_engine
 from pathloom.core.settings import Settings
 from pathloom.domain.notifications.models import DeliveryStatus, Notification
 from pathloom.domain.users.models import User
+
+MAX_UNREAD_AGE = timedelta(days=2)
 
 
 async def seed_empty_database(settings: Settings) -> None:
@@ -35,4 +38,9 @@ async def _run_steps(db_session: AsyncSession, settings: Settings) -> None:
         update(Notification)
         .where(Notification.status == DeliveryStatus.PENDING)
         .values(status=DeliveryStatus.SENT, sent_at=Notification.created_at)
+    )
+    await db_session.execute(
+        update(Notification)
+        .where(Notification.created_at < current_time - MAX_UNREAD_AGE)
+        .values(read_at=Notification.created_at)
     )
