@@ -11,8 +11,21 @@ const SCREENSHOT_VARIANTS = [
   { suffix: 'light', colorScheme: 'light', width: 390 },
 ] as const;
 
+export type ScreenshotVariant = (typeof SCREENSHOT_VARIANTS)[number]['suffix'];
+
+interface CaptureOptions {
+  /** Captures at once, instead of waiting until no skeleton is left. */
+  isLoading?: boolean;
+  /** Defaults to every variant. */
+  variant?: ScreenshotVariant;
+}
+
 // Longer than the app's transitions, which are driven by JavaScript and cannot be awaited.
 const TRANSITION_MS = 300;
+
+// Logged for conditions that the tests set up: refused or dropped requests, and reduced motion.
+const EXPECTED_LOG_PATTERN =
+  /^(Failed to load resource|WebSocket connection|\[Reanimated] Reduced motion setting)/;
 
 /** Drives the app in the browser preview. Names match as substrings unless noted. */
 export class Preview {
@@ -21,8 +34,8 @@ export class Preview {
     readonly server: TestServer,
   ) {}
 
-  async openApp(): Promise<void> {
-    await this.page.goto(`/dev/preview/index.html?api=${this.server.url}`);
+  async openApp(fontScale = 1): Promise<void> {
+    await this.page.goto(`/dev/preview/index.html?api=${this.server.url}&fontScale=${fontScale}`);
   }
 
   /** Moves the server's clock and the page's together. */
@@ -71,14 +84,19 @@ export class Preview {
     return this.page.getByText(text).filter({ visible: true }).last();
   }
 
-  /** Writes `screenshots/<name>.<variant>.png`, once no skeleton is left unless `isLoading`. */
-  async captureScreen(name: string, { isLoading = false } = {}): Promise<void> {
+  async waitUntilLoaded(): Promise<void> {
+    await expect(
+      this.page.getByLabel('Loading', { exact: true }).filter({ visible: true }),
+    ).toHaveCount(0);
+  }
+
+  /** Writes `screenshots/<name>.<variant>.png`. */
+  async captureScreen(name: string, { isLoading, variant }: CaptureOptions = {}): Promise<void> {
     if (!isLoading) {
-      await expect(
-        this.page.getByLabel('Loading', { exact: true }).filter({ visible: true }),
-      ).toHaveCount(0);
+      await this.waitUntilLoaded();
     }
-    for (const { suffix, colorScheme, width } of SCREENSHOT_VARIANTS) {
+    const variants = SCREENSHOT_VARIANTS.filter(({ suffix }) => !variant || suffix === variant);
+    for (const { suffix, colorScheme, width } of variants) {
       await this.page.emulateMedia({ colorScheme });
       await this.page.setViewportSize({ width, height: 844 });
       await this.page.waitForTimeout(TRANSITION_MS);
@@ -90,22 +108,26 @@ export class Preview {
   }
 }
 
-/** Each test gets its own server and an open preview, and fails on an error in the console. */
-export const test = base.extend<{ preview: Preview }>({
-  preview: async ({ page }, provide) => {
+/** Each test gets its own server and an open preview, and fails on a console error or warning. */
+export const test = base.extend<{ fontScale: number; preview: Preview }>({
+  fontScale: [1, { option: true }],
+  preview: async ({ page, fontScale }, provide) => {
     const errors: string[] = [];
     page.on('pageerror', error => errors.push(error.stack ?? error.message));
     page.on('console', message => {
-      const isNetworkLog = /^(Failed to load resource|WebSocket connection)/.test(message.text());
-      if (message.type() === 'error' && !isNetworkLog) {
+      if (
+        ['error', 'warning'].includes(message.type()) &&
+        !EXPECTED_LOG_PATTERN.test(message.text())
+      ) {
         errors.push(message.text());
       }
     });
     const server = new TestServer();
     await server.start();
     const preview = new Preview(page, server);
-    await preview.openApp();
+    await preview.openApp(fontScale);
     await provide(preview);
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
     await server.stop();
     expect(errors).toEqual([]);
   },
