@@ -47,6 +47,7 @@ export * from './layout/ScrollBody';
 export * from './layout/Section';
 export * from './layout/styles';
 export * from './layout/useRefreshControl';
+export * from './lists/CardList';
 export * from './lists/ListCard';
 export * from './lists/ListRow';
 export * from './lists/PagedList';

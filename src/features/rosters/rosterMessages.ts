@@ -34,3 +34,7 @@ export function formatRowErrors(errors: readonly RowError[]): string {
     )
     .join('\n');
 }
+
+export function getAddedLabel(isImported: boolean): string {
+  return isImported ? 'Added' : 'Ready to add';
+}

@@ -85,14 +85,17 @@ export function RosterImportScreen(): ReactElement {
       footer={renderFooter()}
     >
       {preview.isSuccess ? (
-        <ScrollBody>
-          <RosterFileCard
-            fileName={preview.variables.file.name}
-            roster={preview.data}
-            onChange={isImported || importRoster.isPending ? undefined : pickFile}
-          />
-          <RosterReport roster={importRoster.data ?? preview.data} isImported={isImported} />
-        </ScrollBody>
+        <RosterReport
+          roster={importRoster.data ?? preview.data}
+          isImported={isImported}
+          header={
+            <RosterFileCard
+              fileName={preview.variables.file.name}
+              roster={preview.data}
+              onChange={isImported || importRoster.isPending ? undefined : pickFile}
+            />
+          }
+        />
       ) : (
         <ScrollBody>
           <ErrorBanner error={preview.error} />
