@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { ACCOUNTS } from '@dev/testAccounts';
 
 import { createUploadFile } from '../fakeServices';
-import { fillField, openTab, pressButton, pressControl } from '../interactions';
+import { fillField, openTab, pressButton, pressControl, selectOption } from '../interactions';
 import { launchApp, setUpTestServer } from '../testPhone';
 
 const server = setUpTestServer();
@@ -68,4 +68,33 @@ test('an exported assessment imports as a draft', async () => {
 
   expect(await screen.findByText('Questions 24')).toBeOnTheScreen();
   expect(screen.getByText('Draft')).toBeOnTheScreen();
+});
+
+test('a new draft is priced in the chosen currency', async () => {
+  await launchApp(server, ACCOUNTS.operator);
+  await openTab('Catalog');
+  await pressButton('Add an assessment');
+  await pressButton('Write a new one');
+
+  await selectOption('Currency', 'UGX');
+  await saveForm({ Title: 'Farm Skills', Category: 'Readiness' });
+
+  expect(await screen.findByText(/^UGX\s0$/)).toBeOnTheScreen();
+});
+
+test('the questions of a CSV file are added to a draft', async () => {
+  const { services } = await launchApp(server, ACCOUNTS.operator);
+  services.pickers.pickDocument.mockResolvedValue(
+    createUploadFile('items.csv', 'text/csv', 'text,scale\nI ask why.,Curiosity\nI plan.,calmness'),
+  );
+  await openTab('Catalog');
+  await pressButton('Work Styles');
+  await pressButton('More actions');
+  await pressButton('Duplicate');
+  await screen.findByText('Edit details');
+  await pressButton('Questions 30');
+
+  await pressButton('Import from CSV');
+
+  expect(await screen.findByText('Questions 32')).toBeOnTheScreen();
 });

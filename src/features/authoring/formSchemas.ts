@@ -32,6 +32,7 @@ export const detailsSchema = object({
   category: createTextSchema('Enter a category'),
   description: longTextSchema,
   durationMin: createIntegerSchema(1, 600),
+  currency: string().required(),
   isTimed: boolean().defined(),
   hasTotalScore: boolean().defined(),
   itemPrompt: createOptionalTextSchema(MAX_LABEL_LENGTH),

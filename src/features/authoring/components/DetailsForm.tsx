@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { FormTextField, ListCard, Section, Text } from '@/components';
+import { FormSelectField } from '@/components/forms/FormSelectField';
 import type {
   AssessmentDefinition,
   AssessmentMutation,
@@ -13,6 +14,7 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { EditorScreen } from './EditorScreen';
 import { FormSwitchRow } from './FormSwitchRow';
 import { detailsSchema } from '../formSchemas';
+import { useCurrencyOptions } from '../useCurrencyOptions';
 
 interface DetailsFormProps {
   title: string;
@@ -32,6 +34,9 @@ export function DetailsForm({
     resolver: yupResolver(detailsSchema),
     defaultValues: { ...details, durationMin: String(details.durationMin) },
   });
+  const currencyOptions = useCurrencyOptions(details.currency);
+  // Prices are stored in minor units, so another currency would change their value.
+  const hasPrices = details.wholesaleCost > 0 || details.yearlyPrice !== null;
   const leaveScreen = useDiscardGuard(formState.isDirty);
   const submitForm = handleSubmit(values =>
     saveDefinition.mutate(
@@ -51,6 +56,15 @@ export function DetailsForm({
       />
       <FormTextField control={control} name="description" label="Description" multiline />
       <FormTextField control={control} name="durationMin" label="Minutes" inputMode="numeric" />
+      {!hasPrices && (
+        <FormSelectField
+          control={control}
+          name="currency"
+          label="Currency"
+          hint="For your prices. Each institution sees them converted to its own."
+          options={currencyOptions}
+        />
+      )}
       <ListCard>
         <FormSwitchRow
           control={control}

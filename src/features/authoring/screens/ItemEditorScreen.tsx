@@ -2,7 +2,8 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
-import { ChoiceTiles, FormTextField, ListCard, SelectField } from '@/components';
+import { ChoiceTiles, FormTextField, ListCard } from '@/components';
+import { FormSelectField } from '@/components/forms/FormSelectField';
 import type { OperatorAssessment } from '@/hooks/api/useOperatorAssessments';
 import { useRouteParams } from '@/hooks/useRouteParams';
 
@@ -41,7 +42,6 @@ function ItemForm({
     defaultValues: createItemFormValues(definition, itemIndex),
   });
   const typeField = useController({ control, name: 'type' }).field;
-  const scaleField = useController({ control, name: 'scaleKey' }).field;
   const { saveContent, isSaving } = useDraftContent(assessment, formState.isDirty);
   const otherContent = removeItem(definition, itemIndex);
   const submitForm = handleSubmit(values =>
@@ -85,15 +85,14 @@ function ItemForm({
       ) : (
         <OptionFields control={control} isMultiple={typeField.value === 'multi'} />
       )}
-      <SelectField
+      <FormSelectField
+        control={control}
+        name="scaleKey"
         label="Scale"
         options={definition.scales.map(({ key, name, minScore, maxScore }) => ({
           value: key,
           label: `${name} (${minScore} to ${maxScore})`,
         }))}
-        value={scaleField.value}
-        error={formState.errors.scaleKey?.message}
-        onChange={scaleField.onChange}
       />
       <FormTextField
         control={control}
