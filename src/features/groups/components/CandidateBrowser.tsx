@@ -37,6 +37,14 @@ export function CandidateBrowser({
   const isFiltered = Boolean(searchText || search || status) || counts.isPlaceholderData;
   const hasFilterControls = isFiltered || counts.data?.statuses.length !== 0;
 
+  function changeStatus(nextStatus: Schemas['CandidateStatus'] | undefined): void {
+    // Deactivated candidates have fewer actions, so they never share a selection with others.
+    if ((nextStatus === 'deactivated') !== (status === 'deactivated')) {
+      selection.endSelection();
+    }
+    setStatus(nextStatus);
+  }
+
   const header = selection.ids ? (
     <ScreenHeader
       title={`${formatNumber(selection.ids.length)} selected`}
@@ -103,7 +111,7 @@ export function CandidateBrowser({
                 onChange={setSearchText}
               />
               {counts.data && (
-                <StatusFilter counts={counts.data} value={status} onChange={setStatus} />
+                <StatusFilter counts={counts.data} value={status} onChange={changeStatus} />
               )}
             </>
           )

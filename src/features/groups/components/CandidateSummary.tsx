@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { Schemas } from '@/api/types';
 import { Avatar, Badge, Banner, Button, Card, Column, Row, Text } from '@/components';
 import { useResendInvitation } from '@/hooks/api/useMemberAccess';
+import { useInstitution } from '@/hooks/useSession';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { formatDate } from '@/utils/dates';
 
@@ -14,6 +15,7 @@ export function CandidateSummary({
   candidate: Schemas['CandidateDetail'];
 }): ReactElement {
   const navigation = useStackNavigation();
+  const { timeZone } = useInstitution();
   const resendInvitation = useResendInvitation();
   return (
     <Card>
@@ -34,7 +36,7 @@ export function CandidateSummary({
       <Row gap="sm" isWrapping>
         <Badge {...CANDIDATE_STATUS_BADGES[candidate.status]} />
         <Text variant="caption" color="muted">
-          Added {formatDate(candidate.createdAt)}
+          Added {formatDate(candidate.createdAt, timeZone)}
         </Text>
       </Row>
       {candidate.hasFailedDelivery && (

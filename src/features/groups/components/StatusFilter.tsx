@@ -13,9 +13,14 @@ interface StatusFilterProps {
 }
 
 export function StatusFilter({ counts, value, onChange }: StatusFilterProps): ReactElement {
+  // The server omits a status without matches, but the active filter must stay visible.
+  const isValueOmitted = value && !counts.statuses.some(({ status }) => status === value);
+  const statuses = isValueOmitted
+    ? [{ status: value, count: 0 }, ...counts.statuses]
+    : counts.statuses;
   const options = [
     { value: undefined, label: `All ${formatNumber(counts.totalCount)}` },
-    ...counts.statuses.map(({ status, count }) => ({
+    ...statuses.map(({ status, count }) => ({
       value: status,
       label: `${CANDIDATE_STATUS_BADGES[status].label} ${formatNumber(count)}`,
     })),
