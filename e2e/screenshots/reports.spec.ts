@@ -89,6 +89,16 @@ test('a group report', async ({ preview }) => {
   await preview.captureScreen('reports/group-results');
 });
 
+test('a group without results', async ({ preview }) => {
+  await preview.signIn(ACCOUNTS.admin);
+  await preview.openTab('Groups');
+  await preview.pressButton('Collapse Campus A');
+  await preview.pressButton('Actions for New Intake');
+  await preview.pressButton('Open the group report');
+  await expect(preview.getText('No results yet.')).toBeVisible();
+  await preview.captureScreen('reports/group-report-empty');
+});
+
 test('individual results and templates', async ({ preview }) => {
   await preview.signIn(ACCOUNTS.admin);
   await preview.openTab('Reports');

@@ -12,6 +12,11 @@ async function openInterestResult(): Promise<void> {
   await fireEventAsync.press(rows[0] ?? screen.root);
 }
 
+function hasStoredRetakeReport(phone: TestPhone): boolean {
+  const storedValues = [...phone.services.storage.entries.values()];
+  return storedValues.some(value => /previousSubmittedAt\\?":\\?"/.test(value));
+}
+
 async function openGroupReport(): Promise<TestPhone> {
   const phone = await launchApp(server, ACCOUNTS.groupManager);
   await openTab('Reports');
@@ -24,11 +29,7 @@ async function openGroupReport(): Promise<TestPhone> {
 test('a result that was never opened is readable offline', async () => {
   const phone = await launchApp(server, ACCOUNTS.candidate);
   await openTab('Results');
-  await waitFor(() =>
-    expect([...phone.services.storage.entries.values()].join()).toMatch(
-      /previousSubmittedAt\\?":\\?"/,
-    ),
-  );
+  await waitFor(() => expect(hasStoredRetakeReport(phone)).toBe(true));
   await phone.setOnline(false);
 
   await openInterestResult();
@@ -98,4 +99,16 @@ test('an admin saves a template with reordered sections', async () => {
     'scale_scores',
     'recommendations',
   ]);
+});
+
+test('the report of a group without results says so', async () => {
+  const api = await server.createClient(ACCOUNTS.otherAdmin);
+  await api.post('/groups', { body: { name: 'Applicants', kind: 'other' } });
+  await launchApp(server, ACCOUNTS.otherAdmin);
+  await openTab('Groups');
+
+  await pressButton('Actions for Applicants');
+  await pressButton('Open the group report');
+
+  expect(await screen.findByText('No results yet.')).toBeOnTheScreen();
 });

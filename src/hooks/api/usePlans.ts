@@ -1,4 +1,7 @@
+import { useState } from 'react';
+
 import type { Schemas } from '@/api/types';
+import { createIdempotencyKey } from '@/utils/identifiers';
 
 import { type Mutation, useApiMutation } from './useApiMutation';
 import { type Query, useApiQuery } from './useApiQuery';
@@ -10,18 +13,19 @@ export function useActionPlan(candidateId: string): Query<Schemas['ActionPlan']>
   });
 }
 
-/** Creates a step when `stepId` is undefined. */
+/** Without `stepId`, creates one step however often the save is retried. */
 export function useSavePlanStep(
   candidateId: string,
   stepId: string | undefined,
 ): Mutation<Schemas['PlanStepInput']> {
+  const [idempotencyKey] = useState(createIdempotencyKey);
   return useApiMutation(
     async (api, body) => {
       await (stepId
         ? api.put('/plan-steps/{step_id}', { path: { step_id: stepId }, body })
         : api.post('/candidates/{candidate_id}/plan-steps', {
             path: { candidate_id: candidateId },
-            body,
+            body: { ...body, idempotencyKey },
           }));
     },
     { successMessage: stepId ? 'Step saved' : 'Added to the action plan', hasInlineError: true },

@@ -18,7 +18,8 @@ const PREFETCHED_RESULT_COUNT = 10;
 
 export interface GroupReportIds {
   groupId: string;
-  assessmentId: string;
+  /** Defaults to the assessment with the most results in the group. */
+  assessmentId?: string;
 }
 
 export function useResults(
@@ -59,7 +60,10 @@ export function useReportedAssessments(
   return useApiPages('/reported-assessments', { query: { groupId, limit: 100 } });
 }
 
-export function useGroupReports(assessmentId: string): PagedQuery<Schemas['GroupReportSummary']> {
+/** `assessmentId` defaults to the assessment with the most results. */
+export function useGroupReports(
+  assessmentId: string | undefined,
+): PagedQuery<Schemas['GroupReportSummary']> {
   return useApiPages('/group-reports', { query: { assessmentId } });
 }
 

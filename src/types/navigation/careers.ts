@@ -6,7 +6,7 @@ export type PlanStepSource =
   | { kind: 'recommendation'; attemptId: string; scaleKey: string };
 
 export type CareersParams = {
-  CareerMatches: { attemptId: string };
+  CareerMatches: { candidateId: string; attemptId: string };
   /** Without `attemptId`, compares with the candidate's latest interest result. */
   Career: { candidateId: string; occupationId: string; attemptId?: string };
   /** Without `candidateId`, these show the signed-in candidate's own. */

@@ -1,13 +1,6 @@
 import type { ReactElement } from 'react';
 
-import {
-  EmptyState,
-  HelpButton,
-  ListSkeleton,
-  QueryBody,
-  Screen,
-  ScreenHeader,
-} from '@/components';
+import { EmptyState, HelpButton, Screen, ScreenHeader, ScrollBody } from '@/components';
 import { FLAT_PROFILE_EXPLANATION } from '@/components/careers/careerLabels';
 import { getAccessibleData } from '@/hooks/api/getAccessibleData';
 import { useResult } from '@/hooks/api/useReports';
@@ -25,11 +18,10 @@ const HELP_STEPS = [
 ];
 
 export function CareerMatchesScreen(): ReactElement {
-  const { attemptId } = useRouteParams<'CareerMatches'>();
+  const { candidateId, attemptId } = useRouteParams<'CareerMatches'>();
   const { role } = useIdentity();
   const openTab = useOpenTab();
-  const query = useResult(attemptId);
-  const result = getAccessibleData(query);
+  const isFlatProfile = getAccessibleData(useResult(attemptId))?.topScaleNames.length === 0;
   const mentorAction = { label: 'Talk it over with a mentor', onPress: () => openTab('Mentors') };
   return (
     <Screen
@@ -40,19 +32,17 @@ export function CareerMatchesScreen(): ReactElement {
         />
       }
     >
-      {result?.topScaleNames.length ? (
-        <MatchList attemptId={attemptId} candidateId={result.candidateId} />
+      {isFlatProfile ? (
+        <ScrollBody>
+          <EmptyState
+            icon="scale-balance"
+            title="No interest stands out yet"
+            message={FLAT_PROFILE_EXPLANATION}
+            action={role === 'candidate' ? mentorAction : undefined}
+          />
+        </ScrollBody>
       ) : (
-        <QueryBody query={query} skeleton={<ListSkeleton />}>
-          {() => (
-            <EmptyState
-              icon="scale-balance"
-              title="No interest stands out yet"
-              message={FLAT_PROFILE_EXPLANATION}
-              action={role === 'candidate' ? mentorAction : undefined}
-            />
-          )}
-        </QueryBody>
+        <MatchList attemptId={attemptId} candidateId={candidateId} />
       )}
     </Screen>
   );

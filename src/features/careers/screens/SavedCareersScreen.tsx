@@ -59,7 +59,10 @@ function NoSavedCareers({
         interestResult && {
           label: 'See career matches',
           onPress: () =>
-            navigation.navigate('CareerMatches', { attemptId: interestResult.attemptId }),
+            navigation.navigate('CareerMatches', {
+              candidateId,
+              attemptId: interestResult.attemptId,
+            }),
         }
       }
     />

@@ -1,15 +1,21 @@
 import type { ReactElement } from 'react';
 
+import type { Schemas } from '@/api/types';
 import { ListCard, QueryView, Section } from '@/components';
 import { ResultRow } from '@/components/reports/ResultRow';
-import { type GroupReportIds, useGroupResults } from '@/hooks/api/useReports';
+import type { PagedQuery } from '@/hooks/api/useApiQuery';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 
 const PREVIEW_ROW_COUNT = 5;
 
-export function GroupPeople(ids: GroupReportIds): ReactElement {
+interface GroupPeopleProps {
+  query: PagedQuery<Schemas['ResultSummary']>;
+  groupId: string;
+  assessmentId: string;
+}
+
+export function GroupPeople({ query, ...ids }: GroupPeopleProps): ReactElement {
   const navigation = useStackNavigation();
-  const query = useGroupResults(ids);
   return (
     <Section
       title="People"

@@ -1,18 +1,21 @@
 import type { ReactElement } from 'react';
 
+import type { Schemas } from '@/api/types';
 import { EmptyState, IconCircle, ListRow, PagedList, ProgressBar } from '@/components';
-import { useGroupReports } from '@/hooks/api/useReports';
+import type { PagedQuery } from '@/hooks/api/useApiQuery';
 import { useOpenTab } from '@/hooks/useOpenTab';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { calculateRatio, formatNumber } from '@/utils/text';
 
 import { type AssessmentChoice, AssessmentFilter } from './AssessmentFilter';
 
-export function GroupReportList(choice: AssessmentChoice): ReactElement {
-  const { assessmentId } = choice;
+interface GroupReportListProps extends AssessmentChoice {
+  query: PagedQuery<Schemas['GroupReportSummary']>;
+}
+
+export function GroupReportList({ query, ...choice }: GroupReportListProps): ReactElement {
   const navigation = useStackNavigation();
   const openTab = useOpenTab();
-  const query = useGroupReports(assessmentId);
   return (
     <PagedList
       query={query}
@@ -27,7 +30,14 @@ export function GroupReportList(choice: AssessmentChoice): ReactElement {
           action={{ label: 'Open groups', onPress: () => openTab('Groups') }}
         />
       }
-      renderRow={({ groupId, groupName, parentName, completedCount, assignedCount }) => (
+      renderRow={({
+        groupId,
+        assessmentId,
+        groupName,
+        parentName,
+        completedCount,
+        assignedCount,
+      }) => (
         <ListRow
           title={groupName}
           subtitle={[

@@ -13,7 +13,8 @@ export function NextSteps({
   interestAttemptId: string | undefined;
 }): ReactElement {
   const navigation = useStackNavigation();
-  const steps = useActionPlan(useViewedCandidate().candidateId).data?.steps ?? [];
+  const { candidateId } = useViewedCandidate();
+  const steps = useActionPlan(candidateId).data?.steps ?? [];
   const completedCount = steps.filter(step => step.isCompleted).length;
   return (
     <Section title="Your next steps">
@@ -23,7 +24,9 @@ export function NextSteps({
             title="Career matches"
             subtitle="Work that fits your interests"
             leading={<IconCircle icon="briefcase-search-outline" />}
-            onPress={() => navigation.navigate('CareerMatches', { attemptId: interestAttemptId })}
+            onPress={() =>
+              navigation.navigate('CareerMatches', { candidateId, attemptId: interestAttemptId })
+            }
           />
         )}
         {interestAttemptId && (

@@ -3,7 +3,7 @@ import type { HeroStat } from '@/components';
 import { EDUCATION_LABELS } from '@/components/careers/careerLabels';
 import { calculateRatio, formatCount, formatList, formatNumber, formatPercent } from '@/utils/text';
 
-import { createScoreRow, formatScore, sortByScore } from './scores';
+import { createScoreRow, formatRangePoint, formatScore, sortByScore } from './scores';
 import {
   createAdviceBlock,
   createBenchmarkBlock,
@@ -70,9 +70,9 @@ function createPanelsBlock(
   };
 }
 
-function createHistogram({ name, distribution, minScore, maxScore }: Scale): Figure {
-  const formatBoundary = (ratio: number): string =>
-    formatNumber(minScore + ratio * (maxScore - minScore));
+function createHistogram(scale: Scale): Figure {
+  const { name, distribution } = scale;
+  const formatBoundary = (ratio: number): string => formatRangePoint(ratio, scale);
   const binLabels = distribution.map(
     (count, index) =>
       `${count} from ${formatBoundary(index / distribution.length)} to ${formatBoundary((index + 1) / distribution.length)}`,

@@ -5,9 +5,9 @@ import {
   INTERESTS,
 } from '@/components/careers/careerLabels';
 import { formatDate, formatDateTime } from '@/utils/dates';
-import { formatList, formatNumber, getFirstName } from '@/utils/text';
+import { formatList, getFirstName } from '@/utils/text';
 
-import { formatScore } from './scores';
+import { formatScoreWithMaximum } from './scores';
 import type { ReportDocument } from './types';
 
 type Result = Schemas['AttemptResult'];
@@ -21,7 +21,7 @@ export function createHeadline(
   if (overall) {
     return {
       headlineLabel: `${owner} overall score`,
-      headline: `${formatScore(overall.score, overall)} out of ${formatNumber(overall.maxScore)}`,
+      headline: formatScoreWithMaximum(overall.score, overall),
     };
   }
   const noun = result.isInterestProfile ? 'interests' : 'scores';
@@ -47,7 +47,7 @@ export function describeResult(result: Result, isOwn: boolean): string {
     : `${subject} scored the same in every area.`;
 }
 
-export function describeTies(topScaleNames: readonly string[][]): string[] {
+function describeTies(topScaleNames: readonly string[][]): string[] {
   return topScaleNames
     .filter(names => names.length > 1)
     .map(names => `${formatList(names)} are tied.`);

@@ -1,6 +1,7 @@
 import { describeChange, formatPercentile, formatScore } from './scores';
 
 const LIKERT_RANGE = { minScore: 1, maxScore: 5 };
+const PROPORTION_RANGE = { minScore: 0, maxScore: 1 };
 
 test.each([
   [1, '1st'],
@@ -12,8 +13,16 @@ test.each([
   expect(formatPercentile(percentile)).toBe(`${ordinal} percentile`);
 });
 
-test('a score from 0 to 1 has two decimals', () => {
-  expect(formatScore(0.625, { minScore: 0, maxScore: 1 })).toBe('0.63');
+test.each([
+  [0.625, '63%'],
+  [0.29, '29%'],
+  [0.5833, '58%'],
+])('the proportion %d reads as %s', (score, expected) => {
+  expect(formatScore(score, PROPORTION_RANGE)).toBe(expected);
+});
+
+test('a proportion changes in points', () => {
+  expect(describeChange(0.75, 0.5, PROPORTION_RANGE)).toBe('Up 25 points since last time');
 });
 
 test.each([

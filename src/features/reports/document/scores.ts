@@ -1,5 +1,6 @@
 import type { Schemas } from '@/api/types';
 import type { BarRow } from '@/components/charts/BarRows';
+import { formatCount, formatNumber, formatPercent } from '@/utils/text';
 
 export interface ScoreRange {
   minScore: number;
@@ -27,15 +28,36 @@ function needsTwoDecimals({ minScore, maxScore }: ScoreRange): boolean {
   return maxScore - minScore <= 1;
 }
 
+/** A score from 0 to 1 is a proportion, such as that of the right answers. */
+function isProportion({ minScore, maxScore }: ScoreRange): boolean {
+  return minScore === 0 && maxScore === 1;
+}
+
 function roundScore(score: number, range: ScoreRange): number {
   const factor = needsTwoDecimals(range) ? 100 : 10;
   return Math.round(score * factor) / factor;
 }
 
 export function formatScore(score: number, range: ScoreRange): string {
+  if (isProportion(range)) {
+    return formatPercent(roundScore(score, range));
+  }
   return (needsTwoDecimals(range) ? TWO_DECIMAL_FORMAT : ONE_DECIMAL_FORMAT).format(
     roundScore(score, range),
   );
+}
+
+/** "4.2 out of 5", or "63%". */
+export function formatScoreWithMaximum(score: number, range: ScoreRange): string {
+  const scoreText = formatScore(score, range);
+  return isProportion(range) ? scoreText : `${scoreText} out of ${formatNumber(range.maxScore)}`;
+}
+
+/** The value at `ratio` of the way through `range`, for a chart's axis. */
+export function formatRangePoint(ratio: number, range: ScoreRange): string {
+  return isProportion(range)
+    ? formatScore(ratio, range)
+    : formatNumber(range.minScore + ratio * (range.maxScore - range.minScore));
 }
 
 /** The position of `score` in its range, from 0 to 1. */
@@ -55,7 +77,10 @@ export function describeChange(score: number, previousScore: number, range: Scor
   if (change === 0) {
     return 'Same as last time';
   }
-  return `${change > 0 ? 'Up' : 'Down'} ${formatScore(Math.abs(change), range)} since last time`;
+  const amount = isProportion(range)
+    ? formatCount(Math.round(Math.abs(change) * 100), 'point')
+    : formatScore(Math.abs(change), range);
+  return `${change > 0 ? 'Up' : 'Down'} ${amount} since last time`;
 }
 
 export function createScoreRow(scale: NamedRange, score: number): BarRow {

@@ -2,11 +2,11 @@ import { type ReactElement, useState } from 'react';
 
 import { QueryBody, Screen, ScreenHeader } from '@/components';
 import { getAccessibleData } from '@/hooks/api/getAccessibleData';
+import type { Query } from '@/hooks/api/useApiQuery';
 import type { ReportTemplate } from '@/hooks/api/useReportTemplates';
-import { useGroupReport, useReportedAssessments } from '@/hooks/api/useReports';
+import { useGroupReport, useGroupResults, useReportedAssessments } from '@/hooks/api/useReports';
 import { useRouteParams } from '@/hooks/useRouteParams';
 
-import type { AssessmentChoice } from '../components/AssessmentFilter';
 import { ExportFooter } from '../components/ExportFooter';
 import { GroupHero } from '../components/GroupHero';
 import { GroupPeople } from '../components/GroupPeople';
@@ -19,41 +19,25 @@ import { useSharePdf } from '../pdf/useSharePdf';
 export function GroupReportScreen(): ReactElement {
   const { groupId, assessmentId: initialId } = useRouteParams<'GroupReport'>();
   const [selectedId, setSelectedId] = useState(initialId);
-  const query = useReportedAssessments(groupId);
-  const assessments = query.data ?? [];
-  const assessmentId = selectedId ?? assessments[0]?.id;
-  return assessmentId ? (
-    <AssessmentReport
-      groupId={groupId}
-      assessments={assessments}
-      assessmentId={assessmentId}
-      onChangeAssessment={setSelectedId}
-    />
-  ) : (
-    <Screen header={<ScreenHeader title="Group report" />}>
-      <QueryBody query={query}>{() => <NoResults groupId={groupId} />}</QueryBody>
-    </Screen>
-  );
-}
-
-function AssessmentReport({
-  groupId,
-  ...choice
-}: AssessmentChoice & { groupId: string }): ReactElement {
-  const ids = { groupId, assessmentId: choice.assessmentId };
-  const query = useGroupReport(ids);
+  const assessmentsQuery = useReportedAssessments(groupId);
+  const query = useGroupReport({ groupId, assessmentId: selectedId });
+  const resultsQuery = useGroupResults({ groupId, assessmentId: selectedId });
+  const assessments = assessmentsQuery.data ?? [];
   const sharePdf = useSharePdf();
   const [template, setTemplate] = useState<ReportTemplate | null>(null);
   const report = getAccessibleData(query);
   const title = `${report?.groupName ?? 'Group'} report`;
   if (!report?.resultCount) {
+    // A group without any result has no default report, so `query` fails as not found.
+    const shownQuery: Query<unknown> = assessments.length > 0 ? query : assessmentsQuery;
     return (
       <Screen header={<ScreenHeader title={title} />}>
-        <QueryBody query={query}>{() => <NoResults groupId={groupId} />}</QueryBody>
+        <QueryBody query={shownQuery}>{() => <NoResults groupId={groupId} />}</QueryBody>
       </Screen>
     );
   }
 
+  const assessmentId = report.assessment.id;
   const document = createGroupDocument(report, (template ?? report).sections);
   const exportPdf = (): void => sharePdf.mutate(document);
   return (
@@ -76,9 +60,14 @@ function AssessmentReport({
       <QueryBody query={query}>
         {() => (
           <>
-            <GroupHero document={document} {...choice} />
-            <ReportBlocks key={ids.assessmentId} blocks={document.blocks} />
-            <GroupPeople {...ids} />
+            <GroupHero
+              document={document}
+              assessments={assessments}
+              assessmentId={assessmentId}
+              onChangeAssessment={setSelectedId}
+            />
+            <ReportBlocks key={assessmentId} blocks={document.blocks} />
+            <GroupPeople query={resultsQuery} groupId={groupId} assessmentId={assessmentId} />
           </>
         )}
       </QueryBody>

@@ -102,7 +102,7 @@ function ResultBlocks({
       onOpenCareer={occupationId =>
         navigation.navigate('Career', { candidateId, occupationId, attemptId })
       }
-      onOpenAllCareers={() => navigation.navigate('CareerMatches', { attemptId })}
+      onOpenAllCareers={() => navigation.navigate('CareerMatches', { candidateId, attemptId })}
       onPlanAdvice={role === 'candidate' || role === 'mentor' ? planAdvice : undefined}
     />
   );

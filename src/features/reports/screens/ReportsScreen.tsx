@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FilterChips, ListSkeleton, QueryBody, Screen, TabHeader } from '@/components';
-import { useReportedAssessments } from '@/hooks/api/useReports';
+import { useGroupReports, useReportedAssessments } from '@/hooks/api/useReports';
 import { spacing } from '@/theme/tokens';
 
 import { GroupReportList } from '../components/GroupReportList';
@@ -19,22 +19,24 @@ const VIEWS = [
 export function ReportsScreen(): ReactElement {
   const [view, setView] = useState<(typeof VIEWS)[number]['value']>('groups');
   const [selectedId, setSelectedId] = useState<string>();
-  const query = useReportedAssessments();
+  const assessmentsQuery = useReportedAssessments();
+  const groupsQuery = useGroupReports(selectedId);
 
   function renderReports(): ReactElement {
-    const assessments = query.data ?? [];
-    const assessment = assessments.find(({ id }) => id === selectedId) ?? assessments[0];
-    const List = view === 'groups' ? GroupReportList : IndividualResultList;
-    return assessment ? (
-      <List
-        assessments={assessments}
-        assessmentId={assessment.id}
-        onChangeAssessment={setSelectedId}
-      />
+    const assessments = assessmentsQuery.data ?? [];
+    const assessmentId = selectedId ?? groupsQuery.data?.[0]?.assessmentId ?? assessments[0]?.id;
+    if (!assessmentId || assessments.length === 0) {
+      return (
+        <QueryBody query={assessmentsQuery} skeleton={<ListSkeleton />}>
+          {() => <NoResults />}
+        </QueryBody>
+      );
+    }
+    const choice = { assessments, assessmentId, onChangeAssessment: setSelectedId };
+    return view === 'groups' ? (
+      <GroupReportList query={groupsQuery} {...choice} />
     ) : (
-      <QueryBody query={query} skeleton={<ListSkeleton />}>
-        {() => <NoResults />}
-      </QueryBody>
+      <IndividualResultList {...choice} />
     );
   }
 
