@@ -9,6 +9,12 @@ from sqlalchemy.orm import Session
 from pathloom.core.events import EventPublisher, pop_queued_events
 
 POOL_SIZE = 10
+PLANNER_SETTINGS = {
+    # Compiling one of our queries takes longer than running it.
+    "jit": "off",
+    # The default assumes a spinning disk, and scans a whole table to find one class.
+    "random_page_cost": "1.1",
+}
 
 ColumnTs = TypeVarTuple("ColumnTs")
 
@@ -20,8 +26,7 @@ def create_database_engine(database_url: str) -> AsyncEngine:
         max_overflow=0,
         # Bound parameters hold personal data, which must stay out of logged exceptions.
         hide_parameters=True,
-        # Compiling a query takes PostgreSQL longer than any of ours takes to run.
-        connect_args={"server_settings": {"jit": "off"}},
+        connect_args={"server_settings": PLANNER_SETTINGS},
     )
 
 
