@@ -1,7 +1,7 @@
 from collections.abc import Iterable
 from typing import TypeVar
 
-from sqlalchemy import ARRAY, ColumnElement, any_, literal
+from sqlalchemy import ARRAY, ColumnElement, Select, any_, func, literal
 from sqlalchemy.orm import InstrumentedAttribute
 
 ValueT = TypeVar("ValueT")
@@ -12,3 +12,13 @@ def match_any(
 ) -> ColumnElement[bool]:
     """Build `column = ANY(values)`. Unlike `IN`, it binds all `values` as one parameter."""
     return column == any_(literal(list(values), ARRAY(column.type)))
+
+
+def match_selected(
+    column: InstrumentedAttribute[ValueT], statement: Select[ValueT]
+) -> ColumnElement[bool]:
+    """Build `column = ANY(ARRAY(statement))`, for a `statement` whose size PostgreSQL misjudges.
+
+    Unlike `IN`, it runs `statement` once and then uses the index of `column`.
+    """
+    return column == any_(func.array(statement.scalar_subquery()))

@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.pagination import AnySelect, Page, PageRequest, fetch_page
@@ -16,7 +16,12 @@ from pathloom.domain.candidates.schemas import (
     CandidateStatusCount,
 )
 from pathloom.domain.candidates.search import build_search_filter
-from pathloom.domain.candidates.status import HAS_FAILED_DELIVERY, build_status_expression
+from pathloom.domain.candidates.status import (
+    HAS_FAILED_DELIVERY,
+    build_status_expression,
+    build_status_filter,
+    select_status_counts,
+)
 from pathloom.domain.groups.listing import IS_UNGROUPED, build_visible_candidate_filter
 from pathloom.domain.groups.scope import get_visible_group, select_candidate_ids, select_subtree_ids
 from pathloom.domain.memberships.models import CURRENT_STATUSES, Membership
@@ -74,11 +79,8 @@ async def count_candidates(
     """Count the matches of `candidate_filter` per status, omitting statuses without any."""
     count_filter = candidate_filter.model_copy(update={"includes_deactivated": True})
     conditions = await _build_conditions(db_session, principal, count_filter, current_time)
-    status = build_status_expression(current_time).label("candidate_status")
-    rows = await db_session.execute(
-        select(status, func.count().label("row_count")).where(*conditions).group_by(status.name)
-    )
-    counts = {row.candidate_status: row.row_count for row in rows}
+    rows = await db_session.execute(select_status_counts(conditions, current_time))
+    counts = dict(rows.all())
     return CandidateCounts(
         total_count=sum(counts.values()) - counts.get(CandidateStatus.DEACTIVATED, 0),
         statuses=[
@@ -101,11 +103,13 @@ async def _build_conditions(
     ]
     if candidate_filter.group_id:
         group = await get_visible_group(db_session, principal, candidate_filter.group_id)
-        conditions.append(Membership.id.in_(select_candidate_ids(select_subtree_ids([group.id]))))
+        # With the IDs in the query, PostgreSQL plans one class and a whole campus differently.
+        group_ids = list(await db_session.scalars(select_subtree_ids([group.id])))
+        conditions.append(Membership.id.in_(select_candidate_ids(group_ids)))
     if candidate_filter.is_ungrouped:
         conditions.append(IS_UNGROUPED)
     if candidate_filter.status:
-        conditions.append(build_status_expression(current_time) == candidate_filter.status.value)
+        conditions.append(build_status_filter(candidate_filter.status, current_time))
     elif not candidate_filter.includes_deactivated:
         conditions.append(Membership.status.in_(CURRENT_STATUSES))
     return conditions

@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from pathloom.core.errors import NotFoundError
+from pathloom.core.queries import match_selected
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.access.roles import Role
 from pathloom.domain.groups.models import Group, GroupCandidate, GroupManager
@@ -36,11 +37,12 @@ def select_subtrees(root_filter: ColumnElement[bool]) -> CTE:
 
 def select_candidate_ids(group_ids: GroupIds) -> Select[UUID]:
     """Select the candidates directly in `group_ids`, for use with `IN`. IDs may repeat."""
-    return (
-        select(GroupCandidate.candidate_id)
-        .where(GroupCandidate.group_id.in_(group_ids))
-        .correlate(None)
+    is_in_groups = (
+        match_selected(GroupCandidate.group_id, group_ids)
+        if isinstance(group_ids, Select)
+        else GroupCandidate.group_id.in_(group_ids)
     )
+    return select(GroupCandidate.candidate_id).where(is_in_groups).correlate(None)
 
 
 def select_visible_group_ids(principal: Principal) -> Select[UUID]:

@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pathloom.core.errors import NotFoundError
 from pathloom.core.pagination import AnySelect, Page, PageRequest, fetch_page
 from pathloom.domain.access.principal import Principal
+from pathloom.domain.access.roles import Role
 from pathloom.domain.connections.models import Connection, ConnectionStatus
 from pathloom.domain.connections.scope import CandidateMembership, select_visible_connections
 from pathloom.domain.mentor_sessions.models import MentorSession, MentorSessionState
@@ -22,7 +23,10 @@ async def list_active_connections(
     current_time: datetime,
 ) -> Page[ActiveConnection]:
     statement = _select_active_connections(principal, current_time).where(
-        CandidateMembership.full_name.icontains(filters.search, autoescape=True)
+        CandidateMembership.full_name.icontains(filters.search, autoescape=True),
+        # Implied by the join, and stated so that the index on names provides the order.
+        CandidateMembership.institution_id == principal.institution_id,
+        CandidateMembership.role == Role.CANDIDATE,
     )
     if filters.mentor_id:
         await require_active_mentor(db_session, principal, filters.mentor_id)

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, or_, select, true
+from sqlalchemy import ColumnElement, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.errors import NotFoundError
@@ -29,11 +29,12 @@ def build_visibility_filter(principal: UserPrincipal) -> ColumnElement[bool]:
 
 
 def build_payable_filter(current_time: datetime) -> ColumnElement[bool]:
-    has_unpaid_attempt = exists().where(
-        Attempt.id == Payment.attempt_id,
-        Attempt.state == AttemptState.INVITED,
-        Assignment.id == Attempt.assignment_id,
-        Assignment.closes_at > current_time,
+    # With EXISTS, PostgreSQL reads every unpaid attempt of the platform to check one page.
+    has_unpaid_attempt = (
+        select((Attempt.state == AttemptState.INVITED) & (Assignment.closes_at > current_time))
+        .where(Attempt.id == Payment.attempt_id, Assignment.id == Attempt.assignment_id)
+        .scalar_subquery()
+        .is_(True)
     )
     return (Payment.status == PaymentStatus.PENDING) & (
         (Payment.purpose != PaymentPurpose.ATTEMPT) | has_unpaid_attempt
