@@ -43,7 +43,14 @@ class Notification(IdMixin, Base):
         CheckConstraint("(membership_id IS NULL) <> (user_id IS NULL)", name="one_recipient"),
         Index(None, "membership_id", "created_at"),
         Index(None, "user_id", postgresql_where=text("user_id IS NOT NULL")),
-        Index(None, "status", "deliver_after", postgresql_where=text("status <> 'sent'")),
+        # In the order of delivery, so that claiming one mail does not sort the queue.
+        Index(
+            "ix_notifications_unsent",
+            "status",
+            text("(user_id IS NULL)"),
+            "deliver_after",
+            postgresql_where=text("status <> 'sent'"),
+        ),
         Index(
             "uq_notifications_daily_reminder",
             "membership_id",

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import Select, func, select
 
 from pathloom.core.pagination import AnySelect
+from pathloom.core.queries import match_selected
 from pathloom.domain.attempts.models import Attempt, ScaleScore
 from pathloom.domain.audit.models import AuditEntry
 from pathloom.domain.auth.models import LoginSession
@@ -43,7 +44,9 @@ def select_export_sections(user: User) -> dict[str, AnySelect]:
 
 
 def _select_account_sections(user: User, own_ids: Select[UUID]) -> dict[str, AnySelect]:
-    is_recipient = (Notification.user_id == user.id) | Notification.membership_id.in_(own_ids)
+    is_recipient = (Notification.user_id == user.id) | match_selected(
+        Notification.membership_id, own_ids
+    )
     return {
         "account": select(
             User.full_name, User.email, User.phone, User.created_at, User.deletion_requested_at
