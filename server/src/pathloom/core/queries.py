@@ -1,7 +1,7 @@
 from collections.abc import Iterable
 from typing import TypeVar
 
-from sqlalchemy import ARRAY, ColumnElement, Select, any_, func, literal
+from sqlalchemy import ARRAY, ColumnElement, Select, SQLColumnExpression, any_, func, literal
 from sqlalchemy.orm import InstrumentedAttribute
 
 ValueT = TypeVar("ValueT")
@@ -15,7 +15,7 @@ def match_any(
 
 
 def match_selected(
-    column: InstrumentedAttribute[ValueT], statement: Select[ValueT]
+    column: SQLColumnExpression[ValueT | None], statement: Select[ValueT]
 ) -> ColumnElement[bool]:
     """Build `column = ANY(ARRAY(statement))`, for a `statement` whose size PostgreSQL misjudges.
 

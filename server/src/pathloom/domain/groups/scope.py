@@ -1,5 +1,6 @@
 """Which groups and candidates a principal may see: an admin all, a manager their subtrees."""
 
+from collections import defaultdict
 from collections.abc import Collection
 from uuid import UUID
 
@@ -8,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from pathloom.core.errors import NotFoundError
-from pathloom.core.queries import match_selected
+from pathloom.core.queries import match_any, match_selected
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.access.roles import Role
 from pathloom.domain.groups.models import Group, GroupCandidate, GroupManager
@@ -62,6 +63,24 @@ def build_scope_filter(
     if principal.role is Role.ADMIN:
         return true()
     return candidate_id.in_(select_candidate_ids(select_visible_group_ids(principal)))
+
+
+async def load_managed_candidate_ids(
+    db_session: AsyncSession, *, manager_ids: Collection[UUID], candidate_ids: Collection[UUID]
+) -> dict[UUID, set[UUID]]:
+    """Return which of `candidate_ids` are in the scope of each of `manager_ids`."""
+    is_listed_manager = match_any(GroupManager.manager_id, manager_ids)
+    subtrees = select_subtrees(Group.id.in_(select(GroupManager.group_id).where(is_listed_manager)))
+    rows = await db_session.execute(
+        select(GroupManager.manager_id, GroupCandidate.candidate_id)
+        .join(subtrees, subtrees.c.root_id == GroupManager.group_id)
+        .join(GroupCandidate, GroupCandidate.group_id == subtrees.c.group_id)
+        .where(is_listed_manager, match_any(GroupCandidate.candidate_id, candidate_ids))
+    )
+    managed_ids: dict[UUID, set[UUID]] = defaultdict(set)
+    for manager_id, candidate_id in rows:
+        managed_ids[manager_id].add(candidate_id)
+    return managed_ids
 
 
 async def get_visible_group(

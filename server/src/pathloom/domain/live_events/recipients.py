@@ -5,16 +5,14 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.events import LiveEvent, MemberEvent, ProgressEvent, UserEvent
 from pathloom.core.queries import match_any
-from pathloom.domain.access.principal import Principal
 from pathloom.domain.access.roles import Role
 from pathloom.domain.auth.models import LoginSession
 from pathloom.domain.auth.principals import SELECT_LIVE_SESSIONS, load_principals_across_tenants
-from pathloom.domain.groups.scope import build_scope_filter
+from pathloom.domain.groups.scope import load_managed_candidate_ids
 from pathloom.domain.memberships.models import Membership
 
 # Maps an event name and its assignment ID to the login session IDs that receive it.
@@ -73,25 +71,21 @@ async def _find_progress_recipients(
     is_watcher = Membership.role.in_([Role.ADMIN, Role.GROUP_MANAGER]) & match_any(
         Membership.institution_id, {event.institution_id for event in events}
     )
-    recipients: Recipients = defaultdict(set)
-    for principal in await load_principals_across_tenants(db_session, is_watcher, current_time):
-        for event in await _filter_visible_events(db_session, principal, events):
-            recipients[event.name, event.assignment_id].add(principal.login_session_id)
-    return recipients
-
-
-async def _filter_visible_events(
-    db_session: AsyncSession, principal: Principal, events: list[ProgressEvent]
-) -> list[ProgressEvent]:
-    own_events = [event for event in events if event.institution_id == principal.institution_id]
-    if principal.role is Role.ADMIN:
-        return own_events
-    visible_ids = set(
-        await db_session.scalars(
-            select(Membership.id).where(
-                match_any(Membership.id, {event.candidate_id for event in own_events}),
-                build_scope_filter(principal, Membership.id),
-            )
-        )
+    watchers = await load_principals_across_tenants(db_session, is_watcher, current_time)
+    managed_ids = await load_managed_candidate_ids(
+        db_session,
+        manager_ids={watcher.membership_id for watcher in watchers},
+        candidate_ids={event.candidate_id for event in events},
     )
-    return [event for event in own_events if event.candidate_id in visible_ids]
+    candidate_ids_by_topic: dict[tuple[UUID, str, UUID], set[UUID]] = defaultdict(set)
+    for event in events:
+        topic = (event.institution_id, event.name, event.assignment_id)
+        candidate_ids_by_topic[topic].add(event.candidate_id)
+    recipients: Recipients = defaultdict(set)
+    for (institution_id, name, assignment_id), candidate_ids in candidate_ids_by_topic.items():
+        for watcher in watchers:
+            if watcher.institution_id == institution_id and (
+                watcher.role is Role.ADMIN or candidate_ids & managed_ids[watcher.membership_id]
+            ):
+                recipients[name, assignment_id].add(watcher.login_session_id)
+    return recipients

@@ -854,9 +854,9 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_notifications_status_deliver_after"),
+        "ix_notifications_unsent",
         "notifications",
-        ["status", "deliver_after"],
+        ["status", sa.literal_column("(user_id IS NULL)"), "deliver_after"],
         unique=False,
         postgresql_where=sa.text("status <> 'sent'"),
     )
