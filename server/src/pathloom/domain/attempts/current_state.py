@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from datetime import datetime
 
 from sqlalchemy import ColumnElement, case
@@ -10,3 +11,11 @@ def build_current_state_column(current_time: datetime) -> ColumnElement[AttemptS
     """Build `rules.get_current_state` in SQL, for a statement that joins Assignment."""
     has_expired = Attempt.state.in_(OPEN_STATES) & (Assignment.closes_at <= current_time)
     return case((has_expired, AttemptState.EXPIRED.value), else_=Attempt.state)
+
+
+def build_current_state_filter(
+    states: Sequence[AttemptState], current_time: datetime
+) -> ColumnElement[bool]:
+    """Match the current `states`. The condition on the stored state is there for its index."""
+    stored_states = [*states, *OPEN_STATES] if AttemptState.EXPIRED in states else states
+    return Attempt.state.in_(stored_states) & build_current_state_column(current_time).in_(states)

@@ -9,7 +9,7 @@ from pathloom.core.pagination import AnyRow, Page, PageRequest, fetch_page
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.attempts import rules
 from pathloom.domain.attempts.access import select_assignment_attempts, select_visible_attempts
-from pathloom.domain.attempts.current_state import build_current_state_column
+from pathloom.domain.attempts.current_state import build_current_state_filter
 from pathloom.domain.attempts.models import Attempt, AttemptState
 from pathloom.domain.attempts.schemas import AttemptSummary
 from pathloom.domain.memberships.models import Membership
@@ -27,7 +27,7 @@ async def list_attempts(
 ) -> Page[AttemptSummary]:
     statement = await select_assignment_attempts(db_session, principal, assignment_id)
     if states:
-        statement = statement.where(build_current_state_column(current_time).in_(states))
+        statement = statement.where(build_current_state_filter(states, current_time))
     if is_synced_late is not None:
         statement = statement.where(Attempt.is_synced_late == is_synced_late)
     return await fetch_page(

@@ -29,7 +29,8 @@ class Attempt(IdMixin, TenantMixin, Base):
     __tablename__ = "attempts"
     __table_args__ = (
         UniqueConstraint("assignment_id", "candidate_id"),
-        Index(None, "institution_id", "state", "assessment_id"),
+        Index(None, "assignment_id", "created_at", "id"),
+        Index(None, "state", "institution_id", "submitted_at", "id"),
     )
 
     assignment_id: Mapped[UUID] = mapped_column(ForeignKey("assignments.id"))

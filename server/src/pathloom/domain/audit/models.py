@@ -43,7 +43,7 @@ class AuditEntry(IdMixin, TenantMixin, Base):
     __tablename__ = "audit_entries"
     __table_args__ = (Index(None, "institution_id", "created_at", "id"),)
 
-    actor_user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    actor_user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     action: Mapped[AuditAction]
     subject_id: Mapped[UUID | None]
     details: Mapped[AuditDetails] = mapped_column(JSONB)

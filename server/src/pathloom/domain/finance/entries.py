@@ -1,9 +1,11 @@
 """Reading and exporting an institution's ledger."""
 
+import asyncio
+from collections.abc import Iterator, Sequence
 from datetime import datetime, timedelta
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.clock import get_day_start, get_local_date
@@ -62,18 +64,31 @@ async def list_entries(
 async def export_entries(
     db_session: AsyncSession, principal: Principal, period: LedgerPeriod, current_time: datetime
 ) -> str:
-    rows = await db_session.execute(
-        _select_entries(principal, period).order_by(LedgerEntry.sequence_number)
+    result = await db_session.execute(
+        _select_entries(principal, period)
+        .with_only_columns(
+            LedgerEntry.sequence_number,
+            LedgerEntry.created_at,
+            LedgerEntry.type,
+            Assessment.title,
+            func.coalesce(Payment.reference, Withdrawal.transfer_reference),
+            LedgerEntry.amount,
+            LedgerEntry.balance_after,
+            # Only the sale row carries the prices, so that their columns can be summed.
+            case((LedgerEntry.type == LedgerEntryType.SALE, Payment.amount)),
+            case((LedgerEntry.type == LedgerEntryType.SALE, Payment.wholesale_amount)),
+        )
+        .order_by(LedgerEntry.sequence_number)
     )
-    csv_rows = [_build_csv_row(_build_entry_view(row, principal), principal) for row in rows]
+    rows = result.all()
     record_member_action(
         db_session,
         principal,
         AuditAction.LEDGER_EXPORTED,
         current_time,
-        details={"row_count": len(csv_rows)},
+        details={"row_count": len(rows)},
     )
-    return write_csv_rows([EXPORT_HEADER, *csv_rows])
+    return await asyncio.to_thread(write_csv_rows, _generate_csv_rows(rows, principal))
 
 
 def _select_entries(principal: Principal, period: LedgerPeriod) -> AnySelect:
@@ -102,21 +117,18 @@ def _build_entry_view(row: AnyRow, principal: Principal) -> LedgerEntryView:
     )
 
 
-def _build_csv_row(entry: LedgerEntryView, principal: Principal) -> list[object]:
-    payment, withdrawal = entry.payment, entry.withdrawal
-    amounts = [entry.amount, entry.balance_after, None, None]
-    # Only the sale row carries the prices, so that their columns can be summed.
-    if payment and entry.type is LedgerEntryType.SALE:
-        amounts[2:] = [payment.amount, payment.wholesale_amount]
-    return [
-        entry.sequence_number,
-        entry.created_at.astimezone(ZoneInfo(principal.time_zone)).isoformat(timespec="seconds"),
-        entry.type,
-        entry.assessment_title,
-        payment.reference if payment else withdrawal and withdrawal.transfer_reference,
-        principal.currency,
-        *(
-            None if amount is None else convert_to_major_units(amount, principal.currency)
-            for amount in amounts
-        ),
-    ]
+def _generate_csv_rows(rows: Sequence[AnyRow], principal: Principal) -> Iterator[Sequence[object]]:
+    yield EXPORT_HEADER
+    for sequence_number, created_at, entry_type, title, reference, *amounts in rows:
+        yield [
+            sequence_number,
+            created_at.astimezone(ZoneInfo(principal.time_zone)).isoformat(timespec="seconds"),
+            entry_type,
+            title,
+            reference,
+            principal.currency,
+            *(
+                None if amount is None else convert_to_major_units(amount, principal.currency)
+                for amount in amounts
+            ),
+        ]

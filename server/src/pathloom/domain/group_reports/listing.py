@@ -2,11 +2,12 @@
 
 from uuid import UUID
 
-from sqlalchemy import Uuid, any_, func, literal, select
+from sqlalchemy import Uuid, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from pathloom.core.pagination import Page, PageRequest, fetch_page
+from pathloom.core.queries import match_selected
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.attempts.models import Attempt
 from pathloom.domain.group_reports.population import (
@@ -103,6 +104,5 @@ def select_group_results(principal: Principal, subject: ReportSubject) -> Result
         .where(Attempt.candidate_id.in_(select_member_ids(subject.group)))
         .subquery()
     )
-    # An array is evaluated once. As a join, stale planner statistics repeat it for every row.
-    counted_ids = func.array(select(counted_attempts.c.id).scalar_subquery())
-    return select_results(principal).where(Attempt.id == any_(counted_ids))
+    counted_ids = select(counted_attempts.c.id)
+    return select_results(principal).where(match_selected(Attempt.id, counted_ids))

@@ -50,6 +50,7 @@ class Payment(IdMixin, TenantMixin, Base):
             unique=True,
             postgresql_where=text("status = 'pending' AND purpose <> 'attempt'"),
         ),
+        Index(None, "created_at", "id"),
         Index(None, "institution_id", "created_at", "id"),
         Index(None, "status", "created_at", "id"),
     )

@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.pagination import AnySelect, Page, PageRequest, fetch_page
 from pathloom.domain.access.principal import Principal
+from pathloom.domain.access.roles import Role
 from pathloom.domain.assignments.models import Assignment
 from pathloom.domain.attempts.current_state import build_current_state_column
 from pathloom.domain.attempts.models import Attempt, AttemptState
@@ -33,7 +34,10 @@ async def list_participants(
 ) -> Page[Participant]:
     await get_visible_assignment(db_session, principal, assignment_id)
     statement = select_participants(principal, assignment_id, current_time).where(
-        build_search_filter(participant_filter.search)
+        build_search_filter(participant_filter.search),
+        # Implied by the join, and stated so that the index on names provides the order.
+        Membership.institution_id == principal.institution_id,
+        Membership.role == Role.CANDIDATE,
     )
     if participant_filter.stage:
         state = build_current_state_column(current_time)

@@ -15,5 +15,5 @@ class RemindedAttempt(TenantMixin, Base):
         ForeignKey("notifications.id", ondelete="CASCADE"), primary_key=True
     )
     attempt_id: Mapped[UUID] = mapped_column(
-        ForeignKey("attempts.id", ondelete="CASCADE"), primary_key=True
+        ForeignKey("attempts.id", ondelete="CASCADE"), primary_key=True, index=True
     )

@@ -32,7 +32,11 @@ def select_results(principal: Principal) -> ResultSelect:
         select(Attempt, Membership, Assessment)
         .join_from(Attempt, Membership, Membership.id == Attempt.candidate_id)
         .join(Assessment, Assessment.id == Attempt.assessment_id)
-        .where(Attempt.state == AttemptState.SCORED, build_readable_filter(principal))
+        .where(
+            Attempt.institution_id == principal.institution_id,
+            Attempt.state == AttemptState.SCORED,
+            build_readable_filter(principal),
+        )
     )
 
 

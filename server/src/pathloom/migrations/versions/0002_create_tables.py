@@ -302,6 +302,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
     )
     op.create_index(
+        op.f("ix_audit_entries_actor_user_id"), "audit_entries", ["actor_user_id"], unique=False
+    )
+    op.create_index(
         op.f("ix_audit_entries_institution_id_created_at_id"),
         "audit_entries",
         ["institution_id", "created_at", "id"],
@@ -1019,11 +1022,17 @@ def upgrade() -> None:
             "assignment_id", "candidate_id", name=op.f("uq_attempts_assignment_id_candidate_id")
         ),
     )
+    op.create_index(
+        op.f("ix_attempts_assignment_id_created_at_id"),
+        "attempts",
+        ["assignment_id", "created_at", "id"],
+        unique=False,
+    )
     op.create_index(op.f("ix_attempts_candidate_id"), "attempts", ["candidate_id"], unique=False)
     op.create_index(
-        op.f("ix_attempts_institution_id_state_assessment_id"),
+        op.f("ix_attempts_state_institution_id_submitted_at_id"),
         "attempts",
-        ["institution_id", "state", "assessment_id"],
+        ["state", "institution_id", "submitted_at", "id"],
         unique=False,
     )
     op.create_table(
@@ -1295,6 +1304,9 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_payments_attempt_id"), "payments", ["attempt_id"], unique=False)
     op.create_index(
+        op.f("ix_payments_created_at_id"), "payments", ["created_at", "id"], unique=False
+    )
+    op.create_index(
         op.f("ix_payments_institution_id_created_at_id"),
         "payments",
         ["institution_id", "created_at", "id"],
@@ -1345,6 +1357,9 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("notification_id", "attempt_id", name=op.f("pk_reminded_attempts")),
+    )
+    op.create_index(
+        op.f("ix_reminded_attempts_attempt_id"), "reminded_attempts", ["attempt_id"], unique=False
     )
     op.create_table(
         "scale_scores",
