@@ -34,7 +34,11 @@ export class FakeAttemptApi implements AttemptApi {
     return Object.fromEntries([...this.answers].map(([id, answer]) => [id, answer.optionIndexes]));
   }
 
-  async startAttempt(attemptId: string) {
+  startAttempt(attemptId: string) {
+    return this.fetchContent(attemptId);
+  }
+
+  async fetchContent(attemptId: string) {
     this.requireOpenAttempt(attemptId);
     const serverTime = new Date(START_TIME).toISOString();
     return {

@@ -1,16 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import type { Schemas } from '@/api/types';
 import { ACCOUNTS } from '@dev/testAccounts';
 
 import { pressButton, pressControl } from './interactions';
 import type { TestServer } from './server/testServer';
+import { launchApp } from './testPhone';
 
 const ITEM_COUNT = 4;
 
-export interface TestOptions {
+interface TestOptions {
   isTimed?: boolean;
   closesInMin?: number;
   payer?: Schemas['Payer'];
@@ -89,7 +90,11 @@ export async function assignTest(
   /** Signs in afresh, so that it also works after the clock has passed an idle timeout. */
   async function fetchAttempt() {
     const candidate = await server.createClient(ACCOUNTS.candidate);
-    return (await candidate.get('/attempts', { query: { assignmentId } })).items[0];
+    const [attempt] = (await candidate.get('/attempts', { query: { assignmentId } })).items;
+    if (!attempt) {
+      throw new Error(`assignment ${assignmentId} has no attempt`);
+    }
+    return attempt;
   }
   return { title, assignmentId, fetchAttempt };
 }
@@ -98,6 +103,21 @@ export async function startTest(title: string): Promise<void> {
   await pressButton(title);
   await pressButton('Start test');
   await screen.findByText(`Question 1 of ${ITEM_COUNT}`);
+}
+
+/** Assigns a new test and opens its first item on a new phone. */
+export async function launchStartedTest(server: TestServer, options?: TestOptions) {
+  const assignment = await assignTest(server, options);
+  const { id: attemptId } = await assignment.fetchAttempt();
+  const phone = await launchApp(server, ACCOUNTS.candidate);
+  await startTest(assignment.title);
+  return { ...assignment, attemptId, phone };
+}
+
+/** Presses the first match, because lists show the newest attempt first. */
+export async function pressNewestButton(name: string | RegExp): Promise<void> {
+  const buttons = await screen.findAllByRole('button', { name });
+  await Promise.all(buttons.slice(0, 1).map(button => fireEventAsync.press(button)));
 }
 
 /** Answers the first `itemCount` items, letting the player advance by itself. */

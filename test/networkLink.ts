@@ -7,6 +7,8 @@ import type { Connectivity } from '@/services/types';
 export interface NetworkLink extends Connectivity {
   url: string;
   setOnline(isOnline: boolean): void;
+  /** Lets the next matching request reach the server, and resolves on dropping its response. */
+  dropNextResponse(requestPattern: RegExp): Promise<void>;
   close(): void;
 }
 
@@ -14,6 +16,7 @@ export async function openNetworkLink(serverUrl: string): Promise<NetworkLink> {
   const listeners = new Set<(isOnline: boolean) => void>();
   const sockets = new Set<Socket>();
   let isOnline = true;
+  let responseLoss: { requestPattern: RegExp; onDrop(): void } | null = null;
 
   const relay = createServer(phoneSocket => {
     if (!isOnline) {
@@ -22,6 +25,16 @@ export async function openNetworkLink(serverUrl: string): Promise<NetworkLink> {
     }
     const serverSocket = connect(Number(new URL(serverUrl).port), '127.0.0.1');
     phoneSocket.pipe(serverSocket).pipe(phoneSocket);
+    phoneSocket.on('data', chunk => {
+      if (responseLoss?.requestPattern.test(String(chunk))) {
+        const { onDrop } = responseLoss;
+        responseLoss = null;
+        serverSocket.unpipe(phoneSocket).once('readable', () => {
+          phoneSocket.resetAndDestroy();
+          onDrop();
+        });
+      }
+    });
     for (const socket of [phoneSocket, serverSocket]) {
       sockets.add(socket.setNoDelay());
       socket.on('error', () => [phoneSocket, serverSocket].forEach(end => end.destroy()));
@@ -48,6 +61,10 @@ export async function openNetworkLink(serverUrl: string): Promise<NetworkLink> {
       }
       listeners.forEach(listener => listener(isOnline));
     },
+    dropNextResponse: requestPattern =>
+      new Promise(onDrop => {
+        responseLoss = { requestPattern, onDrop };
+      }),
     close() {
       relay.close();
       dropConnections();

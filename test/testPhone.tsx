@@ -82,6 +82,10 @@ export class TestPhone {
     await act(async () => this.link.setOnline(isOnline));
   }
 
+  dropNextResponse(requestPattern: RegExp): Promise<void> {
+    return this.link.dropNextResponse(requestPattern);
+  }
+
   async setAppState(state: AppStateStatus): Promise<void> {
     await act(async () => this.appStateListeners.forEach(listener => listener(state)));
   }

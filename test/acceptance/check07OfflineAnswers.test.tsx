@@ -3,15 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { ACCOUNTS } from '@dev/testAccounts';
 
 import { openDeepLink } from '../accountActions';
-import { answerItems, assignTest, startTest } from '../assignTest';
-import { launchApp, setUpTestServer } from '../testPhone';
+import { answerItems, launchStartedTest } from '../assignTest';
+import { setUpTestServer } from '../testPhone';
 
 const server = setUpTestServer();
 
 test('three answers given in airplane mode sync and raise the live progress', async () => {
-  const { title, assignmentId, fetchAttempt } = await assignTest(server);
-  const phone = await launchApp(server, ACCOUNTS.candidate);
-  await startTest(title);
+  const { phone, assignmentId, fetchAttempt } = await launchStartedTest(server);
 
   await phone.setOnline(false);
   await answerItems(3);

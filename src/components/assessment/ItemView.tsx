@@ -16,8 +16,7 @@ const LIKERT_ICONS: readonly IconName[] = [
   'emoticon-excited-outline',
 ];
 
-// Together these keep the answer rows in one position from item to item.
-const QUESTION_HEIGHT = 120;
+const MIN_QUESTION_HEIGHT = 120;
 const MAX_HEADING_LENGTH = 70;
 
 interface ItemViewProps {
@@ -45,8 +44,9 @@ export function ItemView({ item, prompt, optionIndexes, onChange }: ItemViewProp
   }
 
   return (
-    <Column gap="md">
-      <Column gap="xs" style={{ minHeight: QUESTION_HEIGHT * fontScale }}>
+    <Column gap="md" style={{ flexGrow: 1 }}>
+      {/* The question takes the spare height, so its length does not move the answer rows. */}
+      <Column gap="xs" style={{ flexGrow: 1, minHeight: MIN_QUESTION_HEIGHT * fontScale }}>
         <Text color="muted">{instruction}</Text>
         <Text role="heading" variant={item.text.length > MAX_HEADING_LENGTH ? 'title' : 'heading'}>
           {item.text}

@@ -18,11 +18,18 @@ export const STEP_BADGES: Record<Schemas['AttemptStep'], BadgeProps> = {
   none: { label: 'Expired' },
 };
 
+export function hasClosed(
+  { state, closesAt }: Pick<AttemptSummary, 'state' | 'closesAt'>,
+  currentTime: number,
+): boolean {
+  return state === 'expired' || Date.parse(closesAt) <= currentTime;
+}
+
 export function getClosingBadge(
   { state, closesAt, deadline }: Pick<AttemptSummary, 'state' | 'closesAt' | 'deadline'>,
   currentTime: number,
 ): BadgeProps {
-  if (state === 'expired' || Date.parse(closesAt) <= currentTime) {
+  if (hasClosed({ state, closesAt }, currentTime)) {
     return { label: 'Closed', tone: 'danger' };
   }
   if (deadline) {

@@ -1,5 +1,6 @@
 import type { AttemptSummary } from '@/hooks/api/useAttempts';
 import {
+  type AttemptContent,
   countAnswers,
   EMPTY_ATTEMPT,
   isSendable,
@@ -22,10 +23,11 @@ export function listTestsInProgress(
 ): TestInProgress[] {
   const listedTests = summaries.flatMap(summary => {
     const localAttempt = localAttempts[summary.id] ?? EMPTY_ATTEMPT;
-    const isStartedHere = localAttempt.content !== null && OPEN_STATES.includes(summary.state);
+    const content = getCurrentContent(localAttempt, summary);
+    const isStartedHere = content !== null && OPEN_STATES.includes(summary.state);
     const hasUnsentWork = isSendable(localAttempt) || localAttempt.rejection !== null;
     const answeredCount = Math.max(summary.answeredCount, countAnswers(localAttempt));
-    const deadline = summary.deadline ?? localAttempt.content?.deadline ?? null;
+    const deadline = summary.deadline ?? content?.deadline ?? null;
     return summary.state === 'started' || isStartedHere || hasUnsentWork
       ? [{ ...summary, deadline, answeredCount, localAttempt }]
       : [];
@@ -38,4 +40,14 @@ export function listTestsInProgress(
       : [];
   });
   return [...unlistedTests, ...listedTests];
+}
+
+/** A restart by staff invalidates an earlier download and its deadline. */
+function getCurrentContent(
+  { content }: LocalAttempt,
+  { restartedAt }: AttemptSummary,
+): AttemptContent | null {
+  const isOutdated =
+    content && restartedAt && Date.parse(content.startedAt) < Date.parse(restartedAt);
+  return isOutdated ? null : content;
 }

@@ -86,7 +86,7 @@ export function useApiPages<Path extends GetPath>(
   });
 }
 
-function useSharedQueryOptions({
+export function useSharedQueryOptions({
   isEnabled,
   liveEvents,
   keepsPreviousData,

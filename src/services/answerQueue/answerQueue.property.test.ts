@@ -40,7 +40,7 @@ class SimulatedPhone {
   async restartApp(): Promise<void> {
     this.queue = this.createQueue();
     await this.queue.store.restoreState();
-    void Promise.allSettled([this.queue.openAttempt(this.owner.id), this.queue.flushQueue()]);
+    void Promise.allSettled([this.queue.resumeAttempt(this.owner.id), this.queue.flushQueue()]);
   }
 
   async signIn(owner: Owner): Promise<void> {
@@ -103,6 +103,7 @@ class SimulatedPhone {
       isSessionOpen: () => this.queue === queue,
       attemptApi: {
         startAttempt: (...args) => this.sendRequest(() => server.startAttempt(...args)),
+        fetchContent: (...args) => this.sendRequest(() => server.fetchContent(...args)),
         saveAnswers: (...args) => this.sendRequest(() => server.saveAnswers(...args)),
         submitAttempt: (...args) => this.sendRequest(() => server.submitAttempt(...args)),
       },

@@ -1,6 +1,6 @@
 import { describeError } from '@/api/describeError';
 import { ApiError } from '@/api/errors';
-import type { ErrorCode } from '@/api/types';
+import type { ErrorCode, Schemas } from '@/api/types';
 
 import type { Clock, KeyValueStorage } from '../types';
 import type { AttemptApi } from './attemptApi';
@@ -19,8 +19,10 @@ const RETRYABLE_CODES: readonly ErrorCode[] = ['unauthenticated', 'rate_limited'
 export interface AnswerQueue {
   store: QueueStore;
   getServerTime(): number;
-  /** Starts or resumes the attempt, and stores all that the player needs offline. */
-  openAttempt(attemptId: string): Promise<void>;
+  /** Starts the attempt and its countdown, and stores all that the player needs offline. */
+  startAttempt(attemptId: string): Promise<void>;
+  /** Stores the server's current copy of a started attempt. It never starts a countdown. */
+  resumeAttempt(attemptId: string): Promise<void>;
   /** Resolves once the answer is in the phone's storage. */
   queueAnswer(attemptId: string, itemId: string, optionIndexes: number[]): Promise<void>;
   queueSubmission(attemptId: string): Promise<void>;
@@ -38,26 +40,31 @@ interface QueueOptions {
 
 export function createAnswerQueue(options: QueueOptions): AnswerQueue {
   const { membershipId, attemptApi, storage, clock, isSessionOpen } = options;
-  const store = createQueueStore(createQueueStorage(storage, membershipId), clock, isSessionOpen);
+  const queueStorage = createQueueStorage(storage, membershipId, isSessionOpen);
+  const store = createQueueStore(queueStorage, clock, isSessionOpen);
   let isFlushing = false;
 
   function getServerTime(): number {
     return store.getState().serverClock.takeReading().serverTime;
   }
 
-  async function openAttempt(attemptId: string): Promise<void> {
+  async function downloadAttempt(
+    sendRequest: () => Promise<Schemas['StartedAttempt']>,
+  ): Promise<void> {
     await store.restoreState();
     const sentAt = clock.getMonotonicTime();
-    const { answers, serverTime, ...content } = await attemptApi.startAttempt(attemptId);
+    const { answers, serverTime, ...content } = await sendRequest();
     const { serverClock, receipts } = store.getState();
     serverClock.synchronizeTime(Date.parse(serverTime), clock.getMonotonicTime() - sentAt);
-    if (!receipts[attemptId]) {
-      await store.updateAttempt(attemptId, attempt => ({
+    if (!receipts[content.id]) {
+      const write = store.updateAttempt(content.id, attempt => ({
         title: content.title,
         content,
         savedAnswers: mergeAnswers(attempt.savedAnswers, answers),
         rejection: null,
       }));
+      // The countdown is running, so the player opens even if the storage is full.
+      await Promise.allSettled([write]);
     }
   }
 
@@ -69,6 +76,12 @@ export function createAnswerQueue(options: QueueOptions): AnswerQueue {
         pendingAnswers: mergeAnswers(attempt.pendingAnswers, [{ itemId, optionIndexes, revision }]),
       };
     });
+  }
+
+  async function queueSubmission(attemptId: string): Promise<void> {
+    // A late submission needs no download, so it can be the first use of the store.
+    await store.restoreState();
+    await store.updateAttempt(attemptId, () => ({ isSubmissionPending: true, rejection: null }));
   }
 
   async function sendAttempt(attemptId: string, attempt: LocalAttempt): Promise<void> {
@@ -117,10 +130,10 @@ export function createAnswerQueue(options: QueueOptions): AnswerQueue {
   return {
     store,
     getServerTime,
-    openAttempt,
+    startAttempt: attemptId => downloadAttempt(() => attemptApi.startAttempt(attemptId)),
+    resumeAttempt: attemptId => downloadAttempt(() => attemptApi.fetchContent(attemptId)),
     queueAnswer,
-    queueSubmission: attemptId =>
-      store.updateAttempt(attemptId, () => ({ isSubmissionPending: true, rejection: null })),
+    queueSubmission,
     flushQueue,
   };
 }

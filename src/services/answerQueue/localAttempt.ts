@@ -4,13 +4,18 @@ export type ItemAnswer = Schemas['ItemAnswer'];
 export type AnswersByItem = Record<string, ItemAnswer>;
 export type AttemptContent = Omit<Schemas['StartedAttempt'], 'answers' | 'serverTime'>;
 
+export interface Rejection {
+  code: ErrorCode;
+  message: string;
+}
+
 /** What the server may not have yet. It outlives the session. */
 export interface QueueEntry {
   title: string;
   pendingAnswers: AnswersByItem;
   isSubmissionPending: boolean;
   /** Why the server refused the entry. It is kept, but not sent again until the candidate acts. */
-  rejection: { code: ErrorCode; message: string } | null;
+  rejection: Rejection | null;
 }
 
 /** A copy of what the server has. It is erased with the session. */

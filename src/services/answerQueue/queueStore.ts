@@ -13,6 +13,8 @@ export interface QueueState extends Omit<QueueSnapshot, 'clockReading'> {
   receipts: Record<string, Schemas['SubmissionReceipt']>;
   /** Consecutive flushes that ended in a failure worth retrying. */
   failureCount: number;
+  /** The last write failed, so the latest changes exist only in memory. */
+  hasStorageError: boolean;
 }
 
 /** Each change shows in the state at once, and resolves when it is in the phone's storage. */
@@ -38,19 +40,24 @@ export function createQueueStore(
     serverClock: createServerClock(clock),
     receipts: {},
     failureCount: 0,
+    hasStorageError: false,
   }));
   let isRestored = false;
 
   async function saveChanges(changes: Partial<QueueState>): Promise<void> {
     // A late response to an ended session must not overwrite what its successor has stored.
-    if (isSessionOpen()) {
-      store.setState(changes);
-      const { attempts, secondsSpent, serverClock } = store.getState();
-      await queueStorage.saveSnapshot({
-        attempts,
-        secondsSpent,
-        clockReading: serverClock.takeReading(),
-      });
+    if (!isSessionOpen()) {
+      return;
+    }
+    store.setState(changes);
+    const { attempts, secondsSpent, serverClock } = store.getState();
+    const snapshot = { attempts, secondsSpent, clockReading: serverClock.takeReading() };
+    try {
+      await queueStorage.saveSnapshot(snapshot);
+      store.setState({ hasStorageError: false });
+    } catch (error) {
+      store.setState({ hasStorageError: true });
+      throw error;
     }
   }
 

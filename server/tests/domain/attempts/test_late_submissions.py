@@ -65,6 +65,16 @@ async def test_expired_attempt_that_never_started_cannot_be_submitted(create_dri
     assert error["code"] == "attempt_expired"
 
 
+async def test_offline_submission_is_stored_after_a_restart_and_the_closing_time(
+    driver, admin_client, submit_late
+):
+    await admin_client.post(f"{driver.url}/restart")
+
+    await submit_late(driver)
+
+    assert await driver.fetch_selections() == [[4], [3]]
+
+
 async def test_concurrent_acceptances_score_a_late_submission_once(
     driver, submit_late, admin_client, candidate, fetch_all
 ):

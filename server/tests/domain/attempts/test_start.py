@@ -7,6 +7,7 @@ from pathloom.domain.access.roles import InstitutionStatus
 from pathloom.domain.attempts.models import AttemptState
 from pathloom.domain.attempts.service import mark_attempts_paid
 from pathloom.domain.audit.models import AuditAction, AuditEntry
+from pathloom.domain.notifications.models import Notification
 
 
 async def test_start_returns_the_items_in_order_without_scores_or_keys(
@@ -35,6 +36,22 @@ async def test_resume_returns_the_saved_answers(driver):
     response = await driver.start_attempt()
 
     assert response.json()["answers"] == driver.build_answers([[3]], revision=7)
+
+
+async def test_content_is_what_a_resume_returns(driver):
+    await driver.save_answer(0, [3])
+
+    response = await driver.client.get(f"{driver.url}/content")
+
+    assert response.json() == (await driver.start_attempt()).json()
+
+
+async def test_content_is_refused_before_the_start(create_driver):
+    driver = await create_driver()
+
+    response = await driver.client.get(f"{driver.url}/content")
+
+    assert response.json()["code"] == "attempt_not_started"
 
 
 async def test_resume_keeps_the_countdown_running(create_started_driver, create_assignment, clock):
@@ -132,6 +149,23 @@ async def test_restart_keeps_the_payment_and_resets_the_clock(
 
     started_at = (await driver.start_attempt()).json()["startedAt"]
     assert datetime.fromisoformat(started_at) == clock.current_time
+
+
+async def test_restart_notifies_the_candidate(driver, admin_client, candidate, fetch_all):
+    await admin_client.post(f"{driver.url}/restart")
+
+    assert await fetch_all(select(Notification.membership_id)) == [candidate.id]
+
+
+async def test_repeated_extra_time_notifies_the_candidate_once(
+    create_started_driver, create_assignment, admin_client, fetch_all
+):
+    driver = await create_started_driver(await create_assignment(is_timed=True))
+
+    for _ in range(2):
+        await admin_client.put(f"{driver.url}/extra-time", json={"extraTimeMin": 10})
+
+    assert await fetch_all(select(Notification.body)) == ["You now have 30 min in total."]
 
 
 async def test_restart_is_audited(driver, admin_client, fetch_all):

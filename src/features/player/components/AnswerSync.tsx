@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import type { Schemas } from '@/api/types';
@@ -46,17 +46,25 @@ function useOutcomeToasts(): void {
       store.subscribe(({ attempts, receipts }, previous) => {
         for (const receipt of Object.values(receipts).filter(({ id }) => !previous.receipts[id])) {
           announceReceipt(toast, receipt);
-          void queryClient.invalidateQueries();
+          void reloadQueries(queryClient);
         }
         for (const [attemptId, { title, rejection }] of Object.entries(attempts)) {
           if (rejection && previous.attempts[attemptId]?.rejection === null) {
-            toast.showError(`Your ${title} answers were not accepted. ${rejection.message}`);
+            toast.showError(
+              `Your answers to ${title || 'this test'} were not accepted. ${rejection.message}`,
+            );
             void queryClient.invalidateQueries({ queryKey: ['/attempts'] });
           }
         }
       }),
     [queryClient, store, toast],
   );
+}
+
+async function reloadQueries(queryClient: QueryClient): Promise<void> {
+  // After a sign-in, first loads race the submission, and invalidation does not restart them.
+  await queryClient.cancelQueries({ type: 'active' });
+  await queryClient.invalidateQueries();
 }
 
 function announceReceipt(toast: Toaster, receipt: Schemas['SubmissionReceipt']): void {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components';
+import { useApiMutation } from '@/hooks/api/useApiMutation';
 import type { AttemptSummary } from '@/hooks/api/useAttempts';
 import { useIsOnline } from '@/hooks/useConnection';
 import { useInstitution } from '@/hooks/useSession';
@@ -8,6 +9,7 @@ import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { formatDateTime } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 
+import { useAnswerQueue } from '../hooks/useAnswerQueue';
 import { useQueueActions } from '../hooks/useQueueActions';
 
 export function IntroAction({ attempt }: { attempt: AttemptSummary }): ReactElement {
@@ -15,6 +17,8 @@ export function IntroAction({ attempt }: { attempt: AttemptSummary }): ReactElem
   const { currency } = useInstitution();
   const isOnline = useIsOnline();
   const { submitAttempt } = useQueueActions(attempt.id);
+  const queue = useAnswerQueue();
+  const start = useApiMutation(() => queue.startAttempt(attempt.id));
   const params = { attemptId: attempt.id };
 
   function openPlayer(): void {
@@ -51,7 +55,8 @@ export function IntroAction({ attempt }: { attempt: AttemptSummary }): ReactElem
         <Button
           label={isOnline ? 'Start test' : 'Connect to start'}
           isDisabled={!isOnline}
-          onPress={openPlayer}
+          isBusy={start.isPending}
+          onPress={() => start.mutate(undefined, { onSuccess: openPlayer })}
         />
       );
     case 'resume':

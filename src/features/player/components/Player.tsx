@@ -38,7 +38,7 @@ export function Player({ attempt, content }: PlayerProps): ReactElement {
   async function confirmLeaving(): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Leave the test?',
-      message: 'Your answers are saved, but the timer keeps running.',
+      message: 'Your answers are saved, but the timer keeps running. Come back to submit them.',
       confirmLabel: 'Leave',
       cancelLabel: 'Stay',
     });

@@ -32,14 +32,7 @@ export function PlayerStatus(props: PlayerStatusProps): ReactElement {
     );
   }
   if (receipt || isSubmissionPending) {
-    return (
-      <EmptyState
-        {...submissionStatus}
-        title={submissionStatus.message}
-        message="Your answers are safe on this phone, even if you close the app or sign out. They are sent whenever you are signed in here with a connection."
-        secondaryAction={exitAction}
-      />
-    );
+    return <EmptyState {...submissionStatus} secondaryAction={exitAction} />;
   }
   if (errorMessage) {
     return (

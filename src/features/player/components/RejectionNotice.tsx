@@ -2,26 +2,32 @@ import type { ReactElement } from 'react';
 
 import { Banner, Button, EqualRow } from '@/components';
 import { useConfirm } from '@/hooks/useConfirm';
-import { countPendingAnswers } from '@/services/answerQueue/localAttempt';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { countPendingAnswers, type Rejection } from '@/services/answerQueue/localAttempt';
 import { formatCount } from '@/utils/text';
 
+import { hasClosed } from '../describeAttempt';
+import { describeRejection } from '../describeRejection';
 import { useQueueActions } from '../hooks/useQueueActions';
 import type { TestInProgress } from '../listTestsInProgress';
 
 interface RejectionNoticeProps {
   test: TestInProgress;
-  reason: string;
+  rejection: Rejection;
   onOpen(): void;
 }
 
 /** Refused answers stay on the phone until the candidate sends or discards them. */
-export function RejectionNotice({ test, reason, onOpen }: RejectionNoticeProps): ReactElement {
+export function RejectionNotice({ test, rejection, onOpen }: RejectionNoticeProps): ReactElement {
   const confirm = useConfirm();
+  const currentTime = useCurrentTime();
   const { submitAttempt, discardAttempt } = useQueueActions(test.id);
   const pendingCount = countPendingAnswers(test.localAttempt);
   const keptAnswers = `This phone keeps ${formatCount(pendingCount, 'unsent answer')}.`;
-  // The items of a closed test cannot be downloaded again, but its answers can be submitted.
-  const canOpen = test.state !== 'expired' || test.localAttempt.content !== null;
+  const { reason, action } = describeRejection(rejection, {
+    isClosed: hasClosed(test, currentTime),
+    isDownloaded: test.localAttempt.content !== null,
+  });
 
   async function confirmDiscarding(): Promise<void> {
     const isConfirmed = await confirm({
@@ -39,11 +45,13 @@ export function RejectionNotice({ test, reason, onOpen }: RejectionNoticeProps):
     <>
       <Banner tone="danger" message={pendingCount ? `${reason} ${keptAnswers}` : reason} />
       <EqualRow>
-        <Button label="Discard" variant="dangerOutline" onPress={confirmDiscarding} />
-        <Button
-          label={canOpen ? 'Open test' : 'Submit late'}
-          onPress={canOpen ? onOpen : submitAttempt}
-        />
+        {pendingCount ? (
+          <Button label="Discard" variant="dangerOutline" onPress={confirmDiscarding} />
+        ) : (
+          <Button label="Dismiss" variant="secondary" onPress={discardAttempt} />
+        )}
+        {action === 'open' && <Button label="Open test" onPress={onOpen} />}
+        {action === 'submit' && <Button label="Submit late" onPress={submitAttempt} />}
       </EqualRow>
     </>
   );

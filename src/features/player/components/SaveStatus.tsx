@@ -10,11 +10,16 @@ import { useQueueState } from '../hooks/useAnswerQueue';
 export function SaveStatus({ attempt }: { attempt: QueueEntry }): ReactElement {
   const isOnline = useIsOnline();
   const isFailing = useQueueState(state => state.failureCount > 0);
+  const hasStorageError = useQueueState(state => state.hasStorageError);
   const pendingCount = countPendingAnswers(attempt);
   const savedAnswers = pendingCount
     ? `${formatCount(pendingCount, 'answer')} saved on this phone.`
     : 'All answers saved.';
 
+  if (hasStorageError && pendingCount > 0) {
+    const message = 'This phone is out of space. Keep the app open until your answers are sent.';
+    return <Banner tone="danger" icon="content-save-alert-outline" message={message} />;
+  }
   if (attempt.rejection) {
     const message = `This test has closed. ${savedAnswers} Submit, and staff can still accept it.`;
     return <Banner tone="warning" icon="clock-alert-outline" message={message} />;

@@ -49,7 +49,7 @@ export function TestInProgressCard({ test }: { test: TestInProgress }): ReactEle
 
 function NextStep({ test }: { test: TestInProgress }): ReactElement {
   const navigation = useStackNavigation();
-  const submissionStatus = useSubmissionStatus();
+  const { icon, tone, title } = useSubmissionStatus();
   const { localAttempt } = test;
 
   function openPlayer(): void {
@@ -57,13 +57,10 @@ function NextStep({ test }: { test: TestInProgress }): ReactElement {
   }
 
   if (localAttempt.isSubmissionPending) {
-    return <Banner {...submissionStatus} />;
+    return <Banner icon={icon} tone={tone} message={title} />;
   }
   if (localAttempt.rejection) {
-    const { code, message } = localAttempt.rejection;
-    const hasReopened = code === 'attempt_expired' && test.state === 'started';
-    const reason = hasReopened ? 'This test is open again.' : message;
-    return <RejectionNotice test={test} reason={reason} onOpen={openPlayer} />;
+    return <RejectionNotice test={test} rejection={localAttempt.rejection} onOpen={openPlayer} />;
   }
   return (
     <>

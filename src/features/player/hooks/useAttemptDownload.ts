@@ -1,20 +1,20 @@
 import { useQuery } from '@tanstack/react-query';
 
-import type { Query } from '@/hooks/api/useApiQuery';
+import { type Query, useSharedQueryOptions } from '@/hooks/api/useApiQuery';
 
 import { useAnswerQueue } from './useAnswerQueue';
 
-/** Opens the attempt in the queue, and again whenever its time or answers may have changed. */
+/** Downloads a started attempt, and again whenever its deadline or answers may have changed. */
 export function useAttemptDownload(attemptId: string, isEnabled: boolean): Query<null> {
   const queue = useAnswerQueue();
   return useQuery({
+    ...useSharedQueryOptions({ isEnabled, liveEvents: ['notification.created'] }),
     queryKey: ['attemptDownload', attemptId],
-    queryFn: () => queue.openAttempt(attemptId).then(() => null),
-    enabled: isEnabled,
+    queryFn: () => queue.resumeAttempt(attemptId).then(() => null),
     staleTime: 0,
-    // A request that waited for the network could start the countdown with nobody watching.
+    // Offline, an attempt that is not on this phone shows an error instead of loading forever.
     networkMode: 'always',
-    refetchOnReconnect: () => Boolean(queue.store.getState().attempts[attemptId]?.content),
-    meta: { liveEvents: ['notification.created'] },
+    refetchOnMount: 'always',
+    refetchOnReconnect: 'always',
   });
 }

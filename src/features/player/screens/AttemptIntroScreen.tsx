@@ -77,6 +77,9 @@ function IntroDetails({ attempt }: { attempt: AttemptSummary }): ReactElement {
   return (
     <>
       {obstacle && <Banner tone="warning" message={obstacle} />}
+      {attempt.restartedAt && attempt.nextStep === 'start' && (
+        <Banner icon="restart" message="Staff restarted this test. Start when you are ready." />
+      )}
       {attempt.extraTimeMin > 0 && (
         <Banner
           message={`Your time includes ${formatCount(attempt.extraTimeMin, 'extra minute')}.`}
@@ -91,7 +94,7 @@ function IntroDetails({ attempt }: { attempt: AttemptSummary }): ReactElement {
           title={attempt.isTimed ? 'The timer does not pause' : 'Take your time'}
           subtitle={
             attempt.isTimed
-              ? 'It runs even if you leave. At zero, your answers are submitted.'
+              ? 'It runs even if you leave. If the test is open at zero, it is submitted for you.'
               : 'Stop when you like, and continue on this phone or another.'
           }
         />

@@ -23,22 +23,27 @@ export function AttemptPlayerScreen(): ReactElement {
   const { content, rejection, isSubmissionPending } = attempt;
   const isSubmitted = isSubmissionPending || receipt !== undefined;
   const download = useAttemptDownload(attemptId, !isSubmitted);
+  // The cache keeps the error of an earlier visit until the new request ends.
+  const downloadError = download.isFetchedAfterMount ? download.error : null;
+  const isRestarted = hasErrorCode(downloadError, 'attempt_not_started');
 
   useEffect(() => {
     if (receipt?.state === 'scored') {
       navigation.replace('IndividualReport', { attemptId });
+    } else if (isRestarted) {
+      navigation.replace('AttemptIntro', { attemptId });
     }
-  }, [attemptId, navigation, receipt]);
+  }, [attemptId, isRestarted, navigation, receipt]);
 
   // A downloaded test that has merely closed can still be finished, as a late submission.
   const isRefused =
     (rejection !== null && rejection.code !== 'attempt_expired') ||
-    hasErrorCode(download.error, 'attempt_submitted', 'attempt_cancelled', 'not_found');
+    hasErrorCode(downloadError, 'attempt_submitted', 'attempt_cancelled', 'not_found');
   if (content && !isSubmitted && !isRefused) {
     return <Player key={content.startedAt} attempt={attempt} content={content} />;
   }
 
-  const errorMessage = download.error ? describeError(download.error) : rejection?.message;
+  const errorMessage = downloadError ? describeError(downloadError) : rejection?.message;
   return (
     <Screen
       header={<PlayerHeader title={attempt.title || branding.name} onClose={navigation.goBack} />}

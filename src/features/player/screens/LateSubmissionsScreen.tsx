@@ -13,7 +13,6 @@ import {
   Row,
   Screen,
   ScreenHeader,
-  Text,
 } from '@/components';
 import {
   type AttemptSummary,
@@ -95,12 +94,16 @@ function LateSubmissionRow({ attempt }: { attempt: AttemptSummary }): ReactEleme
   const { timeZone } = useInstitution();
   const accept = useAcceptLateSubmission();
   const { id, candidateName, submittedAt } = attempt;
+  const dueAt = attempt.deadline ?? attempt.closesAt;
   const isScored = attempt.state === 'scored';
   return (
     <ListRow
       leading={<Avatar name={candidateName} />}
       title={candidateName}
-      subtitle={submittedAt && `Arrived ${formatDateTime(submittedAt, timeZone)}`}
+      subtitle={
+        submittedAt &&
+        `Arrived ${formatDateTime(submittedAt, timeZone)}, ${formatDistanceStrict(submittedAt, dueAt)} late`
+      }
       trailing={
         isScored ? undefined : (
           <Button
@@ -116,12 +119,8 @@ function LateSubmissionRow({ attempt }: { attempt: AttemptSummary }): ReactEleme
         isScored ? () => navigation.navigate('IndividualReport', { attemptId: id }) : undefined
       }
     >
-      <Row gap="sm" isWrapping>
+      <Row>
         <Badge label="Synced late" tone="warning" />
-        <Text variant="small" color="muted">
-          {submittedAt &&
-            `by ${formatDistanceStrict(submittedAt, attempt.deadline ?? attempt.closesAt)}`}
-        </Text>
       </Row>
     </ListRow>
   );

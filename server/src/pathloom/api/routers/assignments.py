@@ -113,6 +113,12 @@ async def cancel_attempt(
 
 @router.put("/attempts/{attempt_id}/extra-time", status_code=204)
 async def set_extra_time(
-    db_session: DbSession, principal: AdminOrManager, attempt_id: UUID, body: ExtraTimeChange
+    db_session: DbSession,
+    principal: AdminOrManager,
+    current_time: CurrentTime,
+    attempt_id: UUID,
+    body: ExtraTimeChange,
 ) -> None:
-    await deadlines.set_extra_time(db_session, principal, attempt_id, body.extra_time_min)
+    await deadlines.set_extra_time(
+        db_session, principal, attempt_id, body.extra_time_min, current_time
+    )

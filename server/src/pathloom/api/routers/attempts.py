@@ -8,7 +8,7 @@ from pathloom.api.policies import AccessPolicy, AdminOrManager
 from pathloom.core.pagination import Page
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.access.roles import Role
-from pathloom.domain.attempts import answers, listing, schemas, service, submissions
+from pathloom.domain.attempts import answers, content, listing, schemas, service, submissions
 from pathloom.domain.attempts.models import AttemptState
 
 router = APIRouter()
@@ -51,6 +51,13 @@ async def start_attempt(
     db_session: DbSession, principal: AttemptOwner, current_time: CurrentTime, attempt_id: UUID
 ) -> schemas.StartedAttempt:
     return await service.start_attempt(db_session, principal, attempt_id, current_time)
+
+
+@router.get("/attempts/{attempt_id}/content")
+async def get_attempt_content(
+    db_session: DbSession, principal: AttemptOwner, current_time: CurrentTime, attempt_id: UUID
+) -> schemas.StartedAttempt:
+    return await content.get_content(db_session, principal, attempt_id, current_time)
 
 
 @router.post("/attempts/{attempt_id}/submit")

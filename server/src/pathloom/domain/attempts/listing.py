@@ -76,6 +76,7 @@ def _build_summary(row: AnyRow, current_time: datetime) -> AttemptSummary:
         opens_at=assignment.opens_at,
         closes_at=assignment.closes_at,
         deadline=rules.get_deadline(attempt, assignment, assessment),
+        restarted_at=attempt.restarted_at,
         submitted_at=attempt.submitted_at,
         is_synced_late=attempt.is_synced_late,
     )

@@ -51,6 +51,8 @@ class Attempt(IdMixin, TenantMixin, Base):
     created_at: Mapped[datetime]
     paid_at: Mapped[datetime | None]
     started_at: Mapped[datetime | None]
+    restarted_at: Mapped[datetime | None]
+    """When staff last cleared `started_at`. An offline phone may still hold earlier answers."""
     last_answered_at: Mapped[datetime | None]
     submitted_at: Mapped[datetime | None]
 

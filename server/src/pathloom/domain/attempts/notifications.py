@@ -38,6 +38,33 @@ async def notify_of_results(
     await notify_members(db_session, candidate_ids, content, current_time)
 
 
+async def notify_of_restart(
+    db_session: AsyncSession, assessment: Assessment, attempt: Attempt, current_time: datetime
+) -> None:
+    content = NotificationContent(
+        kind=NotificationKind.INVITE,
+        title=f"You can start {assessment.title} again",
+        body="Staff restarted it for you, at no cost. Start when you are ready.",
+        link_path=f"attempts/{attempt.id}",
+    )
+    await notify_members(db_session, [attempt.candidate_id], content, current_time)
+
+
+async def notify_of_extra_time(
+    db_session: AsyncSession, assessment: Assessment, attempt: Attempt, current_time: datetime
+) -> None:
+    """The notification's live event also makes an open player reload its deadline."""
+    duration_min = assessment.duration_min + attempt.extra_time_min
+    content = NotificationContent(
+        kind=NotificationKind.INVITE,
+        title=f"Your time limit for {assessment.title} has changed",
+        body=f"You now have {duration_min} min in total.",
+        link_path=f"attempts/{attempt.id}",
+        channel=NotificationChannel.PUSH,
+    )
+    await notify_members(db_session, [attempt.candidate_id], content, current_time)
+
+
 async def notify_of_late_submission(
     db_session: AsyncSession, assessment: Assessment, attempt: Attempt, current_time: datetime
 ) -> None:

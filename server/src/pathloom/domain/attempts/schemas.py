@@ -101,6 +101,7 @@ class AttemptSummary(Schema):
     opens_at: datetime
     closes_at: datetime
     deadline: datetime | None
+    restarted_at: datetime | None
     submitted_at: datetime | None
     is_synced_late: bool
 

@@ -12,14 +12,13 @@ from pathloom.domain.access.principal import Principal, require_active_instituti
 from pathloom.domain.assignments.models import Assignment
 from pathloom.domain.attempts import errors, rules
 from pathloom.domain.attempts.access import lock_attempt
-from pathloom.domain.attempts.answers import load_answers
+from pathloom.domain.attempts.content import load_content
 from pathloom.domain.attempts.models import OPEN_STATES, Attempt, AttemptState
-from pathloom.domain.attempts.notifications import queue_state_event
+from pathloom.domain.attempts.notifications import notify_of_restart, queue_state_event
 from pathloom.domain.attempts.rules import AttemptStep
-from pathloom.domain.attempts.schemas import PlayerItem, StartedAttempt
+from pathloom.domain.attempts.schemas import StartedAttempt
 from pathloom.domain.audit.models import AuditAction
 from pathloom.domain.audit.service import record_audit_entry
-from pathloom.domain.catalog.models import Item
 
 
 async def mark_attempts_paid(
@@ -48,41 +47,23 @@ async def start_attempt(
 ) -> StartedAttempt:
     """Start the attempt, or resume it with its original start time and its saved answers."""
     attempt, assignment, assessment = await lock_attempt(db_session, principal, attempt_id)
-    started_at = attempt.started_at or current_time
     match rules.get_next_step(attempt, assignment, current_time):
         case AttemptStep.START:
             require_active_institution(principal)
-            attempt.state, attempt.started_at = AttemptState.STARTED, started_at
+            attempt.state, attempt.started_at = AttemptState.STARTED, current_time
             queue_state_event(db_session, attempt)
-        case AttemptStep.RESUME:
-            pass
         case AttemptStep.AWAIT_OPENING:
             raise errors.AttemptNotOpenError(f"assignment opens at {assignment.opens_at}")
         case AttemptStep.PAY:
             raise errors.AttemptUnpaidError(f"attempt {attempt_id} has no succeeded payment")
-        case _:
-            state = rules.get_current_state(attempt, assignment, current_time)
-            raise rules.create_state_error(attempt, state)
-    return StartedAttempt(
-        id=attempt.id,
-        state=attempt.state,
-        title=assessment.title,
-        category=assessment.category,
-        item_prompt=assessment.item_prompt,
-        started_at=started_at,
-        closes_at=assignment.closes_at,
-        deadline=rules.get_deadline(attempt, assignment, assessment),
-        server_time=current_time,
-        items=await _load_player_items(db_session, assessment.id),
-        answers=await load_answers(db_session, attempt.id),
-    )
+    return await load_content(db_session, attempt, assignment, assessment, current_time)
 
 
 async def restart_attempt(
     db_session: AsyncSession, principal: Principal, attempt_id: UUID, current_time: datetime
 ) -> None:
     """Give an attempt with no answers its full time again, on the same seat and payment."""
-    attempt, assignment, _ = await lock_attempt(db_session, principal, attempt_id)
+    attempt, assignment, assessment = await lock_attempt(db_session, principal, attempt_id)
     state = rules.get_current_state(attempt, assignment, current_time)
     if state is not AttemptState.STARTED:
         raise rules.create_state_error(attempt, state)
@@ -90,7 +71,9 @@ async def restart_attempt(
         raise errors.AttemptHasAnswersError(f"attempt {attempt_id} has answers")
     attempt.state = AttemptState.PAID if attempt.paid_at else AttemptState.INVITED
     attempt.started_at = attempt.last_answered_at = None
+    attempt.restarted_at = current_time
     queue_state_event(db_session, attempt)
+    await notify_of_restart(db_session, assessment, attempt, current_time)
     record_audit_entry(
         db_session,
         AuditAction.ATTEMPT_RESTARTED,
@@ -117,12 +100,3 @@ async def expire_attempts_across_tenants(db_session: AsyncSession, current_time:
         .returning(Attempt)
     ):
         queue_state_event(db_session, attempt)
-
-
-async def _load_player_items(db_session: AsyncSession, assessment_id: UUID) -> list[PlayerItem]:
-    rows = await db_session.execute(
-        select(Item.id, Item.text, Item.type, Item.options)
-        .where(Item.assessment_id == assessment_id)
-        .order_by(Item.position)
-    )
-    return [PlayerItem.model_validate(row._asdict()) for row in rows]

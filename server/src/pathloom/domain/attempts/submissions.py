@@ -27,10 +27,11 @@ async def submit_attempt(
     """Save `answers` and complete the attempt. A repeated call changes nothing."""
     attempt, assignment, assessment = await lock_attempt(db_session, principal, attempt_id)
     state = rules.get_current_state(attempt, assignment, current_time)
+    was_started = attempt.started_at is not None or attempt.restarted_at is not None
     ignored_answer_count = 0
     if state in COMPLETED_STATES:
         ignored_answer_count = await _count_unsaved_answers(db_session, attempt_id, answers)
-    elif state is AttemptState.STARTED or (state is AttemptState.EXPIRED and attempt.started_at):
+    elif state is AttemptState.STARTED or (state is AttemptState.EXPIRED and was_started):
         await save_submitted_answers(db_session, principal, attempt_id, answers, current_time)
         await _complete_attempt(db_session, attempt, assignment, assessment, current_time)
     else:

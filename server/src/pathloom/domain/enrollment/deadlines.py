@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.assignments.models import Assignment
 from pathloom.domain.attempts.models import OPEN_STATES, Attempt, AttemptState
+from pathloom.domain.attempts.notifications import notify_of_extra_time
 from pathloom.domain.catalog.models import Assessment
 from pathloom.domain.enrollment.announcements import (
     CLOSING_TIME_TITLE,
@@ -65,12 +66,19 @@ async def change_closing_time(
 
 
 async def set_extra_time(
-    db_session: AsyncSession, principal: Principal, attempt_id: UUID, extra_time_min: int
+    db_session: AsyncSession,
+    principal: Principal,
+    attempt_id: UUID,
+    extra_time_min: int,
+    current_time: datetime,
 ) -> None:
     attempt = await lock_visible_attempt(db_session, principal, attempt_id)
     assessment = await db_session.get_one(Assessment, attempt.assessment_id)
     if not assessment.is_timed or attempt.state not in OPEN_STATES:
         raise ExtraTimeUnavailableError(f"attempt {attempt_id} is not an open, timed attempt")
+    if extra_time_min == attempt.extra_time_min:
+        return
     attempt.extra_time_min = extra_time_min
+    await notify_of_extra_time(db_session, assessment, attempt, current_time)
     assignment = await db_session.get_one(Assignment, attempt.assignment_id)
     queue_state_events(db_session, assignment, [attempt.candidate_id])
