@@ -49,7 +49,7 @@ function TabNavigator({ tabs }: { tabs: TabRoute[] }): ReactElement {
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
       }}
     >
-      {orderedTabs.map(({ name, component, icon, activeIcon }) => (
+      {orderedTabs.map(({ name, component, icon, activeIcon, badge: Badge }) => (
         <Tabs.Screen
           key={name}
           name={name}
@@ -57,11 +57,14 @@ function TabNavigator({ tabs }: { tabs: TabRoute[] }): ReactElement {
           options={{
             tabBarAccessibilityLabel: `${name} tab`,
             tabBarIcon: ({ focused }) => (
-              <Icon
-                name={focused ? activeIcon : icon}
-                size={26}
-                color={focused ? 'brand' : 'muted'}
-              />
+              <>
+                <Icon
+                  name={focused ? activeIcon : icon}
+                  size={26}
+                  color={focused ? 'brand' : 'muted'}
+                />
+                {Badge && <Badge />}
+              </>
             ),
             tabBarLabel: ({ focused }) => (
               <Text

@@ -30,6 +30,8 @@ export interface ScreenRoute extends Route {
 
 export interface TabRoute extends Route {
   name: TabName;
+  /** Drawn over the tab's icon. */
+  badge?: ComponentType;
 }
 
 export interface FeatureRoutes {

@@ -51,6 +51,20 @@ test('a message from the other side appears in the open conversation', async () 
   expect(await screen.findByText('Are you there?')).toBeOnTheScreen();
 });
 
+test('a message that arrives on another screen is counted on the tab', async () => {
+  const phone = await openCandidateConversation();
+  await pressButton('Go back');
+  await waitFor(() => expect(phone.runtime.sessionStore.getState().isSocketConnected).toBe(true));
+
+  await mentorApi.post(MESSAGES_ROUTE, {
+    path,
+    body: { body: 'See you soon', idempotencyKey: 'unread' },
+  });
+
+  const [badge] = await screen.findAllByLabelText('1 unread message');
+  expect(badge).toBeOnTheScreen();
+});
+
 test('a message written offline survives a restart and arrives once', async () => {
   const phone = await openCandidateConversation();
   await sendOffline(phone, 'Written on the bus');

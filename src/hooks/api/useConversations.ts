@@ -13,6 +13,11 @@ export function useConversations(): PagedQuery<Conversation> {
   return useApiPages('/conversations', { liveEvents });
 }
 
+export function useUnreadMessageCount(): number | undefined {
+  return useApiQuery('/conversations/unread', { liveEvents: ['message.created'] }).data
+    ?.unreadCount;
+}
+
 export function useConversation(connectionId: string): Query<Conversation> {
   return useApiQuery('/conversations/{connection_id}', {
     path: { connection_id: connectionId },

@@ -53,10 +53,8 @@ export function useSaveMentorAvailability(): Mutation<Schemas['MentorAvailabilit
   });
 }
 
-export function useMentorDashboard(): Query<Schemas['MentorDashboard']> {
-  return useApiQuery('/mentor-dashboard', {
-    liveEvents: ['notification.created', 'message.created'],
-  });
+export function useMentorDashboard(): Query<MentorLoad> {
+  return useApiQuery('/mentor-dashboard', { liveEvents: ['notification.created'] });
 }
 
 export function useMentorLoads(search: string): PagedQuery<MentorLoad> {

@@ -12,6 +12,7 @@ import { MentorSessionScreen } from '@/features/mentorSessions/screens/MentorSes
 import { MentorSessionsScreen } from '@/features/mentorSessions/screens/MentorSessionsScreen';
 import { MentorBookingScreen } from '@/features/mentors/screens/MentorBookingScreen';
 import { MentorsScreen } from '@/features/mentors/screens/MentorsScreen';
+import { UnreadMessageBadge } from '@/features/messages/components/UnreadMessageBadge';
 import { ConversationScreen } from '@/features/messages/screens/ConversationScreen';
 import { MessagesScreen } from '@/features/messages/screens/MessagesScreen';
 import { ReportConversationScreen } from '@/features/messages/screens/ReportConversationScreen';
@@ -24,11 +25,21 @@ const PARTICIPANTS = ['mentor', 'candidate'] as const;
 
 export const mentoringRoutes: FeatureRoutes = {
   tabs: [
-    { name: 'Mentors', component: MentorsScreen, audiences: ['candidate'] },
+    {
+      name: 'Mentors',
+      component: MentorsScreen,
+      audiences: ['candidate'],
+      badge: UnreadMessageBadge,
+    },
     { name: 'Home', component: MentorHomeScreen, audiences: ['mentor'] },
     { name: 'Candidates', component: MenteesScreen, audiences: ['mentor'] },
     { name: 'Sessions', component: MentorSessionsScreen, audiences: ['mentor'] },
-    { name: 'Messages', component: MessagesScreen, audiences: ['mentor'] },
+    {
+      name: 'Messages',
+      component: MessagesScreen,
+      audiences: ['mentor'],
+      badge: UnreadMessageBadge,
+    },
   ],
   screens: [
     { name: 'MentorBooking', component: MentorBookingScreen, audiences: ['candidate'] },

@@ -5,7 +5,7 @@ export type MentoringParams = {
   MentorSessionNote: { sessionId: string; action: 'decline' | 'complete' };
   MentorProfile: undefined;
   MentorAvailability: undefined;
-  Mentee: { connectionId: string };
+  Mentee: { connectionId: string; candidateId: string };
   Conversation: { connectionId: string };
   ReportConversation: { connectionId: string };
   Mentoring: undefined;

@@ -101,3 +101,13 @@ async def test_deactivating_a_mentor_cancels_their_sessions(
     await admin_client.post(f"/memberships/{mentor.id}/deactivate")
 
     assert await get_state(candidate_client, accepted_session) == "cancelled"
+
+
+@pytest.mark.usefixtures("requested_session")
+async def test_candidate_is_told_of_a_request_that_a_deactivation_cancels(
+    admin_client, candidate_client, mentor
+):
+    await admin_client.post(f"/memberships/{mentor.id}/deactivate")
+
+    [notification] = await list_items(candidate_client, "/notifications")
+    assert notification["title"] == "Request cancelled"

@@ -87,7 +87,7 @@ async def test_messages_after_the_read_position_stay_unread(
 
     [conversation] = await list_items(mentor_client, "/conversations")
     assert conversation["unreadCount"] == 1
-    assert read_json(await mentor_client.get("/mentor-dashboard"))["unreadMessageCount"] == 1
+    assert read_json(await mentor_client.get("/conversations/unread"))["unreadCount"] == 1
 
 
 async def test_own_message_is_not_unread(candidate_client, connection_id):

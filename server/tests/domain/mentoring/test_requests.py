@@ -102,6 +102,17 @@ async def test_rescheduling_replaces_the_session_with_a_request(candidate_client
     assert (session["state"], session["startsAt"]) == ("requested", "2027-03-09T10:00:00Z")
 
 
+async def test_repeated_rescheduling_returns_the_same_request(candidate_client, accepted_session):
+    first_response, second_response = [
+        await post_action(
+            candidate_client, accepted_session, "reschedule", startsAt="2027-03-09T10:00:00Z"
+        )
+        for _ in range(2)
+    ]
+
+    assert read_json(second_response) == read_json(first_response)
+
+
 async def test_refused_rescheduling_keeps_the_session(candidate_client, accepted_session):
     response = await post_action(
         candidate_client, accepted_session, "reschedule", startsAt="2027-03-03T10:00:00Z"

@@ -51,6 +51,24 @@ async def test_cancellation_replaces_the_calendar_event_of_both(
         assert (event.uid, event.sequence, event.status) == (accepted_session["id"], 1, "CANCELLED")
 
 
+@pytest.mark.usefixtures("accepted_session")
+async def test_sender_is_the_organizer_of_the_calendar_event(find_mails, candidate):
+    [mail] = await find_mails(candidate, "Session confirmed")
+
+    assert read_event(mail).organizer.email == mail["From"].addresses[0].addr_spec
+
+
+async def test_ending_a_connection_mails_nobody_about_a_past_session(
+    find_mails, candidate, candidate_client, accepted_session, clock
+):
+    clock.advance_time(days=2)
+
+    response = await candidate_client.post(f"/connections/{accepted_session['connectionId']}/end")
+
+    assert response.is_success
+    assert await find_mails(candidate, "Session cancelled") == []
+
+
 async def test_repeated_acceptance_mails_once(
     find_mails, candidate, mentor_client, accepted_session
 ):

@@ -1,18 +1,23 @@
 import type { ReactElement } from 'react';
 
+import type { Schemas } from '@/api/types';
 import { Card, EmptyState, IconCircle, ListCard, ListRow, PagedList, Section } from '@/components';
 import { PersonHeading } from '@/components/mentoring/PersonHeading';
 import { describeSessionHistory } from '@/components/mentoring/connectionText';
 import { ResultRow } from '@/components/reports/ResultRow';
+import type { PagedQuery } from '@/hooks/api/useApiQuery';
 import type { MentorConnection } from '@/hooks/api/useMentorConnections';
-import { useResults } from '@/hooks/api/useReports';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { formatDate } from '@/utils/dates';
 
-export function MenteeOverview({ connection }: { connection: MentorConnection }): ReactElement {
+interface MenteeOverviewProps {
+  connection: MentorConnection;
+  resultsQuery: PagedQuery<Schemas['ResultSummary']>;
+}
+
+export function MenteeOverview({ connection, resultsQuery }: MenteeOverviewProps): ReactElement {
   const { id: candidateId, fullName } = connection.candidate;
   const navigation = useStackNavigation();
-  const resultsQuery = useResults({ candidateId });
   return (
     <PagedList
       query={resultsQuery}

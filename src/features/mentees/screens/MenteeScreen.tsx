@@ -11,6 +11,7 @@ import {
 } from '@/components';
 import { getAccessibleData } from '@/hooks/api/getAccessibleData';
 import { useEndConnection, useMentorConnection } from '@/hooks/api/useMentorConnections';
+import { useResults } from '@/hooks/api/useReports';
 import { useRouteParams } from '@/hooks/useRouteParams';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { getFirstName } from '@/utils/text';
@@ -18,9 +19,10 @@ import { getFirstName } from '@/utils/text';
 import { MenteeOverview } from '../components/MenteeOverview';
 
 export function MenteeScreen(): ReactElement {
-  const { connectionId } = useRouteParams<'Mentee'>();
+  const { connectionId, candidateId } = useRouteParams<'Mentee'>();
   const navigation = useStackNavigation();
   const query = useMentorConnection(connectionId);
+  const resultsQuery = useResults({ candidateId });
   const connection = getAccessibleData(query);
   const endConnection = useEndConnection(navigation.goBack);
 
@@ -56,7 +58,7 @@ export function MenteeScreen(): ReactElement {
         />
       }
     >
-      <MenteeOverview connection={connection} />
+      <MenteeOverview connection={connection} resultsQuery={resultsQuery} />
     </Screen>
   );
 }

@@ -30,7 +30,12 @@ export function MenteesScreen(): ReactElement {
             title={connection.candidate.fullName}
             subtitle={describeSessionHistory(connection)}
             leading={<Avatar name={connection.candidate.fullName} />}
-            onPress={() => navigation.navigate('Mentee', { connectionId: connection.id })}
+            onPress={() =>
+              navigation.navigate('Mentee', {
+                connectionId: connection.id,
+                candidateId: connection.candidate.id,
+              })
+            }
           />
         )}
         empty={

@@ -25,7 +25,7 @@ export function MentorAgenda(): ReactElement {
   }
 
   return (
-    <QueryView query={confirmedQuery} isSecondary skeleton={<ListSkeleton rowCount={3} />}>
+    <QueryView query={confirmedQuery} skeleton={<ListSkeleton rowCount={3} />}>
       {sessions => (
         <>
           <TodaySection sessions={sessions.filter(session => !isAfterToday(session))} />

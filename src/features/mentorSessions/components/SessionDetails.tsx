@@ -69,7 +69,9 @@ export function SessionDetails({ session }: { session: MentorSession }): ReactEl
           <ListRow
             title="Results and plan"
             leading={<IconCircle icon="chart-box-outline" tone="accent" />}
-            onPress={() => navigation.navigate('Mentee', { connectionId })}
+            onPress={() =>
+              navigation.navigate('Mentee', { connectionId, candidateId: session.candidate.id })
+            }
           />
         )}
         {!isMentor && (

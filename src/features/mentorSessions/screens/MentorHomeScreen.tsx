@@ -1,16 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import {
-  DetailSkeleton,
-  HeroStats,
-  QueryView,
-  QuickActions,
-  Screen,
-  ScrollBody,
-  TabHeader,
-} from '@/components';
+import { HeroStats, QuickActions, Screen, ScrollBody, TabHeader } from '@/components';
 import { InstitutionStatusBanner } from '@/components/institution/InstitutionStatusBanner';
+import { useUnreadMessageCount } from '@/hooks/api/useConversations';
 import { useMentorDashboard } from '@/hooks/api/useMentors';
 import { useGreeting } from '@/hooks/useGreeting';
 import { useOpenTab } from '@/hooks/useOpenTab';
@@ -41,8 +34,8 @@ export function MentorHomeScreen(): ReactElement {
   const openTab = useOpenTab();
   const queryClient = useQueryClient();
   const greeting = useGreeting();
-  const query = useMentorDashboard();
-  const dashboard = query.data;
+  const { data: dashboard } = useMentorDashboard();
+  const unreadCount = useUnreadMessageCount();
   return (
     <Screen
       header={
@@ -61,7 +54,7 @@ export function MentorHomeScreen(): ReactElement {
               },
               {
                 label: 'Unread',
-                value: formatFigure(dashboard?.unreadMessageCount),
+                value: formatFigure(unreadCount),
                 onPress: () => openTab('Messages'),
               },
             ]}
@@ -71,20 +64,14 @@ export function MentorHomeScreen(): ReactElement {
     >
       <ScrollBody onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
         <InstitutionStatusBanner />
-        <QueryView query={query} skeleton={<DetailSkeleton />}>
-          {() => (
-            <>
-              <MentorSetupCard />
-              <QuickActions
-                actions={SHORTCUTS.map(({ screen, ...action }) => ({
-                  ...action,
-                  onPress: () => navigation.navigate(screen),
-                }))}
-              />
-              <MentorAgenda />
-            </>
-          )}
-        </QueryView>
+        <MentorSetupCard />
+        <QuickActions
+          actions={SHORTCUTS.map(({ screen, ...action }) => ({
+            ...action,
+            onPress: () => navigation.navigate(screen),
+          }))}
+        />
+        <MentorAgenda />
       </ScrollBody>
     </Screen>
   );

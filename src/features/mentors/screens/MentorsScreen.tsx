@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { FilterChips, Screen, TabHeader } from '@/components';
 import { ConversationList } from '@/components/mentoring/ConversationList';
-import { useConversations } from '@/hooks/api/useConversations';
+import { useUnreadMessageCount } from '@/hooks/api/useConversations';
 
 import { CandidateSessions } from '../components/CandidateSessions';
 import { MentorDirectory } from '../components/MentorDirectory';
@@ -11,11 +11,7 @@ type MentorsView = 'directory' | 'sessions' | 'messages';
 
 export function MentorsScreen(): ReactElement {
   const [view, setView] = useState<MentorsView>('directory');
-  const { data: conversations = [] } = useConversations();
-  const unreadCount = conversations.reduce(
-    (sum, conversation) => sum + conversation.unreadCount,
-    0,
-  );
+  const unreadCount = useUnreadMessageCount();
   const viewChips = (
     <FilterChips<MentorsView>
       value={view}

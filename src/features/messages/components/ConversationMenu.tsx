@@ -24,7 +24,7 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
       isConnected && {
         label: 'Results and plan',
         icon: 'chart-box-outline',
-        onPress: () => navigation.navigate('Mentee', { connectionId }),
+        onPress: () => navigation.navigate('Mentee', { connectionId, candidateId: partner.id }),
       },
     {
       label: 'Sessions and notes',

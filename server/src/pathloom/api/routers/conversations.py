@@ -10,7 +10,13 @@ from pathloom.domain.access.principal import Principal
 from pathloom.domain.access.roles import Role
 from pathloom.domain.connections.service import get_connection
 from pathloom.domain.messages import conversations, service
-from pathloom.domain.messages.schemas import Conversation, NewMessage, ReadReceipt, ThreadMessage
+from pathloom.domain.messages.schemas import (
+    Conversation,
+    NewMessage,
+    ReadReceipt,
+    ThreadMessage,
+    UnreadMessages,
+)
 from pathloom.domain.thread_reports.schemas import NewThreadReport
 from pathloom.domain.thread_reports.service import report_thread
 
@@ -30,6 +36,13 @@ async def list_conversations(
     current_time: CurrentTime,
 ) -> Page[Conversation]:
     return await conversations.list_conversations(db_session, principal, page_request, current_time)
+
+
+@router.get("/unread")
+async def count_unread_messages(
+    db_session: DbSession, principal: CandidateOrMentor
+) -> UnreadMessages:
+    return await conversations.count_unread_messages(db_session, principal)
 
 
 @router.get("/{connection_id}")

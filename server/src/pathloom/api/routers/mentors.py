@@ -17,7 +17,7 @@ from pathloom.domain.mentors.schemas import (
     OwnMentorProfile,
 )
 from pathloom.domain.mentorships import loads
-from pathloom.domain.mentorships.schemas import MentorDashboard, MentorLoad
+from pathloom.domain.mentorships.schemas import MentorLoad
 
 router = APIRouter()
 
@@ -82,8 +82,8 @@ async def save_mentor_availability(
 @router.get("/mentor-dashboard")
 async def get_mentor_dashboard(
     db_session: DbSession, principal: Mentor, current_time: CurrentTime
-) -> MentorDashboard:
-    return await loads.get_mentor_dashboard(db_session, principal, current_time)
+) -> MentorLoad:
+    return await loads.get_mentor_load(db_session, principal, principal.membership_id, current_time)
 
 
 @router.get("/mentor-loads")

@@ -8,6 +8,7 @@ from email.utils import make_msgid
 from jinja2 import Environment, PackageLoader, select_autoescape
 
 from pathloom.core.settings import Settings
+from pathloom.domain.delivery.calendar_attachment import attach_calendar_file
 from pathloom.domain.institutions.models import Institution
 from pathloom.domain.memberships.models import Membership
 from pathloom.domain.notifications.models import Notification
@@ -66,7 +67,7 @@ def render_mail(
     message.set_content(TEMPLATES.get_template("notification.txt").render(context))
     message.add_alternative(TEMPLATES.get_template("notification.html").render(context), "html")
     if notification.calendar_file:
-        message.add_attachment(notification.calendar_file, "calendar", filename="session.ics")
+        attach_calendar_file(message, notification.calendar_file, sender_address)
     return message
 
 

@@ -3,7 +3,7 @@
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.domain.access.principal import Principal
@@ -70,9 +70,23 @@ async def reschedule_session(
 ) -> MentorSessionDetail:
     """Replace a session with a new request. If that is refused, the session stays as it was."""
     session, _ = await lock_session(db_session, principal, session_id, current_time)
-    require_action(session, principal.role, MentorSessionAction.RESCHEDULE, current_time)
-    await record_cancellation(db_session, session, current_time)
+    if not await _is_already_rescheduled(db_session, session, proposal):
+        require_action(session, principal.role, MentorSessionAction.RESCHEDULE, current_time)
+        await record_cancellation(db_session, session, current_time)
     return await request_session(db_session, principal, session.mentor_id, proposal, current_time)
+
+
+async def _is_already_rescheduled(
+    db_session: AsyncSession, session: MentorSession, proposal: MentorSessionProposal
+) -> bool:
+    """Recognize the retry of a request whose response was lost."""
+    has_replacement = exists().where(
+        MentorSession.connection_id == session.connection_id,
+        MentorSession.state.in_(OPEN_STATES),
+        MentorSession.starts_at == proposal.starts_at,
+    )
+    is_cancelled = session.state is MentorSessionState.CANCELLED
+    return is_cancelled and bool(await db_session.scalar(select(has_replacement)))
 
 
 async def _create_request(

@@ -32,6 +32,12 @@ WITHDRAWN = SessionTemplate(
     "The request to meet on {time} no longer needs an answer.",
     channel=NotificationChannel.PUSH,
 )
+REQUEST_CANCELLED = SessionTemplate(
+    (Role.MENTOR, Role.CANDIDATE),
+    "Request cancelled",
+    "The request to meet on {time} was cancelled.",
+    channel=NotificationChannel.PUSH,
+)
 ACCEPTED = SessionTemplate(
     (Role.MENTOR, Role.CANDIDATE),
     "Session confirmed",

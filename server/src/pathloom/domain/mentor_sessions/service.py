@@ -97,16 +97,24 @@ async def cancel_open_sessions(
         .with_for_update()
     )
     for session in sessions.all():
-        await record_cancellation(db_session, session, current_time)
+        await record_cancellation(
+            db_session, session, current_time, request_template=notifications.REQUEST_CANCELLED
+        )
 
 
 async def record_cancellation(
-    db_session: AsyncSession, session: MentorSession, current_time: datetime
+    db_session: AsyncSession,
+    session: MentorSession,
+    current_time: datetime,
+    *,
+    request_template: notifications.SessionTemplate = notifications.WITHDRAWN,
 ) -> None:
+    """Cancel `session`. Nobody is notified about a time that has already passed."""
     was_accepted = session.state is MentorSessionState.ACCEPTED
     session.state = MentorSessionState.CANCELLED
-    template = notifications.CANCELLED if was_accepted else notifications.WITHDRAWN
-    await notify_participants(db_session, session, template, current_time)
+    template = notifications.CANCELLED if was_accepted else request_template
+    if session.ends_at > current_time:
+        await notify_participants(db_session, session, template, current_time)
 
 
 async def decline_expired_requests_across_tenants(

@@ -8,8 +8,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.pagination import AnySelect, Page, PageRequest, fetch_page
 from pathloom.domain.access.principal import Principal
-from pathloom.domain.connections.models import Connection
-from pathloom.domain.connections.scope import select_visible_connections
 from pathloom.domain.memberships.models import Membership
 from pathloom.domain.mentor_sessions.models import MentorSession, MentorSessionState
 from pathloom.domain.mentor_sessions.queries import build_view_filter
@@ -21,9 +19,7 @@ from pathloom.domain.mentors.service import (
     require_active_mentor,
     select_mentee_count,
 )
-from pathloom.domain.mentorships.schemas import MentorDashboard, MentorLoad
-from pathloom.domain.messages.conversations import build_unread_filter
-from pathloom.domain.messages.models import Message
+from pathloom.domain.mentorships.schemas import MentorLoad
 
 
 async def list_mentor_loads(
@@ -50,19 +46,6 @@ async def get_mentor_load(
         _select_loads(principal, current_time).where(Membership.id == mentor_id)
     )
     return MentorLoad.model_validate(result.one())
-
-
-async def get_mentor_dashboard(
-    db_session: AsyncSession, principal: Principal, current_time: datetime
-) -> MentorDashboard:
-    load = await get_mentor_load(db_session, principal, principal.membership_id, current_time)
-    unread_counts = await db_session.scalars(
-        select_visible_connections(principal)
-        .join(Message, Message.connection_id == Connection.id)
-        .where(build_unread_filter(principal))
-        .with_only_columns(func.count())
-    )
-    return MentorDashboard(**load.model_dump(), unread_message_count=unread_counts.one())
 
 
 def _select_loads(principal: Principal, current_time: datetime) -> AnySelect:

@@ -36,7 +36,3 @@ class MentorLoad(MentoringParticipant):
     mentee_count: int
     held_session_count: int
     request_count: int
-
-
-class MentorDashboard(MentorLoad):
-    unread_message_count: int

@@ -20,7 +20,7 @@ from pathloom.domain.mentor_sessions.schemas import MentorSessionView
 from pathloom.domain.mentors.models import MentorProfile
 from pathloom.domain.mentors.service import build_active_mentor_filter
 from pathloom.domain.messages.models import Message
-from pathloom.domain.messages.schemas import Conversation
+from pathloom.domain.messages.schemas import Conversation, UnreadMessages
 
 LastMessage = aliased(
     Message,
@@ -35,6 +35,16 @@ LastMessage = aliased(
 
 def build_unread_filter(principal: Principal) -> ColumnElement[bool]:
     return Message.read_at.is_(None) & (Message.sender_id != principal.membership_id)
+
+
+async def count_unread_messages(db_session: AsyncSession, principal: Principal) -> UnreadMessages:
+    unread_counts = await db_session.scalars(
+        select_visible_connections(principal)
+        .join(Message, Message.connection_id == Connection.id)
+        .where(build_unread_filter(principal))
+        .with_only_columns(func.count())
+    )
+    return UnreadMessages(unread_count=unread_counts.one())
 
 
 async def list_conversations(

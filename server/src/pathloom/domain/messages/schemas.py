@@ -36,3 +36,7 @@ class Conversation(Schema):
     can_request_session: bool
     unread_count: int
     last_message: ThreadMessage | None
+
+
+class UnreadMessages(Schema):
+    unread_count: int
