@@ -70,7 +70,7 @@ test.each([
   new NetworkError('Bad gateway', 502),
   createApiError(401, 'unauthenticated'),
   createApiError(429, 'rate_limited'),
-])('the failure $message is retried', async error => {
+])('the failure %p is retried', async error => {
   const { queue, server, saveAnswers } = await setUpQueue();
   await queue.queueAnswer(ATTEMPT_ID, 'item', [1]);
   saveAnswers.mockRejectedValueOnce(error);

@@ -20,7 +20,12 @@ export function UnreadMessageBadge(): ReactElement | null {
       aria-label={formatCount(unreadCount, 'unread message')}
       style={[layout.center, styles.badge, { backgroundColor: colors.danger }]}
     >
-      <Text variant="small" weight="bold" maxFontSizeMultiplier={1} style={{ color: colors.surface }}>
+      <Text
+        variant="small"
+        weight="bold"
+        maxFontSizeMultiplier={1}
+        style={{ color: colors.surface }}
+      >
         {unreadCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : unreadCount}
       </Text>
     </View>

@@ -1,4 +1,4 @@
-import { type QueryClient, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import type { Schemas } from '@/api/types';
@@ -7,6 +7,7 @@ import { type Toaster, useToast } from '@/hooks/useToast';
 import { formatCount } from '@/utils/text';
 
 import { useAnswerQueue, useQueueState } from '../hooks/useAnswerQueue';
+import { reloadQueries } from '../reloadQueries';
 
 const MAX_RETRY_DELAY_MS = 30_000;
 
@@ -59,12 +60,6 @@ function useOutcomeToasts(): void {
       }),
     [queryClient, store, toast],
   );
-}
-
-async function reloadQueries(queryClient: QueryClient): Promise<void> {
-  // After a sign-in, first loads race the submission, and invalidation does not restart them.
-  await queryClient.cancelQueries({ type: 'active' });
-  await queryClient.invalidateQueries();
 }
 
 function announceReceipt(toast: Toaster, receipt: Schemas['SubmissionReceipt']): void {

@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from pathloom.core.errors import NotFoundError
+from pathloom.core.text_search import match_words
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.access.roles import Role
 from pathloom.domain.connections.scope import select_connected_candidate_ids
@@ -30,7 +31,7 @@ def build_active_mentor_filter(principal: Principal) -> ColumnElement[bool]:
 def build_mentor_search_filter(search: str) -> ColumnElement[bool]:
     keywords = func.array_to_string(MentorProfile.languages + MentorProfile.interest_areas, " ")
     text = func.concat_ws(" ", Membership.full_name, MentorProfile.headline, keywords)
-    return text.icontains(search, autoescape=True)
+    return match_words(text, search)
 
 
 async def require_active_mentor(
