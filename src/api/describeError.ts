@@ -7,16 +7,15 @@ import { groupsMessages } from './errorMessages/groups';
 import { institutionsMessages } from './errorMessages/institutions';
 import { mentoringMessages } from './errorMessages/mentoring';
 import { moneyMessages } from './errorMessages/money';
-import { notificationsMessages } from './errorMessages/notifications';
 import { operatorMessages } from './errorMessages/operator';
 import { playerMessages } from './errorMessages/player';
-import { privacyMessages } from './errorMessages/privacy';
 import { reportsMessages } from './errorMessages/reports';
 import { supportMessages } from './errorMessages/support';
-import type { ErrorMessages } from './errorMessages/types';
+import type { ErrorMessage } from './errorMessages/types';
 import { ApiError, NetworkError } from './errors';
+import type { ErrorCode } from './types';
 
-const MESSAGES: ErrorMessages = {
+const MESSAGES: Record<ErrorCode, ErrorMessage> = {
   ...accountsMessages,
   ...assignmentsMessages,
   ...careersMessages,
@@ -26,10 +25,8 @@ const MESSAGES: ErrorMessages = {
   ...institutionsMessages,
   ...mentoringMessages,
   ...moneyMessages,
-  ...notificationsMessages,
   ...operatorMessages,
   ...playerMessages,
-  ...privacyMessages,
   ...reportsMessages,
   ...supportMessages,
 };
