@@ -9,6 +9,7 @@ import { useStore } from 'zustand';
 import { layout } from '@/components/layout/styles';
 import { RuntimeContext } from '@/hooks/useRuntime';
 import { SessionRoot } from '@/navigation/SessionRoot';
+import { subscribeToLinks } from '@/services/incomingLinks';
 import type { Runtime } from '@/services/runtime';
 
 export function App({ runtime }: { runtime: Runtime }): ReactElement {
@@ -20,6 +21,8 @@ export function App({ runtime }: { runtime: Runtime }): ReactElement {
   useEffect(() => {
     void sessionManager.restoreSession();
   }, [sessionManager]);
+
+  useEffect(() => subscribeToLinks(runtime), [runtime]);
 
   useEffect(
     () => services.connectivity.subscribe(isOnline => onlineManager.setOnline(isOnline)),

@@ -1,3 +1,4 @@
+import type { Query } from '@tanstack/react-query';
 import { io } from 'socket.io-client';
 
 import type { LiveEventName } from '@/api/queryClient';
@@ -5,6 +6,10 @@ import type { Session } from '@/store/sessionStore';
 
 const REFRESH_INTERVAL_MS = 1_000;
 const REFUSAL_RETRY_DELAY_MS = 10_000;
+
+function isLiveQuery(query: Query): boolean {
+  return query.meta?.liveEvents !== undefined;
+}
 
 /** Refetches the queries that declare a live event when it arrives. Returns the stop function. */
 export function connectLiveEvents(
@@ -56,7 +61,7 @@ export function connectLiveEvents(
   socket.on('connect', () => {
     if (hasConnected) {
       // Events are not replayed, so reload whatever may have changed while disconnected.
-      void session.queryClient.invalidateQueries({ predicate: query => !!query.meta?.liveEvents });
+      void session.queryClient.invalidateQueries({ predicate: isLiveQuery });
     }
     hasConnected = true;
     isTokenRefused = false;
@@ -75,5 +80,7 @@ export function connectLiveEvents(
     clearTimeout(retryTimer);
     pendingEvents.clear();
     socket.disconnect();
+    // They refetch when the network returns, however soon that is.
+    void session.queryClient.invalidateQueries({ predicate: isLiveQuery, refetchType: 'none' });
   };
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { ACCOUNTS } from '@dev/testAccounts';
 
@@ -58,4 +58,19 @@ test('the profile shows a new name after it is saved', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText('Yaw Asante-Boateng')).toBeOnTheScreen();
+});
+
+test('a change of role erases what the previous role had cached', async () => {
+  const adminApi = await server.createClient(ACCOUNTS.admin);
+  const { runtime, services } = await launchApp(server, ACCOUNTS.groupManager);
+  await waitFor(() => expect(services.storage.entries.get('queryCache')).toContain('/dashboard'));
+
+  await adminApi.put('/staff/{membership_id}/access', {
+    path: { membership_id: String(runtime.sessionStore.getState().identity?.membershipId) },
+    body: { role: 'mentor', groupIds: [] },
+  });
+
+  await waitFor(() =>
+    expect(services.storage.entries.get('queryCache')).not.toContain('/dashboard'),
+  );
 });

@@ -57,6 +57,8 @@ export async function openSession(options: SessionOptions): Promise<OpenSession>
   });
   // An unreadable cache is discarded by the persister, and refills from the network.
   await Promise.allSettled([cacheRestoration]);
+  // Live events were missed while the app was closed, so even recent data is stale.
+  await queryClient.invalidateQueries();
 
   function updateRecord(changes: Partial<SessionRecord>): void {
     record = { ...record, ...changes };

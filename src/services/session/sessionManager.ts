@@ -1,5 +1,3 @@
-import { Linking } from 'react-native';
-
 import type { ApiClient } from '@/api/client';
 import type { Identity, Schemas } from '@/api/types';
 import type { AppConfig } from '@/config/appConfig';
@@ -9,7 +7,6 @@ import { createIdempotencyKey } from '@/utils/identifiers';
 
 import type { Services } from '../types';
 import { hasTimedOut, type OpenSession, openSession } from './openSession';
-import { queueLink } from './pendingLink';
 import { createSessionStorage, type SessionRecord, type SessionStorage } from './sessionStorage';
 import type { Tokens } from './tokenManager';
 
@@ -99,7 +96,6 @@ export function createSessionManager(dependencies: Dependencies): SessionManager
       sessionStore.setState({ endReason: stored && 'idleTimeout' });
     }
     sessionStore.setState({ isRestored: true });
-    queueLink(sessionStore, await Linking.getInitialURL());
   }
 
   async function startSession(login: Schemas['CompletedLogin'], linkPath?: string): Promise<void> {
@@ -116,15 +112,21 @@ export function createSessionManager(dependencies: Dependencies): SessionManager
     await activateSession(sessionStorage, record, login, linkPath);
   }
 
+  function updateIdentity(identity: Identity): void {
+    if (identity.role !== sessionStore.getState().identity?.role) {
+      // The cache holds what only the previous role may read.
+      currentSession?.queryClient.removeQueries();
+    }
+    currentSession?.saveIdentity(identity);
+    rememberBranding(identity);
+    sessionStore.setState({ identity });
+  }
+
   return {
     restoreSession,
     startSession,
     endSession,
-    updateIdentity(identity) {
-      currentSession?.saveIdentity(identity);
-      rememberBranding(identity);
-      sessionStore.setState({ identity });
-    },
+    updateIdentity,
     recordActivity: () => currentSession?.recordActivity(),
     checkIdleTimeout: () => currentSession?.checkIdleTimeout(),
   };

@@ -1,22 +1,25 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { useUnreadNotifications } from '@/hooks/api/useNotifications';
-import { useOpenLink } from '@/hooks/useOpenLink';
 import { useServices } from '@/hooks/useRuntime';
 
-/** Raises `push` notifications that arrive during this session, and opens the pressed ones. */
+/** Raises each `push` notification that arrives during this session, once. */
 export function PushNotificationTask(): null {
-  const { notifications, clock } = useServices();
-  const [startedAt] = useState(() => clock.getCurrentTime());
+  const { notifications } = useServices();
   const latestPush = useUnreadNotifications().data?.latestPush;
-  const openLink = useOpenLink();
-
-  useEffect(() => notifications.subscribeToPresses(openLink), [notifications, openLink]);
+  const newestKnownTime = useRef<number | null>(null);
 
   useEffect(() => {
-    if (!latestPush || Date.parse(latestPush.createdAt) < startedAt) {
+    if (latestPush === undefined) {
       return;
     }
+    const createdAt = latestPush ? Date.parse(latestPush.createdAt) : 0;
+    newestKnownTime.current ??= createdAt;
+    // Reading a notification makes an older one the latest unread.
+    if (!latestPush || createdAt <= newestKnownTime.current) {
+      return;
+    }
+    newestKnownTime.current = createdAt;
     let isCurrent = true;
     void notifications.requestPermission().then(async isAllowed => {
       if (isAllowed && isCurrent) {
@@ -26,7 +29,7 @@ export function PushNotificationTask(): null {
     return () => {
       isCurrent = false;
     };
-  }, [latestPush, notifications, startedAt]);
+  }, [latestPush, notifications]);
 
   return null;
 }
