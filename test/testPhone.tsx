@@ -35,6 +35,8 @@ export class TestPhone {
   readonly services = createFakeServices();
   /** How far the user has set this phone's clock from the true time. */
   clockErrorMs = 0;
+  /** The code that is built into an institution's own store build. */
+  institutionCode: string | null = null;
   runtime!: Runtime;
   private readonly appStateListeners = new Set<(state: AppStateStatus) => void>();
 
@@ -53,7 +55,7 @@ export class TestPhone {
       getCurrentTime: () => this.server.getCurrentTime() + this.clockErrorMs,
       getMonotonicTime: () => this.server.getCurrentTime() - startedAt,
     };
-    const config = { apiUrl: this.link.url, institutionCode: null };
+    const config = { apiUrl: this.link.url, institutionCode: this.institutionCode };
     this.runtime = createRuntime(
       config,
       { ...this.services, clock, connectivity: this.link },

@@ -21,6 +21,16 @@ test('an institution code brands the sign-in screen, also after a cold start', a
   expect(await screen.findByText('Northgate College')).toBeOnTheScreen();
 });
 
+test('a store build shows its own brand, and no way to choose another', async () => {
+  const phone = await launchApp(server);
+  phone.institutionCode = 'NORTHGATE';
+
+  await phone.restartApp();
+
+  expect(await screen.findByText('Northgate College')).toBeOnTheScreen();
+  expect(screen.queryByText('Use another institution')).not.toBeOnTheScreen();
+});
+
 test('a sign-in that cannot reach the API can be retried without typing again', async () => {
   const phone = await launchApp(server);
   await phone.setOnline(false);

@@ -3,7 +3,7 @@ import type { Schemas } from '@/api/types';
 
 import { useBranding } from '../useBranding';
 import { type LoginResult, useContinueLogin } from '../useContinueLogin';
-import { useServices } from '../useRuntime';
+import { useRuntime } from '../useRuntime';
 import { useToast } from '../useToast';
 import { type Mutation, useApiMutation } from './useApiMutation';
 
@@ -20,8 +20,11 @@ export function useLoginMutation<Variables>(
   );
 }
 
-function useLoginContext(): { deviceName: string; institutionCode: string } {
-  return { deviceName: useServices().deviceName, institutionCode: useBranding().code };
+function useLoginContext(): { deviceName: string; institutionCode: string | null } {
+  const { config, services } = useRuntime();
+  // A store build knows its code before its brand has loaded.
+  const institutionCode = useBranding().code || config.institutionCode;
+  return { deviceName: services.deviceName, institutionCode };
 }
 
 export function useLogIn(nextLinkPath?: string): Mutation<Schemas['LoginRequest']> {
