@@ -25,6 +25,23 @@ test('tickets of a suspended institution', async ({ preview }) => {
   await preview.captureScreen('support/new-ticket');
 });
 
+test('a long ticket opens at its newest reply', async ({ preview }) => {
+  const api = await preview.server.createClient(ACCOUNTS.secondCandidate);
+  const ticket = await api.post('/tickets', {
+    form: { subject: 'A long story', body: 'And then it stopped.\n'.repeat(60) },
+  });
+  await api.post('/tickets/{ticket_id}/replies', {
+    path: { ticket_id: ticket.id },
+    body: { body: 'It works again.' },
+  });
+  await preview.signIn(ACCOUNTS.secondCandidate);
+  await preview.openDrawerItem('Support');
+
+  await preview.pressButton('A long story');
+
+  await expect(preview.getText('It works again.')).toBeInViewport();
+});
+
 test('ticket queue', async ({ preview, page }) => {
   await preview.signIn(ACCOUNTS.operator);
   await preview.openTab('Tickets');

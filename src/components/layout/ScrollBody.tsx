@@ -1,6 +1,9 @@
-import { type ReactElement, type ReactNode, useContext } from 'react';
+import { type ReactElement, type ReactNode, useContext, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import { spacing } from '@/theme/tokens';
 
@@ -12,6 +15,8 @@ interface ScrollBodyProps {
   onRefresh?: () => Promise<unknown>;
   /** Leaves room at the end for a FloatingButton. */
   hasFloatingButton?: boolean;
+  /** Shows the end whenever the content grows, as a conversation does. */
+  scrollsToEnd?: boolean;
   children: ReactNode;
 }
 
@@ -21,10 +26,14 @@ export const FLOATING_BUTTON_CLEARANCE = 96;
 export function ScrollBody({
   onRefresh,
   hasFloatingButton,
+  scrollsToEnd,
   children,
 }: ScrollBodyProps): ReactElement {
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
   return (
     <KeyboardAwareScrollView
+      ref={scrollView}
+      onContentSizeChange={scrollsToEnd ? () => scrollView.current?.scrollToEnd() : undefined}
       bottomOffset={useContext(FooterHeightContext) + spacing.xxl}
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(onRefresh)}

@@ -24,6 +24,8 @@ interface QueryOptions {
   isEnabled?: boolean;
   /** Refetch on these socket events, and poll while the socket is down. */
   liveEvents?: readonly LiveEventName[];
+  /** Poll even while the socket is up, for data that can change without an event. */
+  isPolled?: boolean;
   /** Keep showing the last result while a changed filter loads. */
   keepsPreviousData?: boolean;
 }
@@ -89,6 +91,7 @@ export function useApiPages<Path extends GetPath>(
 export function useSharedQueryOptions({
   isEnabled,
   liveEvents,
+  isPolled,
   keepsPreviousData,
 }: QueryOptions): SharedQueryOptions {
   const isSocketConnected = useIsSocketConnected();
@@ -97,7 +100,7 @@ export function useSharedQueryOptions({
     // A covered screen uses no network. It refetches stale data when it is shown again.
     subscribed: useIsFocused(),
     meta: { liveEvents },
-    refetchInterval: liveEvents && !isSocketConnected ? POLL_INTERVAL_MS : false,
+    refetchInterval: isPolled || (liveEvents && !isSocketConnected) ? POLL_INTERVAL_MS : false,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   };
 }

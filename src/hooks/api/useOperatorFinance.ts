@@ -4,7 +4,7 @@ import { type Mutation, useApiMutation } from './useApiMutation';
 import { type PagedQuery, type Query, useApiPages, useApiQuery } from './useApiQuery';
 
 export function useOperatorQueues(): Query<Schemas['OperatorQueues']> {
-  return useApiQuery('/operator/finance/queues');
+  return useApiQuery('/operator/finance/queues', { isPolled: true });
 }
 
 /** `month` is as in "2027-03". */

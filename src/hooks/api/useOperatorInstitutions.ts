@@ -13,6 +13,7 @@ export function useInstitutionListings(
 ): PagedQuery<InstitutionListing> {
   return useApiPages('/operator/institutions', {
     query: { filter, search },
+    liveEvents: ['notification.created'],
     keepsPreviousData: true,
   });
 }

@@ -7,16 +7,17 @@ export type TicketStatus = Schemas['TicketStatus'];
 export type TicketSummary = Schemas['TicketSummary'];
 export type TicketDetail = Schemas['TicketDetail'];
 
-const LIVE_EVENTS = ['notification.created'] as const;
+// An author's second reply in a row raises no notification.
+const REFRESH_OPTIONS = { liveEvents: ['notification.created'], isPolled: true } as const;
 
 export function useTickets(status?: TicketStatus): PagedQuery<TicketSummary> {
-  return useApiPages('/tickets', { query: { status }, liveEvents: LIVE_EVENTS });
+  return useApiPages('/tickets', { query: { status }, ...REFRESH_OPTIONS });
 }
 
 export function useTicket(ticketId: string): Query<TicketDetail> {
   return useApiQuery('/tickets/{ticket_id}', {
     path: { ticket_id: ticketId },
-    liveEvents: LIVE_EVENTS,
+    ...REFRESH_OPTIONS,
   });
 }
 

@@ -1,13 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Banner, Column, Icon, layout, Row, TextField, Touchable } from '@/components';
+import { Banner } from '@/components';
+import { Composer } from '@/components/forms/Composer';
 import type { Conversation } from '@/hooks/api/useConversations';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useTheme } from '@/hooks/useTheme';
 import { useToast } from '@/hooks/useToast';
-import { radius } from '@/theme/tokens';
-import { MAX_LONG_TEXT_LENGTH } from '@/utils/validation';
 
 import { useMessageOutbox } from '../useMessageOutbox';
 
@@ -21,7 +18,6 @@ export function MessageComposer({
   connectionId,
   conversation,
 }: MessageComposerProps): ReactElement {
-  const { colors } = useTheme();
   const outbox = useMessageOutbox();
   const toast = useToast();
   const [draft, setDraft] = useState('');
@@ -57,39 +53,5 @@ export function MessageComposer({
       />
     );
   }
-  return (
-    <Row gap="sm" align="flex-end">
-      <Column isFilling>
-        <TextField
-          label="Message"
-          isLabelHidden
-          placeholder="Write a message"
-          multiline
-          maxLength={MAX_LONG_TEXT_LENGTH}
-          value={draft}
-          onChangeText={setDraft}
-          style={styles.input}
-        />
-      </Column>
-      <Touchable
-        aria-label="Send"
-        disabled={!body}
-        onPress={sendDraft}
-        style={[
-          layout.center,
-          styles.sendButton,
-          { backgroundColor: colors.primary, borderColor: colors.primaryOutline },
-          !body && styles.disabled,
-        ]}
-      >
-        <Icon name="send" size={20} color="onPrimary" />
-      </Touchable>
-    </Row>
-  );
+  return <Composer label="Message" value={draft} onChangeText={setDraft} onSend={sendDraft} />;
 }
-
-const styles = StyleSheet.create({
-  input: { maxHeight: 132, minHeight: 46 },
-  sendButton: { borderRadius: radius.round, borderWidth: 1, height: 48, width: 48 },
-  disabled: { opacity: 0.45 },
-});

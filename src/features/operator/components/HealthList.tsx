@@ -44,11 +44,12 @@ export function HealthList({ failedDeliveryCount, jobs }: HealthListProps): Reac
 }
 
 function summarizeJobs(jobs: Schemas['JobStatus'][]): { text: string; tone: Tone } {
-  if (jobs.length === 0) {
-    return { text: 'None has run yet', tone: 'warning' };
+  const unhealthyCount = jobs.filter(job => ['failed', 'overdue'].includes(job.health)).length;
+  if (unhealthyCount > 0) {
+    return { text: `${unhealthyCount} of ${jobs.length} failed or overdue`, tone: 'danger' };
   }
-  const unhealthyCount = jobs.filter(job => job.health !== 'healthy').length;
-  return unhealthyCount > 0
-    ? { text: `${unhealthyCount} of ${jobs.length} failed or overdue`, tone: 'danger' }
+  const neverRunCount = jobs.filter(job => job.health === 'never_run').length;
+  return neverRunCount > 0
+    ? { text: `${neverRunCount} of ${jobs.length} not run yet`, tone: 'warning' }
     : { text: `${formatCount(jobs.length, 'job')} on time`, tone: 'success' };
 }

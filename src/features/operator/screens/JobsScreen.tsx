@@ -5,10 +5,12 @@ import type { Schemas } from '@/api/types';
 import {
   Badge,
   type BadgeProps,
-  EmptyState,
+  Banner,
   IconCircle,
+  ListCard,
   ListRow,
-  PagedList,
+  ListSkeleton,
+  QueryBody,
   Screen,
   ScreenHeader,
 } from '@/components';
@@ -18,6 +20,7 @@ import { useCurrentTime } from '@/hooks/useCurrentTime';
 const HEALTH_STYLES: Record<Schemas['JobHealth'], Required<BadgeProps>> = {
   healthy: { label: 'On time', tone: 'success', icon: 'check' },
   overdue: { label: 'Overdue', tone: 'warning', icon: 'clock-alert-outline' },
+  never_run: { label: 'Not run yet', tone: 'warning', icon: 'timer-sand' },
   failed: { label: 'Failed', tone: 'danger', icon: 'alert-circle-outline' },
 };
 
@@ -25,32 +28,38 @@ export function JobsScreen(): ReactElement {
   const query = useJobStatuses();
   return (
     <Screen header={<ScreenHeader title="Scheduled jobs" />}>
-      <PagedList
-        query={query}
-        items={query.data}
-        getKey={job => job.jobName}
-        renderRow={job => <JobRow job={job} />}
-        empty={
-          <EmptyState
-            icon="timer-alert-outline"
-            tone="warning"
-            title="No job has run yet"
-            message="Start the worker and its scheduler. Until then no email or reminder is sent."
-          />
-        }
-      />
+      <QueryBody query={query} skeleton={<ListSkeleton />}>
+        {jobs => (
+          <>
+            {jobs.some(job => job.health === 'never_run' || job.health === 'overdue') && (
+              <Banner
+                tone="warning"
+                message="A job first runs one interval after the scheduler starts. If it takes longer, check the worker and its scheduler."
+              />
+            )}
+            <ListCard>
+              {jobs.map(job => (
+                <JobRow key={job.jobName} job={job} />
+              ))}
+            </ListCard>
+          </>
+        )}
+      </QueryBody>
     </Screen>
   );
 }
 
 function JobRow({ job }: { job: Schemas['JobStatus'] }): ReactElement {
   const { label, tone, icon } = HEALTH_STYLES[job.health];
-  const age = formatDistanceStrict(job.finishedAt, useCurrentTime());
+  const currentTime = useCurrentTime();
+  const lastRun = job.finishedAt
+    ? `Ran ${formatDistanceStrict(job.finishedAt, currentTime)} ago\n`
+    : '';
   const interval = formatDistanceStrict(0, job.intervalSeconds * 1000).replace(/^1 /, '');
   return (
     <ListRow
       title={formatJobName(job.jobName)}
-      subtitle={`Ran ${age} ago\nEvery ${interval}`}
+      subtitle={`${lastRun}Every ${interval}`}
       leading={<IconCircle icon={icon} tone={tone} />}
       trailing={<Badge label={label} tone={tone} />}
     />

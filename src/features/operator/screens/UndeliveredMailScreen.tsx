@@ -59,8 +59,8 @@ function DeliveryRow({ delivery }: { delivery: Schemas['FailedDelivery'] }): Rea
   const tries = formatCount(failureCount, 'try', 'tries');
   return (
     <ListRow
-      title={recipientEmail}
-      subtitle={[KIND_LABELS[kind], institutionName].filter(Boolean).join(' · ')}
+      subtitle={recipientEmail}
+      title={[KIND_LABELS[kind], institutionName].filter(Boolean).join(' · ')}
       accessory={
         <IconButton
           icon="refresh"

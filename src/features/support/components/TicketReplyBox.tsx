@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Button, Column, ErrorBanner, Row, TextField } from '@/components';
+import { ErrorBanner } from '@/components';
+import { Composer } from '@/components/forms/Composer';
 import { useReplyToTicket } from '@/hooks/api/useTickets';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { MAX_LONG_TEXT_LENGTH } from '@/utils/validation';
 
 interface TicketReplyBoxProps {
   ticketId: string;
@@ -23,29 +22,13 @@ export function TicketReplyBox({
   return (
     <>
       <ErrorBanner error={reply.error} />
-      <Row gap="sm" align="flex-end">
-        <Column isFilling>
-          <TextField
-            label="Reply"
-            isLabelHidden
-            placeholder="Write a reply"
-            multiline
-            maxLength={MAX_LONG_TEXT_LENGTH}
-            readOnly={reply.isPending}
-            value={text}
-            onChangeText={onChangeText}
-            style={styles.input}
-          />
-        </Column>
-        <Button
-          label="Send"
-          isDisabled={body === ''}
-          isBusy={reply.isPending}
-          onPress={() => reply.mutate({ body }, { onSuccess: () => onChangeText('') })}
-        />
-      </Row>
+      <Composer
+        label="Reply"
+        value={text}
+        isBusy={reply.isPending}
+        onChangeText={onChangeText}
+        onSend={() => reply.mutate({ body }, { onSuccess: () => onChangeText('') })}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({ input: { maxHeight: 140, minHeight: 48 } });

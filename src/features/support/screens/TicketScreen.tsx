@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { Banner, QueryBody, Screen, ScreenHeader } from '@/components';
+import { Banner, DetailSkeleton, QueryView, Screen, ScreenHeader, ScrollBody } from '@/components';
 import { useTicket } from '@/hooks/api/useTickets';
 import { useRouteParams } from '@/hooks/useRouteParams';
 
@@ -23,17 +23,19 @@ export function TicketScreen(): ReactElement {
         )
       }
     >
-      <QueryBody query={query}>
-        {ticket => (
-          <>
-            <TicketSummaryCard ticket={ticket} />
-            <TicketConversation ticket={ticket} />
-            {ticket.status === 'closed' && (
-              <Banner tone="muted" icon="lock-outline" message="This ticket is closed." />
-            )}
-          </>
-        )}
-      </QueryBody>
+      <ScrollBody onRefresh={query.refetch} scrollsToEnd={query.data !== undefined}>
+        <QueryView query={query} skeleton={<DetailSkeleton />}>
+          {ticket => (
+            <>
+              <TicketSummaryCard ticket={ticket} />
+              <TicketConversation ticket={ticket} />
+              {ticket.status === 'closed' && (
+                <Banner tone="muted" icon="lock-outline" message="This ticket is closed." />
+              )}
+            </>
+          )}
+        </QueryView>
+      </ScrollBody>
     </Screen>
   );
 }

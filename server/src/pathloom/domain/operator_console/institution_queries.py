@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.errors import NotFoundError
 from pathloom.core.pagination import AnyRow, Page, PageRequest, fetch_page
+from pathloom.core.text_search import match_words
 from pathloom.domain.access.roles import InstitutionStatus, Role
 from pathloom.domain.currencies.models import CurrencySetting
 from pathloom.domain.institutions.models import Institution
@@ -50,7 +51,7 @@ async def list_institutions_across_tenants(
 ) -> Page[InstitutionListing]:
     """List pending institutions first, then the others, each by name."""
     statement = SELECT_LISTINGS.where(
-        Institution.name.icontains(search, autoescape=True) | (Institution.code == search.upper())
+        match_words(Institution.name, search) | (Institution.code == search.upper())
     )
     if institution_filter:
         statement = statement.where(FILTER_CONDITIONS[institution_filter])
