@@ -55,7 +55,7 @@ export function RecoveryCodesStep({ codes, onDone }: RecoveryCodesStepProps): Re
           message="If you lose your authenticator, any one of these gets you back in."
         />
         <Card>
-          <Row isWrapping>
+          <Row isWrapping style={styles.grid}>
             {codes.map(code => (
               <Text
                 key={code}
@@ -84,5 +84,6 @@ export function RecoveryCodesStep({ codes, onDone }: RecoveryCodesStepProps): Re
 }
 
 const styles = StyleSheet.create({
-  code: { flexGrow: 1, minWidth: '46%' },
+  grid: { columnGap: 0 },
+  code: { flexGrow: 1, minWidth: '50%' },
 });

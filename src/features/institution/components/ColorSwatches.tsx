@@ -12,7 +12,6 @@ const SWATCHES: Record<string, BrandColors> = {
   Green: PLATFORM_COLORS,
   Purple: { primaryColor: '#86198F', secondaryColor: '#BE185D' },
   Red: { primaryColor: '#B91C1C', secondaryColor: '#881337' },
-  Orange: { primaryColor: '#C2410C', secondaryColor: '#92400E' },
   Yellow: { primaryColor: '#EAB308', secondaryColor: '#F59E0B' },
   Slate: { primaryColor: '#334155', secondaryColor: '#1E3A8A' },
 };
@@ -50,8 +49,7 @@ export function ColorSwatches({ value, onChange }: ColorSwatchesProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  // The negative margin fits seven full touch targets on a screen that is 320 points wide.
-  row: { gap: 0, justifyContent: 'space-around', marginHorizontal: -10 },
+  row: { gap: 0, justifyContent: 'space-between' },
   ring: {
     borderColor: 'transparent',
     borderRadius: radius.round,

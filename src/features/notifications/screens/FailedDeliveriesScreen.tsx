@@ -18,7 +18,7 @@ export function FailedDeliveriesScreen(): ReactElement {
           !!members.data?.length && (
             <Banner
               tone="warning"
-              message="The last mail to these people did not arrive. Open one to check the address."
+              message="The last mail to these people did not arrive. Open an invited person to check the address. Those who have joined still see everything in the app."
             />
           )
         }
@@ -30,7 +30,7 @@ export function FailedDeliveriesScreen(): ReactElement {
             onPress={() =>
               member.role === 'candidate'
                 ? navigation.navigate('CandidateDetail', { candidateId: member.membershipId })
-                : navigation.navigate('Staff')
+                : navigation.navigate('StaffMember', { membershipId: member.membershipId })
             }
           />
         )}

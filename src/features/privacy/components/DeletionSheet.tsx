@@ -1,13 +1,15 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { object, string } from 'yup';
+import { object } from 'yup';
 
+import { hasErrorCode } from '@/api/errors';
 import { Button, ErrorBanner, Sheet, Text } from '@/components';
 import { PasswordField } from '@/components/passwords/PasswordField';
 import { useRequestDeletion } from '@/hooks/api/usePrivacy';
+import { currentPasswordSchema } from '@/utils/passwords';
 
-const deletionSchema = object({ password: string().required('Enter your password') });
+const deletionSchema = object({ password: currentPasswordSchema });
 
 interface DeletionSheetProps {
   gracePeriodDays: number;
@@ -21,6 +23,7 @@ export function DeletionSheet({ gracePeriodDays, onClose }: DeletionSheetProps):
     defaultValues: { password: '' },
   });
   const submitForm = handleSubmit(values => requestDeletion.mutate(values, { onSuccess: onClose }));
+  const isPasswordWrong = hasErrorCode(requestDeletion.error, 'invalid_credentials');
 
   return (
     <Sheet title="Delete your account?" onClose={onClose}>
@@ -28,8 +31,13 @@ export function DeletionSheet({ gracePeriodDays, onClose }: DeletionSheetProps):
         You can change your mind for {gracePeriodDays} days. After that, nothing can be brought
         back.
       </Text>
-      <PasswordField control={control} name="password" onSubmitEditing={submitForm} />
-      <ErrorBanner error={requestDeletion.error} />
+      <PasswordField
+        control={control}
+        name="password"
+        error={isPasswordWrong ? 'This is not your password' : undefined}
+        onSubmitEditing={submitForm}
+      />
+      {!isPasswordWrong && <ErrorBanner error={requestDeletion.error} />}
       <Button
         label="Delete my account"
         variant="danger"

@@ -94,6 +94,9 @@ function IdentityCard(): ReactElement {
           </Column>
           <Row gap="xs" isWrapping>
             {role && <Badge label={ROLE_LABELS[role]} tone="brand" />}
+            {user.deletionRequestedAt !== null && (
+              <Badge label="Deletion requested" tone="danger" />
+            )}
             {user.mfaEnabled && (
               <Badge label="Two-step on" tone="success" icon="shield-check-outline" />
             )}
