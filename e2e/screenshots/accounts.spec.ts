@@ -3,8 +3,7 @@ import { expect } from '@playwright/test';
 import { ACCOUNTS } from '@dev/testAccounts';
 
 import { type Preview, test } from '../preview';
-
-const PASSWORD = 'a long new password';
+import { acceptInvitation, confirmEmail, enterTotpCode, fillInviteCode, fillRegistrationForm, readTotpSecret } from '../steps/accounts';
 
 async function captureWithText(preview: Preview, text: string, name: string): Promise<void> {
   await expect(preview.getText(text)).toBeVisible();
@@ -38,21 +37,15 @@ test('sign-in', async ({ preview }) => {
 
 test('registration', async ({ preview }) => {
   const email = 'abena@example.org';
-  await preview.pressButton('Create an account');
-  await preview.fillField('Full name', 'Abena Ofori');
-  await preview.fillField('Email', email);
-  await preview.fillField('Password', PASSWORD);
+  await fillRegistrationForm(preview, { fullName: 'Abena Ofori', email });
   await preview.captureScreen('accounts/register');
   await preview.pressButton('Continue');
   await captureWithText(preview, 'Check your mail', 'confirm-email');
-  await preview.fillField('6-digit code', await preview.server.readMailedCode(email));
-  const key = await preview.getText(/^(\w{4} ){7}\w{4}$/).innerText();
+  await confirmEmail(preview, email);
+  const totpSecret = await readTotpSecret(preview);
   await preview.fillField('6-digit code', '4817');
   await preview.captureScreen('accounts/mfa-setup');
-  await preview.fillField(
-    '6-digit code',
-    await preview.server.generateFreshTotpCode(key.replaceAll(' ', '')),
-  );
+  await enterTotpCode(preview, totpSecret);
   await captureWithText(preview, 'Save your recovery codes', 'recovery-codes');
   await preview.pressButton('I have saved my codes');
   await preview.pressButton(/^(Go back|Close)$/);
@@ -62,13 +55,11 @@ test('registration', async ({ preview }) => {
 test('joining and profile', async ({ preview }) => {
   const contact = { email: 'zoe@example.org', fullName: 'Zoé Diallo' };
   await (await preview.server.createClient(ACCOUNTS.admin)).post('/candidates', { body: contact });
-  await preview.pressButton('I have an invite code');
-  await preview.fillField('Code', await preview.server.readMailedCode(contact.email));
+  await fillInviteCode(preview, await preview.server.readMailedCode(contact.email));
   await preview.captureScreen('accounts/enter-code');
   await preview.pressButton('Continue');
   await captureWithText(preview, 'You are invited', 'invitation');
-  await preview.fillField('Password', PASSWORD);
-  await preview.pressButton('Join');
+  await acceptInvitation(preview);
   await preview.openTab('Profile');
   await preview.captureScreen('accounts/profile');
   await preview.pressButton('Edit details');
@@ -106,8 +97,7 @@ test('devices, MFA reset and idle timeout', async ({ preview }) => {
   await preview.advanceClock(16 * 60_000);
   await preview.page.mouse.click(200, 600);
   await captureWithText(preview, 'You were away', 'idle-timeout');
-  await preview.pressButton('I have an invite code');
-  await preview.fillField('Code', 'AKOMA');
+  await fillInviteCode(preview, 'AKOMA');
   await preview.pressButton('Continue');
   await captureWithText(preview, 'I already have an account', 'institution-link');
 });

@@ -2,6 +2,7 @@ import { ACCOUNTS } from '@dev/testAccounts';
 import type { TestServer } from '@test/server/testServer';
 
 import { test } from '../preview';
+import { chooseAssignedGroup } from '../steps/assignments';
 
 async function answerOneItem(server: TestServer, title: string): Promise<void> {
   const api = await server.createClient(ACCOUNTS.candidate);
@@ -71,9 +72,7 @@ test('the builder', async ({ preview }) => {
   await preview.pressButton('Assessment:');
   await preview.captureScreen('assignments/builder-assessments');
   await preview.chooseOption('Reasoning Skills');
-  await preview.pressButton('Groups:');
-  await preview.page.getByRole('checkbox', { name: 'Campus A' }).first().click();
-  await preview.pressButton(/^Done$/);
+  await chooseAssignedGroup(preview, 'Campus A');
   await preview.captureScreen('assignments/builder');
   await preview.pressButton('Review');
   await preview.captureScreen('assignments/builder-review');

@@ -2,35 +2,18 @@ import { expect } from '@playwright/test';
 
 import { ACCOUNTS } from '@dev/testAccounts';
 
-import { type Preview, test } from '../preview';
+import { test } from '../preview';
+import { registerFounder } from '../steps/accounts';
+import { chooseLogo, fillWizardDetails } from '../steps/institutions';
 
-async function registerFounder(preview: Preview, email: string): Promise<void> {
-  await preview.pressButton('Create an account');
-  await preview.fillField('Full name', 'Selasi Doe');
-  await preview.fillField('Email', email);
-  await preview.fillField('Password', 'a long new password');
-  await preview.pressButton('Continue');
-  await expect(preview.getText('Check your mail')).toBeVisible();
-  await preview.fillField('6-digit code', await preview.server.readMailedCode(email));
-  const secret = (await preview.getText(/^(\w{4} ){7}\w{4}$/).innerText()).replaceAll(' ', '');
-  await preview.fillField('6-digit code', await preview.server.generateFreshTotpCode(secret));
-  await preview.pressButton('I have saved my codes');
-}
-
-test('wizard', async ({ preview, page }) => {
-  await registerFounder(preview, 'selasi@volta.example');
-  await preview.fillField('Name of your center', 'Volta Skills Agency');
-  await preview.chooseOption('Training');
-  await preview.pressButton('Country:');
-  await preview.fillField('Search', 'Ghana');
-  await preview.chooseOption('Ghana');
+test('wizard', async ({ preview }) => {
+  await registerFounder(preview, { fullName: 'Selasi Doe', email: 'selasi@volta.example' });
+  await fillWizardDetails(preview, 'Volta Skills Agency');
   await preview.captureScreen('institutions/wizard-details');
   await preview.pressButton('Continue');
   await preview.chooseOption('Purple');
   await preview.captureScreen('institutions/wizard-branding');
-  const fileChooser = page.waitForEvent('filechooser');
-  await preview.pressButton('PNG or JPG');
-  await (await fileChooser).setFiles('test/fixtures/logo.png');
+  await chooseLogo(preview);
   await preview.pressButton('Continue');
   await preview.captureScreen('institutions/wizard-review');
   await preview.pressButton('Create center');
