@@ -26,7 +26,7 @@ export function createNativeServices(config: AppConfig): Services {
     haptics: {
       playFeedback: kind => trigger(kind === 'success' ? 'notificationSuccess' : 'selection'),
     },
-    notifications: createLocalNotifications(),
+    notifications: createLocalNotifications(systemClock),
     pickers,
     secureStorage: keychainStorage,
     sharing,

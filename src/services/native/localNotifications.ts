@@ -1,12 +1,19 @@
 import notifee, {
   AuthorizationStatus,
-  type Event,
-  EventType,
   type Notification,
   TriggerType,
 } from '@notifee/react-native';
+import { Platform } from 'react-native';
 
-import type { LocalNotification, LocalNotifications } from '../types';
+import { html } from '@/utils/markup';
+
+import type { Clock, LocalNotification, LocalNotifications } from '../types';
+import { observeNotificationPresses } from './notificationPresses';
+
+/** notifee renders a title and a body as HTML on Android, and as plain text on iOS. */
+function escapeText(text: string): string {
+  return Platform.OS === 'android' ? html`${text}`.source : text;
+}
 
 async function buildNotification({
   id,
@@ -17,56 +24,50 @@ async function buildNotification({
   const channelId = await notifee.createChannel({ id: 'updates', name: 'Reminders and updates' });
   return {
     id,
-    title,
-    body,
+    title: escapeText(title),
+    body: escapeText(body),
     data: linkPath ? { linkPath } : {},
     android: { channelId, smallIcon: 'ic_notification', pressAction: { id: 'default' } },
   };
 }
 
-export function createLocalNotifications(): LocalNotifications {
-  let pressListener: ((linkPath: string) => void) | null = null;
+export function createLocalNotifications(clock: Clock): LocalNotifications {
+  const { subscribeToPresses, discardPendingPress } = observeNotificationPresses();
+  let lastChange = Promise.resolve();
 
-  function reportPress(notification: Notification | undefined): void {
-    const linkPath = notification?.data?.linkPath;
-    if (typeof linkPath === 'string') {
-      pressListener?.(linkPath);
-    }
+  /** Runs changes in order, so that a sign-out also removes a schedule that is half written. */
+  function enqueueChange(applyChange: () => Promise<void>): Promise<void> {
+    lastChange = lastChange.then(applyChange, applyChange);
+    return lastChange;
   }
-
-  async function handleEvent({ type, detail }: Event): Promise<void> {
-    if (type === EventType.PRESS) {
-      reportPress(detail.notification);
-    }
-  }
-
-  notifee.onForegroundEvent(handleEvent);
-  notifee.onBackgroundEvent(handleEvent);
 
   return {
+    subscribeToPresses,
     async requestPermission() {
       const { authorizationStatus } = await notifee.requestPermission();
       return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
     },
-    async displayNotification(notification) {
-      await notifee.displayNotification(await buildNotification(notification));
-    },
-    async replaceSchedule(notifications) {
-      await notifee.cancelTriggerNotifications();
-      for (const notification of notifications) {
-        await notifee.createTriggerNotification(await buildNotification(notification), {
-          type: TriggerType.TIMESTAMP,
-          timestamp: notification.displayAt,
-        });
-      }
-    },
-    cancelAll: () => notifee.cancelAllNotifications(),
-    subscribeToPresses(listener) {
-      pressListener = listener;
-      void notifee.getInitialNotification().then(initial => reportPress(initial?.notification));
-      return () => {
-        pressListener = null;
-      };
+    displayNotification: notification =>
+      enqueueChange(async () => {
+        await notifee.displayNotification(await buildNotification(notification));
+      }),
+    replaceSchedule: notifications =>
+      enqueueChange(async () => {
+        await notifee.cancelTriggerNotifications();
+        for (const { displayAt, ...content } of notifications) {
+          const notification = await buildNotification(content);
+          // notifee rejects a time that has passed, which would drop the later notifications.
+          if (displayAt > clock.getCurrentTime()) {
+            await notifee.createTriggerNotification(notification, {
+              type: TriggerType.TIMESTAMP,
+              timestamp: displayAt,
+            });
+          }
+        }
+      }),
+    cancelAll() {
+      discardPendingPress();
+      return enqueueChange(() => notifee.cancelAllNotifications());
     },
   };
 }

@@ -1,4 +1,10 @@
-import { errorCodes, isErrorWithCode, pick, types } from '@react-native-documents/picker';
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  types,
+} from '@react-native-documents/picker';
 import { launchImageLibrary } from 'react-native-image-picker';
 
 import type { Pickers } from '../types';
@@ -8,6 +14,24 @@ const DOCUMENT_TYPES = {
   csv: [types.csv, types.plainText, types.xls].flat(),
   json: [types.json, types.plainText],
 };
+
+/**
+ * Copies an Android document to the cache. React Native takes the length of an upload from
+ * `InputStream.available()`, which is wrong for a file that a cloud provider streams.
+ */
+async function resolveFileUri(uri: string): Promise<string> {
+  if (!uri.startsWith('content://')) {
+    return uri;
+  }
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName: 'upload' }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') {
+    throw new Error(`copying the picked document failed: ${copy.copyError}`);
+  }
+  return copy.localUri;
+}
 
 export const pickers: Pickers = {
   async pickImage(maxDimension) {
@@ -38,7 +62,12 @@ export const pickers: Pickers = {
   async pickDocument(format) {
     try {
       const [{ uri, name, type, size }] = await pick({ type: DOCUMENT_TYPES[format] });
-      return { uri, name: name ?? `file.${format}`, type: type ?? 'text/plain', size: size ?? 0 };
+      return {
+        uri: await resolveFileUri(uri),
+        name: name ?? `file.${format}`,
+        type: type ?? 'text/plain',
+        size: size ?? 0,
+      };
     } catch (error) {
       if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
         return null;

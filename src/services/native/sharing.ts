@@ -10,6 +10,15 @@ import type { Sharing } from '../types';
 const SHARE_DIRECTORY = `${BlobUtil.fs.dirs.CacheDir}/shared`;
 const MIME_TYPES = { csv: 'text/csv', json: 'application/json', pdf: 'application/pdf' };
 const A4_POINTS = { width: 595, height: 842 };
+// Only iOS reads these. Its defaults are beige paper and a margin of 10 points on every side.
+const IOS_PAGE_OPTIONS = {
+  bgColor: '#FFFFFF',
+  shouldPrintBackgrounds: true,
+  paddingTop: 34,
+  paddingBottom: 34,
+  paddingLeft: 0,
+  paddingRight: 0,
+};
 
 /** Excel needs the mark to read UTF-8, and decoding an HTTP response can strip it. */
 function addByteOrderMark(text: string): string {
@@ -50,7 +59,7 @@ export const sharing: Sharing = {
     ),
   sharePdf: ({ baseName, html }) =>
     shareFile(baseName, 'pdf', async path => {
-      const { filePath } = await generatePDF({ html, ...A4_POINTS, shouldPrintBackgrounds: true });
+      const { filePath } = await generatePDF({ html, ...A4_POINTS, ...IOS_PAGE_OPTIONS });
       await BlobUtil.fs.mv(filePath, path);
     }),
 };
