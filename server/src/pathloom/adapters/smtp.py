@@ -7,6 +7,7 @@ from pydantic import AnyUrl
 from pathloom.core.mail import MailDeliveryError
 
 SMTP_TIMEOUT_SECONDS = 20
+AUTHENTICATION_REQUIRED_CODE = 530
 
 
 class SmtpMailSender:
@@ -34,8 +35,10 @@ class SmtpMailSender:
             await self._client.send_message(message)
         except aiosmtplib.SMTPRecipientsRefused as error:
             reply_code = error.recipients[0].code
+            # A demand for authentication is a fault of SMTP_URL, not of the address.
+            is_permanent = reply_code >= 500 and reply_code != AUTHENTICATION_REQUIRED_CODE
             raise MailDeliveryError(
-                f"recipient refused with SMTP code {reply_code}", is_permanent=reply_code >= 500
+                f"recipient refused with SMTP code {reply_code}", is_permanent=is_permanent
             ) from error
         except (aiosmtplib.SMTPException, OSError) as error:
             self.close_connection()
