@@ -3,7 +3,14 @@ import { expect } from '@playwright/test';
 import { ACCOUNTS } from '@dev/testAccounts';
 
 import { type Preview, test } from '../preview';
-import { acceptInvitation, confirmEmail, enterTotpCode, fillInviteCode, fillRegistrationForm, readTotpSecret } from '../steps/accounts';
+import {
+  acceptInvitation,
+  confirmEmail,
+  enterTotpCode,
+  fillInviteCode,
+  fillRegistrationForm,
+  readTotpSecret,
+} from '../steps/accounts';
 
 async function captureWithText(preview: Preview, text: string, name: string): Promise<void> {
   await expect(preview.getText(text)).toBeVisible();

@@ -3,19 +3,36 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
-from typing import Any, Generic, TypeVar
+from datetime import datetime
+from typing import Annotated, Any, Generic, TypeVar
 
-from pydantic import TypeAdapter
+from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import Label, Row, Select, SQLColumnExpression, literal, tuple_
+from sqlalchemy import (
+    BigInteger,
+    BindParameter,
+    Label,
+    Row,
+    Select,
+    SQLColumnExpression,
+    literal,
+    tuple_,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.sql.expression import Tuple
 
 from pathloom.core.errors import InvalidInputError
-from pathloom.core.schemas import Schema
+from pathloom.core.schemas import MULTILINE_PATTERN, Schema, Timestamp
 
 DEFAULT_PAGE_SIZE = 50
 MAX_PAGE_SIZE = 100
+
+# A client can edit a cursor, so its values are limited to those that PostgreSQL accepts.
+CURSOR_VALUE_TYPES: dict[type, Any] = {
+    datetime: Timestamp,
+    int: Annotated[int, Field(ge=-(2**63), lt=2**63)],
+    str: Annotated[str, Field(pattern=MULTILINE_PATTERN)],
+}
 
 ItemT = TypeVar("ItemT")
 AnyRow = Row[*tuple[Any, ...]]
@@ -66,10 +83,14 @@ def _decode_cursor(cursor: str, sort_keys: Sequence[Label[Any]]) -> Tuple:
     try:
         values = TypeAdapter(list[object]).validate_json(urlsafe_b64decode(cursor))
         return tuple_(
-            *(
-                literal(TypeAdapter(key.type.python_type).validate_python(value), key.type)
-                for key, value in zip(sort_keys, values, strict=True)
-            )
+            *(_bind_cursor_value(key, value) for key, value in zip(sort_keys, values, strict=True))
         )
     except ValueError as error:
         raise InvalidInputError("cursor is not a nextCursor of this list") from error
+
+
+def _bind_cursor_value(sort_key: Label[Any], value: object) -> BindParameter[Any]:
+    python_type = sort_key.type.python_type
+    adapter: TypeAdapter[Any] = TypeAdapter(CURSOR_VALUE_TYPES.get(python_type, python_type))
+    column_type = BigInteger() if python_type is int else sort_key.type
+    return literal(adapter.validate_python(value), column_type)

@@ -11,6 +11,7 @@ from pathloom.api.policies import MEMBER_ROLES
 from pathloom.domain.access.roles import Role
 from pathloom.domain.institutions.models import Institution
 from pathloom.migrations.metadata import load_metadata
+from tests.api.access.target_ids import TARGET_EMAIL, fetch_target_ids
 
 pytestmark = pytest.mark.usefixtures("system_time")
 
@@ -20,30 +21,6 @@ PLATFORM_RESOURCES = {"assessment", "item", "occupation"}
 # A manager may use these, whichever groups they manage.
 INSTITUTION_RESOURCES = {"subscription", "template"}
 
-# Resource: the table, the column to read, and the column that ties it to the target candidate.
-TARGET_ID_SOURCES = {
-    "assessment": ("attempts", "assessment_id", "candidate_id"),
-    "assignment": ("attempts", "assignment_id", "candidate_id"),
-    "attempt": ("attempts", "id", "candidate_id"),
-    "candidate": ("memberships", "id", "id"),
-    "connection": ("connections", "id", "candidate_id"),
-    "device": ("login_sessions", "id", "membership_id"),
-    "group": ("group_candidates", "group_id", "candidate_id"),
-    "item": ("answers", "item_id", "institution_id"),
-    "membership": ("memberships", "id", "id"),
-    "mentor": ("connections", "mentor_id", "candidate_id"),
-    "notification": ("notifications", "id", "membership_id"),
-    "occupation": ("career_choices", "occupation_id", "candidate_id"),
-    "parent": ("group_candidates", "group_id", "candidate_id"),
-    "payment": ("payments", "id", "payer_id"),
-    "report": ("thread_reports", "id", "institution_id"),
-    "session": ("mentor_sessions", "id", "candidate_id"),
-    "step": ("plan_steps", "id", "candidate_id"),
-    "subscription": ("subscriptions", "id", "institution_id"),
-    "template": ("report_templates", "id", "institution_id"),
-    "ticket": ("support_tickets", "id", "membership_id"),
-}
-
 
 @pytest.fixture
 def engine(demo_engine):
@@ -52,19 +29,15 @@ def engine(demo_engine):
 
 @pytest.fixture
 async def target(find_member, sign_in):
-    member = await find_member("elodie@northgate.example")
+    member = await find_member(TARGET_EMAIL)
     await sign_in(member)
     return member
 
 
 @pytest.fixture
 async def target_ids(target, fetch_all):
-    ids = {}
-    for resource, (table_name, id_column, owner_column) in TARGET_ID_SOURCES.items():
-        columns = TABLES[table_name].c
-        is_owned = columns[owner_column].in_([target.id, target.institution_id])
-        [ids[resource]] = await fetch_all(select(columns[id_column]).where(is_owned).limit(1))
-    return ids
+    ids_by_resource = await fetch_target_ids(fetch_all, target)
+    return {resource: ids[0] for resource, ids in ids_by_resource.items()}
 
 
 @pytest.fixture
