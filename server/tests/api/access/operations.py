@@ -38,6 +38,7 @@ SAMPLE_VALUES = {
 # Fields that are valid only together with an ID.
 COMPANION_VALUES = {
     ("POST /assignments", "destinationGroupId"): {"mode": "self_register"},
+    ("PUT /assignment-drafts", "destinationGroupId"): {"mode": "self_register"},
 }
 SAMPLE_FILES = {"file": ("roster.csv", b"name,email\nNew Person,new.person@example.org\n")}
 

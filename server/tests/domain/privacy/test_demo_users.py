@@ -3,6 +3,7 @@
 import pytest
 from sqlalchemy import Text, cast, select
 
+from pathloom.domain.assignments.models import AssignmentDraft
 from pathloom.domain.auth.models import RecoveryCode
 from pathloom.domain.connections.models import Connection
 from pathloom.domain.ledger.models import LedgerEntry
@@ -38,7 +39,7 @@ def engine(demo_engine):
 async def use_remaining_features(
     system_time, find_member, sign_in, factory, fetch_all, deliver_mails
 ):
-    """Adds the candidate's rows that the demo data lacks."""
+    """Adds the rows that the demo data lacks."""
     candidate = await find_member(CANDIDATE_EMAIL)
     client = await sign_in(candidate)
     connection_ids = await fetch_all(
@@ -50,6 +51,16 @@ async def use_remaining_features(
     await client.post("/auth/password/forgot", json={"email": CANDIDATE_EMAIL})
     await deliver_mails()
     await factory.save_rows(RecoveryCode(user_id=candidate.user_id, code_hash="hash"))
+    admin = await find_member("ama@northgate.example")
+    draft = AssignmentDraft(
+        institution_id=admin.institution_id,
+        author_id=admin.id,
+        idempotency_key="term-1",
+        assessment_id=(await factory.create_assessment()).id,
+        content={},
+        saved_at=factory.clock.current_time,
+    )
+    await factory.save_rows(draft)
 
 
 @pytest.fixture

@@ -6,6 +6,7 @@ from sqlalchemy import Select, func, select
 
 from pathloom.core.pagination import AnySelect
 from pathloom.core.queries import match_selected
+from pathloom.domain.assignments.models import AssignmentDraft
 from pathloom.domain.attempts.models import Attempt, ScaleScore
 from pathloom.domain.audit.models import AuditEntry
 from pathloom.domain.auth.models import LoginSession
@@ -100,6 +101,9 @@ def _select_assessment_sections(own_ids: Select[UUID]) -> dict[str, AnySelect]:
         "scores": select(ScaleScore.attempt_id, ScaleScore.scale_key, ScaleScore.score)
         .join(Attempt)
         .where(is_own_attempt),
+        "assignmentDrafts": select(Assessment.title, AssignmentDraft.saved_at)
+        .join_from(AssignmentDraft, Assessment)
+        .where(AssignmentDraft.author_id.in_(own_ids)),
         "payments": select(
             Payment.reference,
             Payment.amount.label("amount_in_minor_units"),
