@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { NEW_PASSWORD, readTotpSecret } from './accountActions';
-import { fillField, pressButton } from './interactions';
+import { fillField, pressButton, pressControl } from './interactions';
 import type { TestServer } from './server/testServer';
 
 /** From the sign-in screen, creates an account with MFA and reaches the onboarding wizard. */
@@ -15,4 +15,12 @@ export async function registerFounder(server: TestServer, email: string): Promis
   await fillField('6-digit code', await server.readMailedCode(email));
   await fillField('6-digit code', await server.generateFreshTotpCode(await readTotpSecret()));
   await pressButton('I have saved my codes');
+}
+
+export async function submitInstitutionDetails(name: string): Promise<void> {
+  await fillField('Name of your center', name);
+  await pressButton(/^Country:/);
+  await fillField('Search', 'Ghana');
+  await pressControl('radio', 'Ghana');
+  await pressButton('Continue');
 }

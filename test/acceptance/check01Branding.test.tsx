@@ -1,8 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { registerFounder } from '../founderActions';
+import { registerFounder, submitInstitutionDetails } from '../founderActions';
 import { pickImage } from '../imagePicking';
-import { fillField, pressButton, pressControl } from '../interactions';
+import { pressButton } from '../interactions';
 import { launchApp, setUpTestServer } from '../testPhone';
 
 const server = setUpTestServer();
@@ -11,11 +11,7 @@ test('the dashboard header of a new institution shows its logo and color', async
   const phone = await launchApp(server);
   await registerFounder(server, 'abena@volta.example');
 
-  await fillField('Name of your center', 'Volta Skills');
-  await pressButton(/^Country:/);
-  await fillField('Search', 'Ghana');
-  await pressControl('radio', 'Ghana');
-  await pressButton('Continue');
+  await submitInstitutionDetails('Volta Skills');
   await pickImage(phone);
   await fillField('Primary color', '#1A5E9A');
   await pressButton('Continue');

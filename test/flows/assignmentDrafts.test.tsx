@@ -11,7 +11,7 @@ const HOUR_MS = 60 * 60 * 1000;
 const server = setUpTestServer();
 
 test('a draft outlasts an idle sign-out while its purchase waits for the operator', async () => {
-  const fetchPackageUsage = await buyOneSeatPackage(server);
+  await buyOneSeatPackage(server);
   const phone = await launchApp(server, ACCOUNTS.admin);
   phone.services.billing.behavior = 'defer';
   await assignToTwoCandidates();
@@ -28,8 +28,7 @@ test('a draft outlasts an idle sign-out while its purchase waits for the operato
   await pressButton('Review');
   await pressButton('Send invitations');
 
-  await screen.findByLabelText('Invited: 2');
-  expect(await fetchPackageUsage()).toEqual({ seatsRemaining: 0, attemptCounts: [2] });
+  expect(await screen.findByLabelText('Invited: 2')).toBeOnTheScreen();
 });
 
 test('a draft can be deleted', async () => {

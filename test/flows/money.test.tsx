@@ -5,7 +5,7 @@ import type { FakeBilling } from '@dev/fakes/billing';
 import { ACCOUNTS } from '@dev/testAccounts';
 
 import { assignTest } from '../assignTest';
-import { registerFounder } from '../founderActions';
+import { registerFounder, submitInstitutionDetails } from '../founderActions';
 import { fillField, openTab, pressButton, pressControl } from '../interactions';
 import { confirmLatestPayment } from '../paymentActions';
 import { launchApp, setUpTestServer, type TestPhone } from '../testPhone';
@@ -29,11 +29,7 @@ async function payForNewTest(
 test('the catalog of a new institution asks for its first subscription', async () => {
   await launchApp(server);
   await registerFounder(server, 'abena@volta.example');
-  await fillField('Name of your center', 'Volta Skills');
-  await pressButton(/^Country:/);
-  await fillField('Search', 'Ghana');
-  await pressControl('radio', 'Ghana');
-  await pressButton('Continue');
+  await submitInstitutionDetails('Volta Skills');
   await pressButton('Continue');
   await pressButton('Create center');
 

@@ -1,9 +1,8 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import type { Schemas } from '@/api/types';
-import { Button, Card, DetailRow, Sheet } from '@/components';
+import { Button, Card, DetailRow, Sheet, Text } from '@/components';
 import { useCompleteReturn, useDismissReturn } from '@/hooks/api/useOperatorPayments';
-import { useConfirm } from '@/hooks/useConfirm';
 import { formatMoney } from '@/utils/money';
 
 import { SingleFieldForm, TRANSFER_REFERENCE_FIELD } from './SingleFieldForm';
@@ -15,23 +14,27 @@ interface ReturnSheetProps {
 }
 
 export function ReturnSheet({ transfer, onClose }: ReturnSheetProps): ReactElement {
-  const confirm = useConfirm();
   const completeReturn = useCompleteReturn(transfer.id);
   const dismissReturn = useDismissReturn(transfer.id);
+  const [isDismissing, setIsDismissing] = useState(false);
 
-  async function confirmDismissal(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: 'Dismiss this record?',
-      message:
-        'Do this only if this money never arrived: the amount was mistyped, or one transfer was recorded under two IDs.',
-      confirmLabel: 'Dismiss',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      dismissReturn.mutate(undefined, { onSuccess: onClose });
-    }
+  if (isDismissing) {
+    return (
+      <Sheet title="Dismiss this record?" onClose={onClose}>
+        <Text color="muted">
+          Do this only if this money never arrived: the amount was mistyped, or one transfer was
+          recorded under two IDs.
+        </Text>
+        <Button
+          label="Dismiss"
+          variant="danger"
+          isBusy={dismissReturn.isPending}
+          onPress={() => dismissReturn.mutate(undefined, { onSuccess: onClose })}
+        />
+        <Button label="Keep it" variant="secondary" onPress={() => setIsDismissing(false)} />
+      </Sheet>
+    );
   }
-
   return (
     <Sheet title={`Return ${formatMoney(transfer.amount, transfer.currency)}`} onClose={onClose}>
       <Card>
@@ -48,8 +51,7 @@ export function ReturnSheet({ transfer, onClose }: ReturnSheetProps): ReactEleme
       <Button
         label="Recorded by mistake"
         variant="secondary"
-        isBusy={dismissReturn.isPending}
-        onPress={confirmDismissal}
+        onPress={() => setIsDismissing(true)}
       />
     </Sheet>
   );
