@@ -7,7 +7,7 @@ from pathloom.api.cache_control import NoStoreMiddleware
 from pathloom.api.error_handlers import ErrorResponse, register_error_handlers
 from pathloom.api.rate_limit import SessionRateLimiter
 from pathloom.api.request_log import RequestLogMiddleware
-from pathloom.api.routing import create_root_router
+from pathloom.api.routing import mount_routers
 from pathloom.core.adapters import Adapters
 from pathloom.core.settings import Settings
 
@@ -24,7 +24,7 @@ def create_api() -> FastAPI:
         docs_url=None,
         redoc_url=None,
     )
-    app.include_router(create_root_router())
+    mount_routers(app)
     register_error_handlers(app)
     return app
 

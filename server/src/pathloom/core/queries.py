@@ -1,10 +1,25 @@
 from collections.abc import Iterable
+from datetime import datetime
 from typing import TypeVar
 
-from sqlalchemy import ARRAY, ColumnElement, Select, SQLColumnExpression, any_, func, literal
+from sqlalchemy import (
+    ARRAY,
+    BindParameter,
+    ColumnElement,
+    DateTime,
+    Select,
+    SQLColumnExpression,
+    any_,
+    bindparam,
+    func,
+    literal,
+)
 from sqlalchemy.orm import InstrumentedAttribute
 
 ValueT = TypeVar("ValueT")
+# A statement that is built once takes the time as a parameter.
+CURRENT_TIME = bindparam("current_time", type_=DateTime(timezone=True))
+TimeValue = datetime | BindParameter[datetime]
 
 
 def match_any(

@@ -3,11 +3,12 @@ from datetime import datetime
 
 from sqlalchemy import ColumnElement, case
 
+from pathloom.core.queries import TimeValue
 from pathloom.domain.assignments.models import Assignment
 from pathloom.domain.attempts.models import OPEN_STATES, Attempt, AttemptState
 
 
-def build_current_state_column(current_time: datetime) -> ColumnElement[AttemptState]:
+def build_current_state_column(current_time: TimeValue) -> ColumnElement[AttemptState]:
     """Build `rules.get_current_state` in SQL, for a statement that joins Assignment."""
     has_expired = Attempt.state.in_(OPEN_STATES) & (Assignment.closes_at <= current_time)
     return case((has_expired, AttemptState.EXPIRED.value), else_=Attempt.state)

@@ -1,9 +1,8 @@
 """SQL expressions that classify assignments and count their attempts."""
 
-from datetime import datetime
-
 from sqlalchemy import ColumnElement, Label, SQLColumnExpression, case, func
 
+from pathloom.core.queries import TimeValue
 from pathloom.domain.assignments.models import Assignment
 from pathloom.domain.attempts.models import COMPLETED_STATES, Attempt, AttemptState
 from pathloom.domain.progress.schemas import AssignmentStatus, ProgressStage
@@ -36,7 +35,7 @@ def build_count_columns(state: SQLColumnExpression[AttemptState]) -> list[Label[
     ]
 
 
-def build_status_column(current_time: datetime) -> ColumnElement[str]:
+def build_status_column(current_time: TimeValue) -> ColumnElement[str]:
     return case(
         (Assignment.closes_at <= current_time, AssignmentStatus.CLOSED.value),
         (Assignment.opens_at <= current_time, AssignmentStatus.ACTIVE.value),

@@ -1,12 +1,15 @@
 """Staff reload this about once a second during a sitting, so it reads no answer rows."""
 
 from datetime import datetime, timedelta
+from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
+from pathloom.core.pagination import AnyRow, AnySelect
+from pathloom.core.queries import CURRENT_TIME, match_selected
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.assignments.models import Assignment
 from pathloom.domain.attempts.current_state import build_current_state_column
@@ -23,7 +26,7 @@ from pathloom.domain.progress.schemas import (
     Participant,
     ProgressCounts,
 )
-from pathloom.domain.progress.summaries import get_assignment_summary
+from pathloom.domain.progress.summaries import WATCHED_SCREEN_COUNT, get_assignment_summary
 
 ANSWERING_WINDOW = timedelta(minutes=5)
 ANSWERING_LIMIT = 5
@@ -34,20 +37,24 @@ ParentGroup = aliased(Group)
 async def get_live_progress(
     db_session: AsyncSession, principal: Principal, assignment_id: UUID, current_time: datetime
 ) -> LiveProgress:
+    parameters = {"current_time": current_time}
+    summary = await get_assignment_summary(db_session, principal, assignment_id, current_time)
+    groups = await db_session.execute(_select_group_counts(principal, assignment_id), parameters)
+    answering = await db_session.execute(_select_answering(principal, assignment_id), parameters)
+    remindable_counts = await db_session.scalars(_select_remindable_count(principal, assignment_id))
     return LiveProgress(
-        assignment=await get_assignment_summary(db_session, principal, assignment_id, current_time),
-        groups=await _count_by_group(db_session, principal, assignment_id, current_time),
-        answering_now=await _list_answering(db_session, principal, assignment_id, current_time),
-        remindable_count=await _count_remindable(db_session, principal, assignment_id),
+        assignment=summary,
+        groups=[_build_group_progress(row) for row in groups],
+        answering_now=[Participant.model_validate(row._asdict()) for row in answering],
+        remindable_count=remindable_counts.one(),
     )
 
 
-async def _count_by_group(
-    db_session: AsyncSession, principal: Principal, assignment_id: UUID, current_time: datetime
-) -> list[GroupProgress]:
+@lru_cache(WATCHED_SCREEN_COUNT)
+def _select_group_counts(principal: Principal, assignment_id: UUID) -> AnySelect:
     """Count each candidate in every visible group that holds them directly."""
     visible_ids = select_visible_group_ids(principal)
-    state = build_current_state_column(current_time)
+    state = build_current_state_column(CURRENT_TIME)
     counts = (
         select(GroupCandidate.group_id, *build_count_columns(state))
         .select_from(GroupCandidate)
@@ -58,44 +65,38 @@ async def _count_by_group(
         .subquery()
     )
     is_visible_parent = (ParentGroup.id == Group.parent_id) & ParentGroup.id.in_(visible_ids)
-    rows = await db_session.execute(
+    return (
         select(Group.name, ParentGroup.name.label("parent_name"), counts)
         .join_from(Group, counts, counts.c.group_id == Group.id)
         .outerjoin(ParentGroup, is_visible_parent)
         .where(counts.c.total > 0)
         .order_by(ParentGroup.name.nulls_first(), Group.name, Group.id)
     )
-    return [
-        GroupProgress(
-            id=row.group_id,
-            name=row.name,
-            parent_name=row.parent_name,
-            counts=ProgressCounts.model_validate(row),
-        )
-        for row in rows
-    ]
 
 
-async def _list_answering(
-    db_session: AsyncSession, principal: Principal, assignment_id: UUID, current_time: datetime
-) -> list[Participant]:
-    rows = await db_session.execute(
-        select_participants(principal, assignment_id, current_time)
+@lru_cache(WATCHED_SCREEN_COUNT)
+def _select_answering(principal: Principal, assignment_id: UUID) -> AnySelect:
+    # Ordering by last_answered_at would reshuffle the rows on every reload.
+    order = (Attempt.started_at.desc(), Attempt.id)
+    attempt_ids = (
+        select(Attempt.id)
         .where(
+            Attempt.assignment_id == assignment_id,
             Attempt.state == AttemptState.STARTED,
-            Attempt.last_answered_at > current_time - ANSWERING_WINDOW,
+            Attempt.last_answered_at > CURRENT_TIME - ANSWERING_WINDOW,
+            build_visible_attempt_filter(principal),
         )
-        # Ordering by last_answered_at would reshuffle the rows on every reload.
-        .order_by(Attempt.started_at.desc(), Attempt.id)
+        .order_by(*order)
         .limit(ANSWERING_LIMIT)
+        .correlate(None)
     )
-    return [Participant.model_validate(row) for row in rows]
+    participants = select_participants(principal, assignment_id, CURRENT_TIME)
+    return participants.where(match_selected(Attempt.id, attempt_ids)).order_by(*order)
 
 
-async def _count_remindable(
-    db_session: AsyncSession, principal: Principal, assignment_id: UUID
-) -> int:
-    counts = await db_session.scalars(
+@lru_cache(WATCHED_SCREEN_COUNT)
+def _select_remindable_count(principal: Principal, assignment_id: UUID) -> Select[int]:
+    return (
         select(func.count())
         .join_from(Attempt, Membership)
         .where(
@@ -105,4 +106,12 @@ async def _count_remindable(
             build_visible_attempt_filter(principal),
         )
     )
-    return counts.one()
+
+
+def _build_group_progress(row: AnyRow) -> GroupProgress:
+    return GroupProgress(
+        id=row.group_id,
+        name=row.name,
+        parent_name=row.parent_name,
+        counts=ProgressCounts.model_validate(row._asdict()),
+    )

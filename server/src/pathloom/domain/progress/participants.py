@@ -5,6 +5,7 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.pagination import AnySelect, Page, PageRequest, fetch_page
+from pathloom.core.queries import TimeValue
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.access.roles import Role
 from pathloom.domain.assignments.models import Assignment
@@ -55,7 +56,7 @@ async def list_participants(
 
 
 def select_participants(
-    principal: Principal, assignment_id: UUID, current_time: datetime
+    principal: Principal, assignment_id: UUID, current_time: TimeValue
 ) -> AnySelect:
     """Select the fields of Participant for the people in the caller's scope."""
     state = build_current_state_column(current_time)

@@ -1,6 +1,7 @@
 """Assignments with their counts, limited to the caller's scope."""
 
 from datetime import datetime
+from functools import lru_cache
 from uuid import UUID
 
 from sqlalchemy import func, select, true
@@ -9,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.errors import NotFoundError
 from pathloom.core.pagination import AnyRow, AnySelect, Page, PageRequest, fetch_page
+from pathloom.core.queries import CURRENT_TIME, TimeValue
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.assignments.models import Assignment, AssignmentGroup, EnrollmentMode
 from pathloom.domain.attempts.current_state import build_current_state_column
@@ -30,6 +32,10 @@ from pathloom.domain.progress.schemas import (
     ProgressCounts,
     SelfRegistrationSettings,
 )
+
+# Building a statement costs as much as running it, so those of a watched screen are built once.
+# They hold no data: the scope and the counts are read on every request.
+WATCHED_SCREEN_COUNT = 64
 
 
 async def list_assignments(
@@ -56,8 +62,8 @@ async def list_assignments(
 async def get_assignment_summary(
     db_session: AsyncSession, principal: Principal, assignment_id: UUID, current_time: datetime
 ) -> AssignmentSummary:
-    statement = _select_summaries(principal, current_time).where(Assignment.id == assignment_id)
-    row = (await db_session.execute(statement)).one_or_none()
+    statement = _select_summary(principal, assignment_id)
+    row = (await db_session.execute(statement, {"current_time": current_time})).one_or_none()
     if row is None:
         raise NotFoundError(f"assignment {assignment_id} does not exist")
     return _build_summary(row)
@@ -94,7 +100,12 @@ async def get_assignment_detail(
     )
 
 
-def _select_summaries(principal: Principal, current_time: datetime) -> AnySelect:
+@lru_cache(WATCHED_SCREEN_COUNT)
+def _select_summary(principal: Principal, assignment_id: UUID) -> AnySelect:
+    return _select_summaries(principal, CURRENT_TIME).where(Assignment.id == assignment_id)
+
+
+def _select_summaries(principal: Principal, current_time: TimeValue) -> AnySelect:
     counts = (
         select(*build_count_columns(build_current_state_column(current_time)))
         .where(Attempt.assignment_id == Assignment.id, build_visible_attempt_filter(principal))
