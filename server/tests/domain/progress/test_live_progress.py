@@ -84,3 +84,15 @@ async def test_deactivated_candidate_is_not_remindable(
     await create_participant("Bo", status="deactivated")
 
     assert (await fetch_progress(admin_client, assignment))["remindableCount"] == 1
+
+
+async def test_reload_follows_a_change_of_scope(
+    admin_client, manager_client, assignment, groups, create_participant
+):
+    await create_participant("Bo", groups[1:])
+    await fetch_progress(manager_client, assignment)
+
+    await admin_client.patch(f"/groups/{groups[1].id}", json={"parentId": str(groups[0].id)})
+
+    progress = await fetch_progress(manager_client, assignment)
+    assert progress["assignment"]["counts"]["total"] == 1

@@ -8,8 +8,9 @@ from pydantic import TypeAdapter, ValidationError
 
 from pathloom.core.csv_files import has_legacy_encoding, read_csv_rows
 from pathloom.core.phones import parse_phone
-from pathloom.core.schemas import Email, Name
+from pathloom.core.schemas import Name
 from pathloom.domain.rosters.columns import RosterColumns, find_roster_columns, get_cell
+from pathloom.domain.rosters.emails import parse_email
 from pathloom.domain.rosters.errors import RosterTooLongError
 from pathloom.domain.rosters.schemas import (
     PhoneWarning,
@@ -26,7 +27,6 @@ NON_CANDIDATE_ROLE_PATTERN = re.compile(
 )
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"\d([.,]\d+)?E\+?\d+", re.IGNORECASE)
 
-EMAIL_ADAPTER: TypeAdapter[str] = TypeAdapter(Email)
 NAME_ADAPTER: TypeAdapter[str] = TypeAdapter(Name)
 
 RosterRow = RosterCandidate | RosterRowError
@@ -72,7 +72,7 @@ def _parse_row(
     # In a row of another length, the email cell may hold a neighbor's value, such as a password.
     email_cell = get_cell(cells, columns.email_index)[:MAX_ECHOED_LENGTH]
     is_aligned = len(cells) == len(columns.header)
-    email = email_cell if is_aligned else _validate_text(EMAIL_ADAPTER, email_cell)
+    email = email_cell if is_aligned else parse_email(email_cell)
     return RosterRowError(
         row_number=row_number, code=result, email=email or None, first_row_number=None
     )
@@ -86,16 +86,16 @@ def _parse_candidate(
     if NON_CANDIDATE_ROLE_PATTERN.fullmatch(get_cell(cells, columns.role_index)):
         return RosterErrorCode.NOT_A_CANDIDATE
     email_text = get_cell(cells, columns.email_index)
-    email = _validate_text(EMAIL_ADAPTER, email_text)
+    email = parse_email(email_text)
     if email is None:
         return RosterErrorCode.INVALID_EMAIL if email_text else RosterErrorCode.MISSING_EMAIL
     name_text = _normalize_text(" ".join(get_cell(cells, index) for index in columns.name_indexes))
-    full_name = _validate_text(NAME_ADAPTER, name_text)
+    full_name = _parse_name(name_text)
     if full_name is None:
         return RosterErrorCode.INVALID_NAME if name_text else RosterErrorCode.MISSING_NAME
     group_names = get_cell(cells, columns.group_index).split("/")
     group_path = [_normalize_text(name) for name in group_names if name.strip()]
-    if not all(_validate_text(NAME_ADAPTER, name) for name in group_path):
+    if not all(_parse_name(name) for name in group_path):
         return RosterErrorCode.INVALID_GROUP
     phone_text = next(filter(None, (get_cell(cells, index) for index in columns.phone_indexes)), "")
     phone = parse_phone(phone_text, country)
@@ -120,8 +120,8 @@ def _normalize_text(text: str) -> str:
     return unicodedata.normalize("NFC", " ".join(text.split()))
 
 
-def _validate_text(adapter: TypeAdapter[str], text: str) -> str | None:
+def _parse_name(text: str) -> str | None:
     try:
-        return adapter.validate_python(text)
+        return NAME_ADAPTER.validate_python(text)
     except ValidationError:
         return None

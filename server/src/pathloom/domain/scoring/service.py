@@ -3,10 +3,11 @@ from collections.abc import Iterable
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pathloom.core.database import execute_without_orm
 from pathloom.domain.catalog.models import Item, Scale
 from pathloom.domain.scoring.benchmark import TOTAL_KEY, Benchmark
 from pathloom.domain.scoring.models import ScoreCount
@@ -17,34 +18,35 @@ INCREMENT_COUNT = INSERT_COUNT.on_conflict_do_update(
     index_elements=[ScoreCount.assessment_id, ScoreCount.scale_key, ScoreCount.score],
     set_={"attempt_count": ScoreCount.attempt_count + INSERT_COUNT.excluded.attempt_count},
 )
+SELECT_SCORING_ITEMS = (
+    select(
+        Item.id,
+        Item.type,
+        Item.is_reversed,
+        Item.options,
+        Item.scale_key,
+        Scale.min_score,
+        Scale.max_score,
+    )
+    .join(Scale, (Scale.assessment_id == Item.assessment_id) & (Scale.key == Item.scale_key))
+    .where(Item.assessment_id == bindparam("assessment_id"))
+)
+SELECT_COUNTS = select(ScoreCount.scale_key, ScoreCount.score, ScoreCount.attempt_count).where(
+    ScoreCount.assessment_id == bindparam("assessment_id")
+)
 
 
 async def load_scoring_items(db_session: AsyncSession, assessment_id: UUID) -> list[ScoringItem]:
-    rows = await db_session.execute(
-        select(
-            Item.id,
-            Item.type,
-            Item.is_reversed,
-            Item.options,
-            Item.scale_key,
-            Scale.min_score,
-            Scale.max_score,
-        )
-        .join(Scale, (Scale.assessment_id == Item.assessment_id) & (Scale.key == Item.scale_key))
-        .where(Item.assessment_id == assessment_id)
-    )
-    return [ScoringItem(*row) for row in rows]
+    parameters = {"assessment_id": assessment_id}
+    rows = await execute_without_orm(db_session, SELECT_SCORING_ITEMS, parameters)
+    return [ScoringItem(*row) for row in rows.all()]
 
 
 async def load_benchmark(db_session: AsyncSession, assessment_id: UUID) -> Benchmark:
     """Read one row per distinct score, however many attempts there are."""
-    rows = await db_session.execute(
-        select(ScoreCount.scale_key, ScoreCount.score, ScoreCount.attempt_count).where(
-            ScoreCount.assessment_id == assessment_id
-        )
-    )
+    rows = await execute_without_orm(db_session, SELECT_COUNTS, {"assessment_id": assessment_id})
     score_counts: dict[str, dict[Decimal, int]] = defaultdict(dict)
-    for scale_key, score, attempt_count in rows:
+    for scale_key, score, attempt_count in rows.all():
         score_counts[scale_key][score] = attempt_count
     return Benchmark(score_counts)
 
