@@ -1,6 +1,8 @@
 import pytest
 
-from pathloom.entrypoints.cli import serve_api
+from dev.databases import replace_database_name
+from dev.settings import get_database_url
+from pathloom.entrypoints.cli import migrate_database, serve_api
 
 
 def test_serve_names_a_missing_secret(monkeypatch):
@@ -17,3 +19,10 @@ def test_serve_does_not_print_an_invalid_secret(monkeypatch):
         serve_api()
 
     assert "mistyped-secret" not in str(exit_info.value)
+
+
+def test_migrate_names_a_missing_database(monkeypatch):
+    monkeypatch.setenv("DATABASE_URL", replace_database_name(get_database_url(), "never_created"))
+
+    with pytest.raises(SystemExit, match="never_created"):
+        migrate_database()

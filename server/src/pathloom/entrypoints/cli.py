@@ -2,7 +2,8 @@
 
 import asyncio
 import sys
-from collections.abc import Awaitable, Callable
+from collections.abc import Awaitable, Callable, Iterator
+from contextlib import contextmanager
 from pathlib import Path
 from tempfile import TemporaryDirectory
 from typing import Annotated, TypeVar
@@ -10,6 +11,7 @@ from typing import Annotated, TypeVar
 import typer
 import uvicorn
 from pydantic import ValidationError
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.clock import SystemClock
@@ -78,7 +80,8 @@ def run_beat() -> None:
 @cli.command("migrate")
 def migrate_database() -> None:
     """Bring the database schema up to date."""
-    upgrade_database(load_settings(DatabaseSettings).database_url)
+    with exit_on_database_error():
+        upgrade_database(load_settings(DatabaseSettings).database_url)
     typer.echo("The database is up to date.")
 
 
@@ -129,6 +132,16 @@ def import_occupations(
     typer.echo(f"Imported {occupation_count} occupations.")
 
 
+@contextmanager
+def exit_on_database_error() -> Iterator[None]:
+    try:
+        yield
+    except DBAPIError as error:
+        sys.exit(f"PostgreSQL at DATABASE_URL refused the command: {error.orig}")
+    except OSError as error:
+        sys.exit(f"Cannot reach PostgreSQL at DATABASE_URL: {error}")
+
+
 def run_in_transaction(service: Callable[[AsyncSession], Awaitable[ResultT]]) -> ResultT:
     """Return the result of `service`, or exit with the reason for its refusal."""
     engine = create_database_engine(load_settings(DatabaseSettings).database_url)
@@ -141,7 +154,8 @@ def run_in_transaction(service: Callable[[AsyncSession], Awaitable[ResultT]]) ->
             await engine.dispose()
 
     try:
-        return asyncio.run(call_service())
+        with exit_on_database_error():
+            return asyncio.run(call_service())
     except DomainError as error:
         sys.exit(str(error))
     except ValidationError as error:
