@@ -6,8 +6,7 @@ from pathloom.migrations.metadata import load_metadata
 
 TARGET_EMAIL = "elodie@northgate.example"
 
-# Resource: the table, the column to read, and the column that ties it to the target candidate,
-# if any.
+# Resource: the table, the column to read, and the column that ties it to the target candidate.
 TARGET_ID_SOURCES = {
     "assessment": ("attempts", "assessment_id", "candidate_id"),
     "assignment": ("attempts", "assignment_id", "candidate_id"),
@@ -16,7 +15,6 @@ TARGET_ID_SOURCES = {
     "connection": ("connections", "id", "candidate_id"),
     "device": ("login_sessions", "id", "membership_id"),
     "group": ("group_candidates", "group_id", "candidate_id"),
-    "institution": ("institutions", "id", None),
     "item": ("answers", "item_id", "institution_id"),
     "membership": ("memberships", "id", "id"),
     "mentor": ("connections", "mentor_id", "candidate_id"),
@@ -30,8 +28,6 @@ TARGET_ID_SOURCES = {
     "subscription": ("subscriptions", "id", "institution_id"),
     "template": ("report_templates", "id", "institution_id"),
     "ticket": ("support_tickets", "id", "membership_id"),
-    "transfer": ("incoming_transfers", "id", None),
-    "withdrawal": ("withdrawals", "id", None),
 }
 
 
@@ -40,10 +36,7 @@ async def fetch_target_ids(fetch_all, target):
     ids_by_resource = {}
     for resource, (table_name, id_column, owner_column) in TARGET_ID_SOURCES.items():
         columns = tables[table_name].c
-        statement = select(columns[id_column])
-        if owner_column:
-            statement = statement.where(
-                columns[owner_column].in_([target.id, target.institution_id])
-            )
-        ids_by_resource[resource] = await fetch_all(statement.limit(10))
+        is_owned = columns[owner_column].in_([target.id, target.institution_id])
+        statement = select(columns[id_column]).where(is_owned).limit(10)
+        ids_by_resource[resource] = await fetch_all(statement)
     return ids_by_resource

@@ -13,6 +13,8 @@ from sqlalchemy import select
 
 from pathloom.domain.access.roles import Role
 from pathloom.domain.attempts.models import Answer, Attempt, AttemptState
+from pathloom.domain.payments.models import IncomingTransfer
+from pathloom.domain.withdrawals.models import Withdrawal
 from tests.api.access.operations import list_operations
 from tests.api.access.target_ids import TARGET_EMAIL, fetch_target_ids
 from tests.api.generated.requests import GeneratedRequest, generate_requests, load_schema
@@ -71,6 +73,9 @@ async def ids_by_resource(find_member, fetch_all):
     )
     ids["attempt"] += [attempt_id] * len(ids["attempt"])
     ids["item"] = await fetch_all(select(Answer.item_id).filter_by(attempt_id=attempt_id))
+    ids["institution"] = [target.institution_id]
+    ids["transfer"] = await fetch_all(select(IncomingTransfer.id))
+    ids["withdrawal"] = await fetch_all(select(Withdrawal.id))
     return ids
 
 
