@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import { registerFounder, submitInstitutionDetails } from '../founderActions';
 import { pickImage } from '../imagePicking';
-import { pressButton } from '../interactions';
+import { fillField, pressButton } from '../interactions';
 import { launchApp, setUpTestServer } from '../testPhone';
 
 const server = setUpTestServer();
