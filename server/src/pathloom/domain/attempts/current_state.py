@@ -10,7 +10,7 @@ from pathloom.domain.attempts.models import OPEN_STATES, Attempt, AttemptState
 
 def build_current_state_column(current_time: TimeValue) -> ColumnElement[AttemptState]:
     """Build `rules.get_current_state` in SQL, for a statement that joins Assignment."""
-    has_expired = Attempt.state.in_(OPEN_STATES) & (Assignment.closes_at <= current_time)
+    has_expired = (Assignment.closes_at <= current_time) & Attempt.state.in_(OPEN_STATES)
     return case((has_expired, AttemptState.EXPIRED.value), else_=Attempt.state)
 
 

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, or_, select, true
+from sqlalchemy import ColumnElement, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.errors import NotFoundError
@@ -83,9 +83,8 @@ async def list_payments(
         statement = statement.where(is_sale if payment_filter.payer == "candidate" else ~is_sale)
     if payment_filter.search:
         columns = (Payment.reference, Payment.external_ref, Membership.full_name, Institution.name)
-        statement = statement.where(
-            or_(*(match_words(column, payment_filter.search) for column in columns))
-        )
+        searched_text = func.concat_ws(" ", *columns)
+        statement = statement.where(match_words(searched_text, payment_filter.search))
     return await fetch_page(
         db_session,
         statement,
