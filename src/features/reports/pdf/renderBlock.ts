@@ -122,7 +122,7 @@ function renderAdviceBlock({ title, items }: AdviceBlock): Markup {
         <p>${text}</p>
       </div>`,
   );
-  return html`<section>
+  return html`<section class="unbroken">
     <h2>${title}</h2>
     ${rows}
   </section>`;

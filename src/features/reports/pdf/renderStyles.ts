@@ -46,10 +46,11 @@ export function renderStyles({ colors, gradient }: Theme): Markup {
         margin: 0 auto;
       }
       section {
-        margin-top: 14px;
+        margin-top: 12px;
       }
       header {
-        padding: 20px;
+        padding: 18px 20px;
+        border: 1px solid ${colors.border};
         border-radius: 14px;
         color: ${colors.onPrimary};
         background: linear-gradient(135deg, ${gradient.join(', ')});
@@ -126,7 +127,7 @@ export function renderStyles({ colors, gradient }: Theme): Markup {
         gap: 10px;
       }
       .item {
-        padding: 7px 0;
+        padding: 5px 0;
         border-top: 1px solid ${colors.border};
       }
       .columns {
