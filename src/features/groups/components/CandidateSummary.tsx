@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { Schemas } from '@/api/types';
 import { Avatar, Badge, Banner, Button, Card, Column, Row, Text } from '@/components';
+import { InvitationNotice } from '@/components/groups/InvitationNotice';
 import { useResendInvitation } from '@/hooks/api/useMemberAccess';
 import { useInstitution } from '@/hooks/useSession';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
@@ -15,7 +16,7 @@ export function CandidateSummary({
   candidate: Schemas['CandidateDetail'];
 }): ReactElement {
   const navigation = useStackNavigation();
-  const { timeZone } = useInstitution();
+  const { timeZone, status: institutionStatus } = useInstitution();
   const resendInvitation = useResendInvitation();
   return (
     <Card>
@@ -47,12 +48,16 @@ export function CandidateSummary({
       )}
       {candidate.status === 'invited' && (
         <Column gap="sm">
-          <Button
-            label="Resend invitation"
-            icon="email-fast-outline"
-            isBusy={resendInvitation.isPending}
-            onPress={() => resendInvitation.mutate(candidate.id)}
-          />
+          {institutionStatus === 'pending' ? (
+            <InvitationNotice />
+          ) : (
+            <Button
+              label="Resend invitation"
+              icon="email-fast-outline"
+              isBusy={resendInvitation.isPending}
+              onPress={() => resendInvitation.mutate(candidate.id)}
+            />
+          )}
           <Button
             label="Correct details"
             icon="pencil-outline"
