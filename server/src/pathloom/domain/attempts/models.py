@@ -30,12 +30,13 @@ class Attempt(IdMixin, TenantMixin, Base):
     __table_args__ = (
         UniqueConstraint("assignment_id", "candidate_id"),
         Index(None, "assignment_id", "created_at", "id"),
+        Index(None, "candidate_id", "assessment_id"),
         Index(None, "state", "institution_id", "submitted_at", "id"),
     )
 
     assignment_id: Mapped[UUID] = mapped_column(ForeignKey("assignments.id"))
     assessment_id: Mapped[UUID] = mapped_column(ForeignKey("assessments.id"))
-    candidate_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id"), index=True)
+    candidate_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id"))
     state: Mapped[AttemptState]
     retail_price: Mapped[int | None] = mapped_column(BigInteger)
     """What the candidate pays, fixed at creation. None when they owe nothing."""

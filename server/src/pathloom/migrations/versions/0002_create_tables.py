@@ -1029,7 +1029,12 @@ def upgrade() -> None:
         ["assignment_id", "created_at", "id"],
         unique=False,
     )
-    op.create_index(op.f("ix_attempts_candidate_id"), "attempts", ["candidate_id"], unique=False)
+    op.create_index(
+        op.f("ix_attempts_candidate_id_assessment_id"),
+        "attempts",
+        ["candidate_id", "assessment_id"],
+        unique=False,
+    )
     op.create_index(
         op.f("ix_attempts_state_institution_id_submitted_at_id"),
         "attempts",
