@@ -24,8 +24,9 @@ interface CaptureOptions {
 const TRANSITION_MS = 300;
 
 // Logged for conditions that the tests set up: refused or dropped requests, and reduced motion.
+// The last comes from bottom-sheet's findNodeHandle.web.ts, which no phone runs.
 const EXPECTED_LOG_PATTERN =
-  /^(Failed to load resource|WebSocket connection|\[Reanimated] Reduced motion setting)/;
+  /^(Failed to load resource|WebSocket connection|\[Reanimated] Reduced motion setting|could not find scrollable ref)/;
 
 /** Drives the app in the browser preview. Names match as substrings unless noted. */
 export class Preview {

@@ -1,7 +1,7 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, type_coerce
 from sqlalchemy.orm import Mapped, mapped_column
 
 from pathloom.core.models import SORTABLE_TEXT, Base, IdMixin, TenantMixin
@@ -31,8 +31,11 @@ class Group(IdMixin, TenantMixin, Base):
 
 
 # Pads each number to six digits, so that "Class 2" sorts before "Class 10".
-NATURAL_NAME_ORDER = Group.name.regexp_replace(r"\d+", r"00000\&", flags="g").regexp_replace(
-    r"0*(\d{6,})", r"\1", flags="g"
+NATURAL_NAME_ORDER = type_coerce(
+    Group.name.regexp_replace(r"\d+", r"00000\&", flags="g").regexp_replace(
+        r"0*(\d{6,})", r"\1", flags="g"
+    ),
+    Text,
 )
 
 
