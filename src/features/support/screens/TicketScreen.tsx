@@ -23,7 +23,7 @@ export function TicketScreen(): ReactElement {
         )
       }
     >
-      <ScrollBody onRefresh={query.refetch} scrollsToEnd={query.data !== undefined}>
+      <ScrollBody onRefresh={query.refetch} scrollsToEnd>
         <QueryView query={query} skeleton={<DetailSkeleton />}>
           {ticket => (
             <>
