@@ -13,8 +13,9 @@ import { ScreenStatusBar } from '../layout/ScreenStatusBar';
 export function BrandSurface({ style, children, ...viewProps }: ViewProps): ReactElement {
   const { Gradient } = useRuntime().nativeViews;
   const { colors, gradient } = useTheme();
+  const colorStyle = { backgroundColor: colors.primary, borderColor: colors.border };
   return (
-    <View style={[styles.surface, { backgroundColor: colors.primary }, style]} {...viewProps}>
+    <View style={[styles.surface, colorStyle, style]} {...viewProps}>
       <Gradient colors={gradient} />
       {children}
     </View>
@@ -39,6 +40,12 @@ export function HeroCard({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   surface: { overflow: 'hidden' },
-  header: { gap: spacing.md, paddingBottom: spacing.md, paddingHorizontal: spacing.lg },
-  card: { borderRadius: radius.card, gap: spacing.md, padding: spacing.lg },
+  // The borders mark the edge of a brand color that is close to the background.
+  header: {
+    borderBottomWidth: 1,
+    gap: spacing.md,
+    paddingBottom: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  card: { borderRadius: radius.card, borderWidth: 1, gap: spacing.md, padding: spacing.lg },
 });
