@@ -72,7 +72,7 @@ function TabNavigator({ tabs }: { tabs: TabRoute[] }): ReactElement {
                 weight={focused ? 'semibold' : 'medium'}
                 color={focused ? 'brand' : 'muted'}
                 maxFontSizeMultiplier={1.1}
-                style={{ marginHorizontal: -spacing.sm }}
+                style={{ letterSpacing: -0.3, marginHorizontal: -spacing.sm }}
               >
                 {name}
               </Text>

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { TextColor } from '@/theme/createTheme';
 import { spacing } from '@/theme/tokens';
 
 import { Text } from './Text';
-import { Row } from '../layout/Flex';
 import { layout } from '../layout/styles';
 
 interface DetailRowProps {
@@ -17,17 +16,22 @@ interface DetailRowProps {
 /** A label and its value, inside a Card. A value that does not fit moves below its label. */
 export function DetailRow({ label, value, valueColor }: DetailRowProps): ReactElement {
   return (
-    <Row accessible isWrapping justify="space-between" style={styles.row}>
+    <View accessible style={styles.row}>
       <Text color="muted" style={layout.shrink}>
         {label}
       </Text>
       <Text weight="semibold" color={valueColor} isTabular style={layout.shrink}>
         {value}
       </Text>
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { columnGap: spacing.md, rowGap: 0 },
+  row: {
+    columnGap: spacing.md,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
 });

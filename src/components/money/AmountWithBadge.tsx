@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useHasLargeText } from '@/hooks/useScreenLayout';
 import { type Currency, formatMoney } from '@/utils/money';
 
 import { Badge, type BadgeProps } from '../common/Badge';
@@ -14,7 +15,7 @@ interface AmountWithBadgeProps {
 /** The end of a row about a payment, a withdrawal or a return. */
 export function AmountWithBadge({ money, badge }: AmountWithBadgeProps): ReactElement {
   return (
-    <Column gap="xs" align="flex-end">
+    <Column gap="xs" align={useHasLargeText() ? 'flex-start' : 'flex-end'}>
       <Text variant="subtitle" isTabular maxFontSizeMultiplier={1.4}>
         {formatMoney(money.amount, money.currency)}
       </Text>

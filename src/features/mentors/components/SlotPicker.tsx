@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner, getChoiceColors, layout, Row, Text, Touchable } from '@/components';
 import { useServices } from '@/hooks/useRuntime';
+import { useHasLargeText } from '@/hooks/useScreenLayout';
 import { useTheme } from '@/hooks/useTheme';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens';
 import { formatInstant, formatTime } from '@/utils/dates';
@@ -24,6 +25,7 @@ export const SlotPicker = memo(function SlotPicker({
 }: SlotPickerProps): ReactElement {
   const { colors } = useTheme();
   const { haptics } = useServices();
+  const cellWidth = useHasLargeText() ? '50%' : '33.33%';
   const [selectedDayStart, setSelectedDayStart] = useState<number>();
   const days = groupSlotsByDay(slots.map(slot => slot.startsAt));
   const selectedDay = days.find(day => day.dayStart === selectedDayStart) ?? days[0];
@@ -56,7 +58,7 @@ export const SlotPicker = memo(function SlotPicker({
       <DayStrip days={days} selectedDay={selectedDay} onSelect={day => selectTime(day.dayStart)} />
       <View role="radiogroup" aria-label="Free times" style={styles.grid}>
         {selectedDay.startTimes.map(startsAt => (
-          <View key={startsAt} style={styles.cell}>
+          <View key={startsAt} style={[styles.cell, { minWidth: cellWidth }]}>
             <Touchable
               role="radio"
               aria-checked={startsAt === value}
@@ -77,6 +79,6 @@ export const SlotPicker = memo(function SlotPicker({
 const styles = StyleSheet.create({
   picker: { gap: spacing.md },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
-  cell: { padding: spacing.xs, width: '33.33%' },
+  cell: { padding: spacing.xs },
   slot: { borderRadius: radius.field, borderWidth: 1, minHeight: MIN_TOUCH_SIZE },
 });
