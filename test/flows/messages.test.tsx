@@ -54,6 +54,7 @@ test('a message from the other side appears in the open conversation', async () 
 test('a message that arrives on another screen is counted on the tab', async () => {
   const phone = await openCandidateConversation();
   await pressButton('Go back');
+  await openTab('Assessments');
   await waitFor(() => expect(phone.runtime.sessionStore.getState().isSocketConnected).toBe(true));
 
   await mentorApi.post(MESSAGES_ROUTE, {

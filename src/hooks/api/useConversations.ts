@@ -1,7 +1,17 @@
+import { useQuery } from '@tanstack/react-query';
+
 import type { Schemas } from '@/api/types';
 
 import { type Mutation, useApiMutation } from './useApiMutation';
-import { type PagedQuery, type Query, useApiPages, useApiQuery } from './useApiQuery';
+import {
+  createQueryKey,
+  type PagedQuery,
+  type Query,
+  useApiPages,
+  useApiQuery,
+  useSharedQueryOptions,
+} from './useApiQuery';
+import { useApi } from '../useSession';
 
 export type Conversation = Schemas['Conversation'];
 export type ThreadMessage = Schemas['ThreadMessage'];
@@ -14,8 +24,14 @@ export function useConversations(): PagedQuery<Conversation> {
 }
 
 export function useUnreadMessageCount(): number | undefined {
-  return useApiQuery('/conversations/unread', { liveEvents: ['message.created'] }).data
-    ?.unreadCount;
+  const api = useApi();
+  return useQuery({
+    ...useSharedQueryOptions({ liveEvents: ['message.created'] }),
+    // The badge of a tab is shown while that tab is not focused.
+    subscribed: true,
+    queryKey: createQueryKey('/conversations/unread'),
+    queryFn: () => api.get('/conversations/unread'),
+  }).data?.unreadCount;
 }
 
 export function useConversation(connectionId: string): Query<Conversation> {
