@@ -16,7 +16,7 @@ from dev.stack.processes import ManagedProcess, find_free_port
 class ProductionStack:
     def __init__(self, database_url: str, directory: Path) -> None:
         self.directory = directory
-        self.executable = str(Path(sys.executable).with_name("pathloom"))
+        self.bin_directory = Path(sys.executable).parent
         self.settings = create_dev_settings(database_url)
         self.mailbox = LoopbackMailbox()
         redis_port = find_free_port()
@@ -38,12 +38,12 @@ class ProductionStack:
 
     def run_command(self, *arguments: str) -> str:
         return subprocess.check_output(
-            [self.executable, *arguments], cwd=self.directory, env=self.environment, text=True
+            self._build_command(arguments), cwd=self.directory, env=self.environment, text=True
         )
 
     async def start_command(self, *arguments: str, port: int | None = None) -> ManagedProcess:
         log_path = self.directory / f"{arguments[0]}-{len(self.processes)}.log"
-        process = ManagedProcess([self.executable, *arguments], log_path, self.environment, port)
+        process = ManagedProcess(self._build_command(arguments), log_path, self.environment, port)
         self.processes.append(process)
         await process.start()
         return process
@@ -53,6 +53,14 @@ class ProductionStack:
         return await self.start_command(
             "serve", f"--port={port}", f"--workers={worker_count}", port=port
         )
+
+    def _build_command(self, arguments: tuple[str, ...]) -> list[str]:
+        # The interpreter is explicit, because `poetry -C` gives the script a relative shebang.
+        return [
+            str(self.bin_directory / "python"),
+            str(self.bin_directory / "pathloom"),
+            *arguments,
+        ]
 
 
 @asynccontextmanager

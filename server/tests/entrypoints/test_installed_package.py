@@ -26,7 +26,7 @@ async def installed_stack(bin_directory):
         create_scratch_database() as database_url,
         open_production_stack(database_url) as stack,
     ):
-        stack.executable = str(bin_directory / "pathloom")
+        stack.bin_directory = bin_directory
         stack.environment["OPERATOR_PASSWORD"] = PASSWORD
         stack.run_command("migrate")
         stack.run_command(
