@@ -15,6 +15,7 @@ export default defineConfig({
   projects: [
     { name: 'flows', testDir: './e2e/flows' },
     { name: 'screenshots', testDir: './e2e/screenshots' },
+    { name: 'benchmarks', testDir: './e2e/benchmarks' },
   ],
   use: {
     baseURL: `http://localhost:${metroPort}`,
