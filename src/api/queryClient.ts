@@ -13,7 +13,7 @@ export type LiveEventName =
 
 declare module '@tanstack/react-query' {
   interface Register {
-    queryMeta: { liveEvents?: readonly LiveEventName[] };
+    queryMeta: { liveEvents?: readonly LiveEventName[]; isMemoryOnly?: boolean };
   }
 }
 

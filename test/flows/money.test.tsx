@@ -135,3 +135,18 @@ test('a withdrawal typed with a decimal comma is requested to the cent', async (
 
   expect(await screen.findByText('Withdrawal of $12.50 · Requested')).toBeOnTheScreen();
 });
+
+test('payout destinations are not written to the phone', async () => {
+  const { services } = await launchApp(server, ACCOUNTS.operator);
+  await openTab('Finance');
+  await pressButton(/^Payout queue$/);
+  await screen.findByText('Requested');
+  await pressButton('Go back');
+
+  // The cache is written whole, so a later query in it shows that the queue was left out.
+  await openTab('Tickets');
+  const readCache = () => services.storage.entries.get('queryCache');
+  await waitFor(() => expect(readCache()).toContain('/tickets'));
+
+  expect(readCache()).not.toContain('/operator/withdrawals');
+});

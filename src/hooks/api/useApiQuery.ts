@@ -26,6 +26,8 @@ interface QueryOptions {
   liveEvents?: readonly LiveEventName[];
   /** Poll even while the socket is up, for data that can change without an event. */
   isPolled?: boolean;
+  /** Keep the data out of the phone's storage, which is not encrypted. */
+  isMemoryOnly?: boolean;
   /** Keep showing the last result while a changed filter loads. */
   keepsPreviousData?: boolean;
 }
@@ -43,7 +45,7 @@ interface Parameters {
 interface SharedQueryOptions {
   enabled: boolean | undefined;
   subscribed: boolean;
-  meta: Pick<QueryOptions, 'liveEvents'>;
+  meta: Pick<QueryOptions, 'liveEvents' | 'isMemoryOnly'>;
   refetchInterval: number | false;
   placeholderData: typeof keepPreviousData | undefined;
 }
@@ -92,6 +94,7 @@ export function useSharedQueryOptions({
   isEnabled,
   liveEvents,
   isPolled,
+  isMemoryOnly,
   keepsPreviousData,
 }: QueryOptions): SharedQueryOptions {
   const isSocketConnected = useIsSocketConnected();
@@ -99,7 +102,7 @@ export function useSharedQueryOptions({
     enabled: isEnabled,
     // A covered screen uses no network. It refetches stale data when it is shown again.
     subscribed: useIsFocused(),
-    meta: { liveEvents },
+    meta: { liveEvents, isMemoryOnly },
     refetchInterval: isPolled || (liveEvents && !isSocketConnected) ? POLL_INTERVAL_MS : false,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   };

@@ -4,7 +4,11 @@ import { type Mutation, useApiMutation } from './useApiMutation';
 import { type PagedQuery, useApiPages } from './useApiQuery';
 
 export function usePayouts(isResolved: boolean): PagedQuery<Schemas['PayoutView']> {
-  return useApiPages('/operator/withdrawals', { query: { isResolved }, isPolled: true });
+  return useApiPages('/operator/withdrawals', {
+    query: { isResolved },
+    isPolled: true,
+    isMemoryOnly: true,
+  });
 }
 
 export function useApprovePayout(withdrawalId: string): Mutation {

@@ -53,7 +53,9 @@ export async function openSession(options: SessionOptions): Promise<OpenSession>
     buster: record.id,
     maxAge: CACHE_LIFETIME_MS,
     // The default leaves out a query whose last refetch failed, which is when its data is needed.
-    dehydrateOptions: { shouldDehydrateQuery: query => query.state.data !== undefined },
+    dehydrateOptions: {
+      shouldDehydrateQuery: query => query.state.data !== undefined && !query.meta?.isMemoryOnly,
+    },
   });
   // An unreadable cache is discarded by the persister, and refills from the network.
   await Promise.allSettled([cacheRestoration]);

@@ -39,7 +39,7 @@ export function AttentionSection({
         {failedDeliveryCount > 0 && (
           <ListRow
             title={formatCount(failedDeliveryCount, 'failed delivery', 'failed deliveries')}
-            subtitle="Check the email address and resend"
+            subtitle="See whose mail did not arrive"
             leading={<IconCircle icon="email-alert-outline" tone="danger" />}
             onPress={() => navigation.navigate('FailedDeliveries')}
           />
