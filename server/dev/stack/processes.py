@@ -41,6 +41,7 @@ class ManagedProcess:
         self._command = command
         self._environment = environment
         self._user = user
+        self._has_started = False
 
     @property
     def pid(self) -> int:
@@ -49,11 +50,12 @@ class ManagedProcess:
     async def start(self) -> None:
         """Start or restart the command, and wait until it listens on `port`, if it has one."""
         self._spawn_process()
+        self._has_started = True
         if self.port:
             await wait_until(self._is_listening)
 
     def kill(self, signal_number: int = signal.SIGKILL) -> None:
-        if self._process.returncode is None:
+        if self._has_started and self._process.returncode is None:
             with contextlib.suppress(ProcessLookupError):
                 os.killpg(self.pid, signal_number)
             self._process.wait()
