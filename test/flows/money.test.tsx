@@ -140,7 +140,7 @@ test('payout destinations are not written to the phone', async () => {
   const { services } = await launchApp(server, ACCOUNTS.operator);
   await openTab('Finance');
   await pressButton(/^Payout queue$/);
-  await screen.findByText('Requested');
+  await screen.findAllByText('Requested');
   await pressButton('Go back');
 
   // The cache is written whole, so a later query in it shows that the queue was left out.
