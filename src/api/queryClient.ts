@@ -26,8 +26,12 @@ export function createQueryClient(): QueryClient {
         gcTime: Infinity,
         retry: (failureCount, error) => error instanceof NetworkError && failureCount < 1,
       },
-      // Offline, a mutation fails at once with a message instead of waiting unseen.
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: {
+        // Offline, a mutation fails at once with a message instead of waiting unseen.
+        networkMode: 'always',
+        // A finite gcTime restarts its timer for as long as a mutation, such as a purchase, hangs.
+        gcTime: Infinity,
+      },
     },
   });
 }
