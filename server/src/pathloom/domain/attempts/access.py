@@ -9,6 +9,7 @@ from pathloom.core.errors import NotFoundError
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.access.roles import Role
 from pathloom.domain.assignments.models import Assignment
+from pathloom.domain.attempts.assignment_scope import get_visible_assignment
 from pathloom.domain.attempts.models import Attempt
 from pathloom.domain.catalog.models import Assessment
 from pathloom.domain.groups.scope import build_scope_filter
@@ -40,9 +41,7 @@ async def select_assignment_attempts(
     statement = select_visible_attempts(principal)
     if assignment_id is None:
         return statement
-    assignment = await db_session.get(Assignment, assignment_id)
-    if assignment is None or assignment.institution_id != principal.institution_id:
-        raise NotFoundError(f"assignment {assignment_id} does not exist")
+    await get_visible_assignment(db_session, principal, assignment_id)
     return statement.where(Attempt.assignment_id == assignment_id)
 
 

@@ -9,15 +9,13 @@ from pathloom.core.queries import match_any
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.access.roles import Role
 from pathloom.domain.assignments.models import Assignment
+from pathloom.domain.attempts.assignment_scope import build_visible_assignment_filter
 from pathloom.domain.attempts.models import Attempt, AttemptState
 from pathloom.domain.dashboard.schemas import Dashboard
 from pathloom.domain.dashboard.setup_steps import list_setup_steps
 from pathloom.domain.delivery.failures import count_failed_deliveries
 from pathloom.domain.enrollment.drafts import list_drafts
-from pathloom.domain.enrollment.scope import (
-    build_visible_assignment_filter,
-    build_visible_attempt_filter,
-)
+from pathloom.domain.enrollment.scope import build_visible_attempt_filter
 from pathloom.domain.progress.counts import build_count_columns, build_status_column
 from pathloom.domain.progress.schemas import AssignmentStatus, ProgressCounts
 from pathloom.domain.progress.summaries import list_assignments

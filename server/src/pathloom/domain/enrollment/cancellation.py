@@ -5,14 +5,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.assignments.models import Assignment
+from pathloom.domain.attempts.assignment_scope import get_visible_assignment
 from pathloom.domain.attempts.models import COMPLETED_STATES, Attempt, AttemptState
 from pathloom.domain.enrollment.announcements import queue_state_events
 from pathloom.domain.enrollment.errors import AttemptNotCancellableError
-from pathloom.domain.enrollment.scope import (
-    build_visible_attempt_filter,
-    get_visible_assignment,
-    lock_visible_attempt,
-)
+from pathloom.domain.enrollment.scope import build_visible_attempt_filter, lock_visible_attempt
 from pathloom.domain.institutions.service import lock_institution
 from pathloom.domain.subscriptions.seats import return_seats
 

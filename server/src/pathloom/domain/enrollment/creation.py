@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pathloom.domain.access.principal import Principal, require_active_institution
 from pathloom.domain.assignments.join_codes import generate_join_code
 from pathloom.domain.assignments.models import Assignment, AssignmentGroup, EnrollmentMode
+from pathloom.domain.attempts.assignment_scope import get_visible_assignment
 from pathloom.domain.enrollment.announcements import (
     AVAILABILITY_TITLE,
     INVITATION_TITLE,
@@ -19,7 +20,6 @@ from pathloom.domain.enrollment.deadlines import validate_closing_time
 from pathloom.domain.enrollment.drafts import delete_draft
 from pathloom.domain.enrollment.errors import AssignmentAlreadyCreatedError, NoCandidatesError
 from pathloom.domain.enrollment.schemas import AssignmentCreation, AssignmentTargets
-from pathloom.domain.enrollment.scope import get_visible_assignment
 from pathloom.domain.enrollment.targets import (
     filter_initial_enrollees,
     resolve_creation_targets,

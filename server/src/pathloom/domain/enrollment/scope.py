@@ -1,30 +1,22 @@
-"""Which assignments and attempts an admin or a group manager may read and change."""
+"""Which assignments and attempts an admin or a group manager may change."""
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, func, or_, select, true
+from sqlalchemy import ColumnElement, and_, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.errors import NotFoundError
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.access.roles import Role
 from pathloom.domain.assignments.models import Assignment, AssignmentGroup
+from pathloom.domain.attempts.assignment_scope import (
+    build_has_attempt_filter,
+    build_has_target_filter,
+    get_visible_assignment,
+)
 from pathloom.domain.attempts.models import Attempt, AttemptState
 from pathloom.domain.enrollment.errors import AssignmentExceedsScopeError
 from pathloom.domain.groups.scope import build_scope_filter, select_visible_group_ids
-
-
-def build_visible_assignment_filter(principal: Principal) -> ColumnElement[bool]:
-    """A group manager sees an assignment that reaches any of their groups or candidates."""
-    is_in_institution = Assignment.institution_id == principal.institution_id
-    if principal.role is Role.ADMIN:
-        return is_in_institution
-    group_ids = select_visible_group_ids(principal)
-    return is_in_institution & or_(
-        Assignment.destination_group_id.in_(group_ids),
-        _has_target_group(AssignmentGroup.group_id.in_(group_ids)),
-        _has_attempt(build_scope_filter(principal, Attempt.candidate_id)),
-    )
 
 
 def build_editable_assignment_filter(principal: Principal) -> ColumnElement[bool]:
@@ -34,8 +26,8 @@ def build_editable_assignment_filter(principal: Principal) -> ColumnElement[bool
     group_ids = select_visible_group_ids(principal)
     return and_(
         func.coalesce(Assignment.destination_group_id.in_(group_ids), True),
-        ~_has_target_group(AssignmentGroup.group_id.not_in(group_ids)),
-        ~_has_attempt(
+        ~build_has_target_filter(AssignmentGroup.group_id.not_in(group_ids)),
+        ~build_has_attempt_filter(
             (Attempt.state != AttemptState.CANCELLED)
             & ~build_scope_filter(principal, Attempt.candidate_id)
         ),
@@ -47,19 +39,6 @@ def build_visible_attempt_filter(principal: Principal) -> ColumnElement[bool]:
         Attempt.institution_id == principal.institution_id,
         build_scope_filter(principal, Attempt.candidate_id),
     )
-
-
-async def get_visible_assignment(
-    db_session: AsyncSession, principal: Principal, assignment_id: UUID
-) -> Assignment:
-    assignment = await db_session.scalar(
-        select(Assignment).where(
-            Assignment.id == assignment_id, build_visible_assignment_filter(principal)
-        )
-    )
-    if assignment is None:
-        raise NotFoundError(f"assignment {assignment_id} does not exist")
-    return assignment
 
 
 async def is_assignment_editable(
@@ -93,12 +72,3 @@ async def lock_visible_attempt(
     if attempt is None:
         raise NotFoundError(f"attempt {attempt_id} does not exist")
     return attempt
-
-
-def _has_target_group(condition: ColumnElement[bool]) -> ColumnElement[bool]:
-    is_target = AssignmentGroup.assignment_id == Assignment.id
-    return exists().where(is_target, condition).correlate(Assignment)
-
-
-def _has_attempt(condition: ColumnElement[bool]) -> ColumnElement[bool]:
-    return exists().where(Attempt.assignment_id == Assignment.id, condition).correlate(Assignment)

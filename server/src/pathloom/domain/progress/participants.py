@@ -9,11 +9,12 @@ from pathloom.core.queries import TimeValue
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.access.roles import Role
 from pathloom.domain.assignments.models import Assignment
+from pathloom.domain.attempts.assignment_scope import get_visible_assignment
 from pathloom.domain.attempts.current_state import build_current_state_column
 from pathloom.domain.attempts.models import Attempt, AttemptState
 from pathloom.domain.candidates.search import build_search_filter
 from pathloom.domain.enrollment.cancellation import IS_CANCELLABLE
-from pathloom.domain.enrollment.scope import build_visible_attempt_filter, get_visible_assignment
+from pathloom.domain.enrollment.scope import build_visible_attempt_filter
 from pathloom.domain.groups.models import Group, GroupCandidate
 from pathloom.domain.groups.scope import (
     get_visible_group,

@@ -13,15 +13,12 @@ from pathloom.core.pagination import AnyRow, AnySelect, Page, PageRequest, fetch
 from pathloom.core.queries import CURRENT_TIME, TimeValue
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.assignments.models import Assignment, AssignmentGroup, EnrollmentMode
+from pathloom.domain.attempts.assignment_scope import build_visible_assignment_filter
 from pathloom.domain.attempts.current_state import build_current_state_column
 from pathloom.domain.attempts.models import Attempt, AttemptState
 from pathloom.domain.catalog.models import Assessment
 from pathloom.domain.enrollment.cancellation import IS_CANCELLABLE
-from pathloom.domain.enrollment.scope import (
-    build_visible_assignment_filter,
-    build_visible_attempt_filter,
-    is_assignment_editable,
-)
+from pathloom.domain.enrollment.scope import build_visible_attempt_filter, is_assignment_editable
 from pathloom.domain.groups.models import Group
 from pathloom.domain.groups.scope import select_visible_group_ids
 from pathloom.domain.progress.counts import build_count_columns, build_status_column

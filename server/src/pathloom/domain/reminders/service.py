@@ -11,9 +11,10 @@ from pathloom.core.events import MemberEvent, queue_event
 from pathloom.core.queries import match_any
 from pathloom.domain.access.principal import Principal, require_active_institution
 from pathloom.domain.assignments.models import Assignment
+from pathloom.domain.attempts.assignment_scope import get_visible_assignment
 from pathloom.domain.attempts.models import Attempt
 from pathloom.domain.enrollment.schemas import AssignmentTargets
-from pathloom.domain.enrollment.scope import build_visible_attempt_filter, get_visible_assignment
+from pathloom.domain.enrollment.scope import build_visible_attempt_filter
 from pathloom.domain.enrollment.targets import resolve_targets
 from pathloom.domain.notifications.models import Notification
 from pathloom.domain.notifications.service import build_notification_values
