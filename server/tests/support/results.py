@@ -3,7 +3,7 @@ from statistics import mean
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pathloom.domain.attempts.models import AttemptState, ScaleScore
+from pathloom.domain.attempts.models import AttemptState
 from pathloom.domain.careers.interests import Interest, find_top_interests
 from pathloom.domain.careers.models import EducationLevel, Occupation, OccupationRating
 from pathloom.domain.connections.models import Connection, ConnectionStatus
@@ -40,19 +40,9 @@ class ResultFactory:
             candidate,
             state=AttemptState.SCORED,
             submitted_at=self.factory.clock.current_time,
+            scale_scores=list(attempt_scores.scale_scores.values()),
             total_score=attempt_scores.total_score,
             **overrides,
-        )
-        await self.factory.save_rows(
-            *(
-                ScaleScore(
-                    institution_id=attempt.institution_id,
-                    attempt_id=attempt.id,
-                    scale_key=key,
-                    score=score,
-                )
-                for key, score in attempt_scores.scale_scores.items()
-            )
         )
         await self.extend_benchmark(1, *scores)
         return attempt

@@ -3,8 +3,9 @@ import asyncio
 import pytest
 from sqlalchemy import select
 
-from pathloom.domain.attempts.models import AttemptState, ScaleScore
+from pathloom.domain.attempts.models import AttemptState
 from pathloom.domain.notifications.models import Notification, NotificationKind
+from pathloom.domain.scoring.models import ScoreCount
 
 
 @pytest.fixture
@@ -85,7 +86,8 @@ async def test_concurrent_acceptances_score_a_late_submission_once(
         admin_client.post("/late-submissions/accept", json={}),
     )
 
-    assert await fetch_all(select(ScaleScore.score)) == [4.5]
+    assert (await driver.fetch_row()).scale_scores == [4.5]
+    assert set(await fetch_all(select(ScoreCount.attempt_count))) == {1}
     assert await fetch_all(select_recipient_ids(NotificationKind.RESULT)) == [candidate.id]
 
 

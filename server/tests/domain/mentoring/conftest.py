@@ -1,6 +1,5 @@
 import pytest
 
-from pathloom.domain.attempts.models import ScaleScore
 from pathloom.domain.careers.interests import Interest
 from tests.domain.mentoring.support import (
     list_items,
@@ -77,18 +76,14 @@ def create_result(factory, institution, candidate, clock):
         items = [{"scale_key": interest.value} for interest in Interest]
         assessment = await factory.create_assessment(items=items)
         subscription = await factory.create_subscription(institution, assessment)
-        attempt = await factory.create_attempt(
+        return await factory.create_attempt(
             await factory.create_assignment(subscription),
             candidate,
             state="scored",
+            scale_scores=[scores.get(interest, 1) for interest in Interest],
             total_score=2,
             started_at=clock.current_time,
             submitted_at=clock.current_time,
         )
-        owner = {"institution_id": institution.id, "attempt_id": attempt.id}
-        await factory.save_rows(
-            *(ScaleScore(scale_key=key, score=scores.get(key, 1), **owner) for key in Interest)
-        )
-        return attempt
 
     return create_scored_attempt

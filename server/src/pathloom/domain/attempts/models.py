@@ -47,6 +47,10 @@ class Attempt(IdMixin, TenantMixin, Base):
     answered_count: Mapped[int] = mapped_column(default=0)
     is_synced_late: Mapped[bool] = mapped_column(default=False)
     has_identical_answers: Mapped[bool] = mapped_column(default=False)
+    scale_scores: Mapped[list[Decimal]] = mapped_column(
+        ARRAY(Numeric(10, 4), dimensions=1, zero_indexes=True), server_default="{}"
+    )
+    """Indexed by `Scale.position`. Empty until the attempt is scored."""
     total_score: Mapped[Decimal | None] = mapped_column(Numeric(10, 4))
     """The mean of the scale scores."""
     created_at: Mapped[datetime]
@@ -68,11 +72,3 @@ class Answer(TenantMixin, Base):
     revision: Mapped[int] = mapped_column(BigInteger)
     was_answered: Mapped[bool] = mapped_column(default=False)
     """Whether the previous revision chose an option. It keeps `answered_count` exact in a race."""
-
-
-class ScaleScore(TenantMixin, Base):
-    __tablename__ = "scale_scores"
-
-    attempt_id: Mapped[UUID] = mapped_column(ForeignKey("attempts.id"), primary_key=True)
-    scale_key: Mapped[str] = mapped_column(primary_key=True)
-    score: Mapped[Decimal] = mapped_column(Numeric(10, 4))

@@ -2,15 +2,19 @@ from collections.abc import Mapping, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pathloom.domain.attempts.models import Attempt, AttemptState, ScaleScore
+from pathloom.domain.attempts.models import Attempt, AttemptState
 from pathloom.domain.attempts.notifications import notify_of_results, queue_state_event
 from pathloom.domain.attempts.schemas import SubmittedScale
-from pathloom.domain.catalog.models import Assessment, Scale
+from pathloom.domain.catalog.models import Assessment
 from pathloom.domain.scoring.scores import Selections, calculate_scores, has_identical_answers
-from pathloom.domain.scoring.service import add_to_benchmark, load_benchmark, load_scoring_items
+from pathloom.domain.scoring.service import (
+    add_to_benchmark,
+    load_benchmark,
+    load_scale_keys,
+    load_scoring_items,
+)
 
 
 async def score_attempts(
@@ -25,34 +29,21 @@ async def score_attempts(
     scores = {attempt.id: calculate_scores(items, selections[attempt.id]) for attempt in attempts}
     for attempt in attempts:
         attempt.state = AttemptState.SCORED
+        attempt.scale_scores = list(scores[attempt.id].scale_scores.values())
         attempt.total_score = scores[attempt.id].total_score
         attempt.has_identical_answers = has_identical_answers(selections[attempt.id])
         queue_state_event(db_session, attempt)
-    scale_rows = [
-        {
-            "institution_id": attempt.institution_id,
-            "attempt_id": attempt.id,
-            "scale_key": scale_key,
-            "score": score,
-        }
-        for attempt in attempts
-        for scale_key, score in scores[attempt.id].scale_scores.items()
-    ]
-    await db_session.execute(insert(ScaleScore), scale_rows)
     await notify_of_results(db_session, assessment, attempts, current_time)
     # Last, because other submissions wait for these rows until the commit.
     await add_to_benchmark(db_session, assessment.id, scores.values())
 
 
 async def load_submitted_scales(db_session: AsyncSession, attempt: Attempt) -> list[SubmittedScale]:
-    rows = await db_session.execute(
-        select(ScaleScore.scale_key, ScaleScore.score)
-        .join(Scale, Scale.key == ScaleScore.scale_key)
-        .where(ScaleScore.attempt_id == attempt.id, Scale.assessment_id == attempt.assessment_id)
-        .order_by(Scale.position)
-    )
+    if attempt.state is not AttemptState.SCORED:
+        return []
+    scale_keys = await load_scale_keys(db_session, attempt.assessment_id)
     benchmark = await load_benchmark(db_session, attempt.assessment_id)
     return [
         SubmittedScale(key=key, score=float(score), percentile=benchmark.get_percentile(key, score))
-        for key, score in rows
+        for key, score in zip(scale_keys, attempt.scale_scores, strict=True)
     ]

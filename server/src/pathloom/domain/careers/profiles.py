@@ -1,22 +1,20 @@
 """A candidate's interest profile, read from their scored attempts."""
 
-from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pathloom.domain.attempts.models import Attempt, AttemptState, ScaleScore
+from pathloom.domain.attempts.models import Attempt, AttemptState
 from pathloom.domain.careers.interests import Interest, InterestProfile, parse_interest_profile
+from pathloom.domain.catalog.models import Scale
+from pathloom.domain.scoring.service import load_scale_keys
 
 
 async def load_profile(db_session: AsyncSession, attempt: Attempt) -> InterestProfile | None:
-    """Return None when `attempt` is not of an interest assessment."""
-    result = await db_session.execute(
-        select(ScaleScore.scale_key, ScaleScore.score).where(ScaleScore.attempt_id == attempt.id)
-    )
-    scores: dict[str, Decimal] = {row.scale_key: row.score for row in result}
-    return parse_interest_profile(scores)
+    """Return None when the scored `attempt` is not of an interest assessment."""
+    scale_keys = await load_scale_keys(db_session, attempt.assessment_id)
+    return parse_interest_profile(dict(zip(scale_keys, attempt.scale_scores, strict=True)))
 
 
 async def find_latest_interest_attempt(
@@ -24,10 +22,10 @@ async def find_latest_interest_attempt(
 ) -> Attempt | None:
     return await db_session.scalar(
         select(Attempt)
-        .join(ScaleScore)
+        .join(Scale, Scale.assessment_id == Attempt.assessment_id)
         .where(Attempt.candidate_id == candidate_id, Attempt.state == AttemptState.SCORED)
         .group_by(Attempt.id)
-        .having(func.count() == len(Interest), func.every(ScaleScore.scale_key.in_(Interest)))
+        .having(func.count() == len(Interest), func.every(Scale.key.in_(Interest)))
         .order_by(Attempt.submitted_at.desc(), Attempt.id.desc())
         .limit(1)
     )

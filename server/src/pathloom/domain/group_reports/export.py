@@ -1,18 +1,16 @@
 import asyncio
 from collections.abc import Iterator, Sequence
 from datetime import datetime
-from decimal import Decimal
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import SQLColumnExpression, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.clock import get_local_date
 from pathloom.core.csv_files import write_csv_rows
 from pathloom.core.pagination import AnyRow
 from pathloom.domain.access.principal import Principal
-from pathloom.domain.attempts.models import Attempt, ScaleScore
+from pathloom.domain.attempts.models import Attempt
 from pathloom.domain.audit.models import AuditAction
 from pathloom.domain.audit.service import record_member_action
 from pathloom.domain.group_reports.listing import select_group_results
@@ -45,7 +43,7 @@ async def export_group_results(
         names_by_key[TOTAL_KEY] = "Overall"
     result = await db_session.execute(
         select_group_results(principal, subject)
-        .with_only_columns(*CANDIDATE_COLUMNS.values(), *map(_select_score, names_by_key))
+        .with_only_columns(*CANDIDATE_COLUMNS.values(), Attempt.scale_scores, Attempt.total_score)
         .order_by(Membership.full_name, Membership.id)
     )
     rows = result.all()
@@ -62,16 +60,6 @@ async def export_group_results(
     return await asyncio.to_thread(write_csv_rows, csv_rows)
 
 
-def _select_score(scale_key: str) -> SQLColumnExpression[Decimal | None]:
-    if scale_key == TOTAL_KEY:
-        return Attempt.total_score
-    return (
-        select(ScaleScore.score)
-        .where(ScaleScore.attempt_id == Attempt.id, ScaleScore.scale_key == scale_key)
-        .scalar_subquery()
-    )
-
-
 def _generate_csv_rows(
     rows: Sequence[AnyRow], names_by_key: dict[str, str], benchmark: Benchmark, time_zone: str
 ) -> Iterator[list[object]]:
@@ -80,7 +68,9 @@ def _generate_csv_rows(
     ]
     yield [*CANDIDATE_COLUMNS, *score_headers, "Benchmark size"]
     get_percentile, benchmark_size = cache(benchmark.get_percentile), benchmark.attempt_count
-    for full_name, email, submitted_at, has_identical_answers, is_synced_late, *scores in rows:
+    for *candidate, scale_scores, total_score in rows:
+        full_name, email, submitted_at, has_identical_answers, is_synced_late = candidate
+        scores = [*scale_scores, total_score] if TOTAL_KEY in names_by_key else scale_scores
         cells = [full_name, email, get_local_date(submitted_at, time_zone)]
         cells += ["Yes" if flag else "No" for flag in (has_identical_answers, is_synced_late)]
         for scale_key, score in zip(names_by_key, scores, strict=True):

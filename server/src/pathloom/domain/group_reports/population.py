@@ -3,10 +3,11 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import BindParameter, Select, Subquery, any_, func, select
+from sqlalchemy import ARRAY, BindParameter, Float, Select, Subquery, any_, func, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.sql.selectable import LateralFromClause
+from sqlalchemy.types import NullType
 
 from pathloom.core.errors import NotFoundError
 from pathloom.core.pagination import AnySelect
@@ -49,7 +50,9 @@ def select_counted_attempts(assessment_id: AssessmentId) -> AnySelect:
     is_scored = (Attempt.state == AttemptState.SCORED).label("is_scored")
     is_completed = Attempt.state.in_(COMPLETED_STATES).label("is_completed")
     return (
-        select(Attempt.id, Attempt.has_identical_answers, is_scored, is_completed)
+        select(
+            Attempt.id, Attempt.has_identical_answers, Attempt.scale_scores, is_scored, is_completed
+        )
         .ext(distinct_on(Attempt.candidate_id))
         .where(Attempt.assessment_id == assessment_id, Attempt.state != AttemptState.CANCELLED)
         .order_by(
@@ -71,10 +74,12 @@ def select_attempt_totals(cohorts: Subquery, assessment_id: AssessmentId) -> Lat
         .subquery()
     )
     is_flagged = attempts.c.is_scored & attempts.c.has_identical_answers
+    # NullType returns the driver's lists as they are, instead of converting every element.
+    score_rows = func.array_agg(attempts.c.scale_scores.cast(ARRAY(Float)), type_=NullType())
     return select(
         func.count().label("assigned_count"),
         func.count().filter(attempts.c.is_completed).label("completed_count"),
         func.count().filter(attempts.c.is_scored).label("result_count"),
         func.count().filter(is_flagged).label("flagged_count"),
-        func.array_agg(attempts.c.id).filter(attempts.c.is_scored).label("scored_ids"),
+        score_rows.filter(attempts.c.is_scored).label("score_rows"),
     ).lateral()

@@ -8,13 +8,10 @@ from collections import defaultdict
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from sqlalchemy import Float, Subquery, any_, bindparam, func, select, true, union_all
+from sqlalchemy import Subquery, bindparam, func, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.sql.selectable import LateralFromClause
-from sqlalchemy.types import NullType
 
 from pathloom.core.pagination import AnyRow, AnySelect
-from pathloom.domain.attempts.models import ScaleScore
 from pathloom.domain.group_reports.population import ReportSubject, select_attempt_totals
 from pathloom.domain.groups.models import NATURAL_NAME_ORDER, Group, GroupCandidate
 from pathloom.domain.groups.scope import select_subtrees
@@ -30,7 +27,8 @@ class Sample:
     completed_count: int = 0
     result_count: int = 0
     flagged_count: int = 0
-    scores: dict[str, list[float]] = field(default_factory=lambda: defaultdict(list))
+    scores: dict[int, list[float]] = field(default_factory=lambda: defaultdict(list))
+    """By `Scale.position`."""
 
     def add_cohort(self, cohort: AnyRow) -> None:
         self.assigned_count += cohort.assigned_count
@@ -38,8 +36,8 @@ class Sample:
         self.result_count += cohort.result_count
         self.flagged_count += cohort.flagged_count
         if cohort.result_count:
-            for scale_key, scores in zip(cohort.scale_keys, cohort.score_lists, strict=True):
-                self.scores[scale_key] += scores
+            for position, scores in enumerate(zip(*cohort.score_rows, strict=True)):
+                self.scores[position] += scores
 
 
 def _select_cohorts() -> Subquery:
@@ -66,36 +64,18 @@ def _select_cohorts() -> Subquery:
     )
 
 
-def _select_scores(totals: LateralFromClause) -> LateralFromClause:
-    scales = (
-        select(ScaleScore.scale_key, func.array_agg(ScaleScore.score.cast(Float)).label("scores"))
-        .where(ScaleScore.attempt_id == any_(totals.c.scored_ids))
-        .group_by(ScaleScore.scale_key)
-        .correlate(totals)
-        .subquery()
-    )
-    return select(
-        func.array_agg(scales.c.scale_key).label("scale_keys"),
-        # NullType returns the driver's lists as they are, instead of converting every element.
-        func.array_agg(scales.c.scores, type_=NullType()).label("score_lists"),
-    ).lateral()
-
-
 def _select_cohort_results() -> AnySelect:
     cohorts = _select_cohorts()
     totals = select_attempt_totals(cohorts, bindparam("assessment_id"))
-    scores = _select_scores(totals)
     return (
         select(
             cohorts.c.root_id,
             cohorts.c.is_primary,
             Group.name.label("root_name"),
-            *totals.c["assigned_count", "completed_count", "result_count", "flagged_count"],
-            *scores.c,
+            *totals.c,
         )
         .join_from(cohorts, Group, Group.id == cohorts.c.root_id)
         .join(totals, totals.c.assigned_count > 0)
-        .join(scores, true())
         .order_by(NATURAL_NAME_ORDER)
     )
 

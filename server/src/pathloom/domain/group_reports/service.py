@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from decimal import Decimal
 from statistics import fmean
 from uuid import UUID
@@ -7,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.careers.choices import list_most_saved_careers
 from pathloom.domain.careers.interests import parse_interest_profile
+from pathloom.domain.catalog.models import Scale
 from pathloom.domain.group_reports.population import get_report_subject, select_member_ids
 from pathloom.domain.group_reports.samples import Sample, load_samples
 from pathloom.domain.group_reports.scale_statistics import calculate_scale_statistics
@@ -26,7 +28,8 @@ async def get_group_report(
     benchmark = await load_benchmark(db_session, subject.assessment.id)
     scales = await load_scales(db_session, subject.assessment.id) if sample.result_count else []
     statistics = [
-        calculate_scale_statistics(scale, sample.scores[scale.key], benchmark) for scale in scales
+        calculate_scale_statistics(scale, sample.scores[scale.position], benchmark)
+        for scale in scales
     ]
     means = {scale.key: Decimal(scale.mean).quantize(SCORE_PRECISION) for scale in statistics}
     most_saved_careers = (
@@ -41,14 +44,14 @@ async def get_group_report(
         top_scale_names=find_top_scale_names(scales, means),
         scales=statistics,
         benchmark=describe_benchmark(benchmark),
-        child_groups=[_describe_child_group(child_sample) for child_sample in child_samples],
+        child_groups=[_describe_child_group(child, scales) for child in child_samples],
         most_saved_careers=most_saved_careers,
         sections=await get_default_sections(db_session, principal),
     )
 
 
-def _describe_child_group(sample: Sample) -> ChildGroupStatistics:
+def _describe_child_group(sample: Sample, scales: Sequence[Scale]) -> ChildGroupStatistics:
     return ChildGroupStatistics(
         **dict(GroupCompletion.model_validate(sample)),
-        means={scale_key: fmean(scores) for scale_key, scores in sample.scores.items()},
+        means={scales[index].key: fmean(scores) for index, scores in sample.scores.items()},
     )

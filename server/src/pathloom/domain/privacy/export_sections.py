@@ -7,11 +7,11 @@ from sqlalchemy import Select, func, select
 from pathloom.core.pagination import AnySelect
 from pathloom.core.queries import match_selected
 from pathloom.domain.assignments.models import AssignmentDraft
-from pathloom.domain.attempts.models import Attempt, ScaleScore
+from pathloom.domain.attempts.models import Attempt, AttemptState
 from pathloom.domain.audit.models import AuditEntry
 from pathloom.domain.auth.models import LoginSession
 from pathloom.domain.careers.models import CareerChoice, Occupation
-from pathloom.domain.catalog.models import Assessment
+from pathloom.domain.catalog.models import Assessment, Scale
 from pathloom.domain.connections.models import Connection
 from pathloom.domain.groups.models import Group, GroupCandidate, GroupManager
 from pathloom.domain.institutions.models import Institution
@@ -98,9 +98,13 @@ def _select_assessment_sections(own_ids: Select[UUID]) -> dict[str, AnySelect]:
         )
         .join(Assessment)
         .where(is_own_attempt),
-        "scores": select(ScaleScore.attempt_id, ScaleScore.scale_key, ScaleScore.score)
-        .join(Attempt)
-        .where(is_own_attempt),
+        "scores": select(
+            Attempt.id.label("attempt_id"),
+            Scale.key.label("scale_key"),
+            Attempt.scale_scores[Scale.position].label("score"),
+        )
+        .join_from(Attempt, Scale, Scale.assessment_id == Attempt.assessment_id)
+        .where(is_own_attempt, Attempt.state == AttemptState.SCORED),
         "assignmentDrafts": select(Assessment.title, AssignmentDraft.saved_at)
         .join_from(AssignmentDraft, Assessment)
         .where(AssignmentDraft.author_id.in_(own_ids)),

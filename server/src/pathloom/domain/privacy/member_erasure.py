@@ -7,7 +7,7 @@ from sqlalchemy import delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.domain.assignments.models import AssignmentDraft
-from pathloom.domain.attempts.models import Answer, Attempt, ScaleScore
+from pathloom.domain.attempts.models import Answer, Attempt
 from pathloom.domain.careers.models import CareerChoice
 from pathloom.domain.codes.models import MailedCode
 from pathloom.domain.connections.models import Connection
@@ -55,7 +55,6 @@ async def _erase_attempts(db_session: AsyncSession, candidate_id: UUID) -> None:
         # Cancelling returns the seat.
         await cancel_unsubmitted_attempt(db_session, unused_attempt_id)
     await db_session.execute(delete(Answer).where(Answer.attempt_id.in_(attempt_ids)))
-    await db_session.execute(delete(ScaleScore).where(ScaleScore.attempt_id.in_(attempt_ids)))
     await db_session.execute(delete(Attempt).where(Attempt.candidate_id == candidate_id))
 
 

@@ -1,7 +1,6 @@
 """Lists of scored attempts."""
 
-from collections.abc import Mapping, Sequence
-from decimal import Decimal
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import Select, SQLColumnExpression, func, select
@@ -17,8 +16,8 @@ from pathloom.domain.groups.scope import get_visible_group, select_candidate_ids
 from pathloom.domain.memberships.models import Membership
 from pathloom.domain.results.scales import (
     find_top_scale_names,
+    get_scores_by_key,
     load_scales_by_assessment,
-    load_scores_by_attempt,
 )
 from pathloom.domain.results.schemas import ReportedAssessment, ResultFilter, ResultSummary
 from pathloom.domain.visibility.candidates import build_readable_filter, get_readable_candidate
@@ -116,17 +115,12 @@ async def fetch_result_page(
     )
     rows = row_page.items
     scales = await load_scales_by_assessment(db_session, {row.Assessment.id for row in rows})
-    scores = await load_scores_by_attempt(db_session, [row.Attempt.id for row in rows])
-    summaries = [
-        summarize_result(principal, row, scales[row.Assessment.id], scores[row.Attempt.id])
-        for row in rows
-    ]
+    summaries = [summarize_result(principal, row, scales[row.Assessment.id]) for row in rows]
     return Page(items=summaries, next_cursor=row_page.next_cursor)
 
 
-def summarize_result(
-    principal: Principal, row: AnyRow, scales: Sequence[Scale], scores: Mapping[str, Decimal]
-) -> ResultSummary:
+def summarize_result(principal: Principal, row: AnyRow, scales: Sequence[Scale]) -> ResultSummary:
+    scores = get_scores_by_key(row.Attempt, scales)
     profile = parse_interest_profile(scores)
     is_flat = profile is not None and is_flat_profile(profile)
     return ResultSummary(

@@ -9,7 +9,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.queries import match_any
-from pathloom.domain.attempts.models import ScaleScore
+from pathloom.domain.attempts.models import Attempt
 from pathloom.domain.catalog.models import Scale
 from pathloom.domain.interpretation.rules import classify_band, find_top_ranks, normalize_score
 from pathloom.domain.results.schemas import BenchmarkStatus, ReportedScale
@@ -31,17 +31,8 @@ async def load_scales(db_session: AsyncSession, assessment_id: UUID) -> list[Sca
     return (await load_scales_by_assessment(db_session, [assessment_id]))[assessment_id]
 
 
-async def load_scores_by_attempt(
-    db_session: AsyncSession, attempt_ids: Iterable[UUID]
-) -> dict[UUID, dict[str, Decimal]]:
-    scores: dict[UUID, dict[str, Decimal]] = defaultdict(dict)
-    for attempt_id, scale_key, score in await db_session.execute(
-        select(ScaleScore.attempt_id, ScaleScore.scale_key, ScaleScore.score).where(
-            match_any(ScaleScore.attempt_id, attempt_ids)
-        )
-    ):
-        scores[attempt_id][scale_key] = score
-    return scores
+def get_scores_by_key(attempt: Attempt, scales: Sequence[Scale]) -> dict[str, Decimal]:
+    return {scale.key: attempt.scale_scores[scale.position] for scale in scales}
 
 
 def find_top_scale_names(scales: Sequence[Scale], scores: Mapping[str, Decimal]) -> list[list[str]]:

@@ -24,8 +24,8 @@ from pathloom.domain.results.scales import (
     describe_benchmark,
     describe_scale,
     get_benchmark_mean,
+    get_scores_by_key,
     load_scales,
-    load_scores_by_attempt,
 )
 from pathloom.domain.results.schemas import AttemptResult, ReportLogo, ScaleResult, TotalResult
 from pathloom.domain.scoring.benchmark import TOTAL_KEY, Benchmark
@@ -43,14 +43,14 @@ async def get_result(
         raise NotFoundError(f"attempt {attempt_id} has no result")
     attempt, _, assessment = row
 
-    previous_attempt = await _find_previous_attempt(db_session, attempt)
-    previous_scores = await _load_scores(db_session, previous_attempt) if previous_attempt else {}
-    scores = await _load_scores(db_session, attempt)
     scales = await load_scales(db_session, assessment.id)
+    scores = get_scores_by_key(attempt, scales)
+    previous_attempt = await _find_previous_attempt(db_session, attempt)
+    previous_scores = get_scores_by_key(previous_attempt, scales) if previous_attempt else {}
     benchmark = await load_benchmark(db_session, assessment.id)
     total_score = attempt.total_score if assessment.has_total_score else None
     return AttemptResult(
-        **dict(summarize_result(principal, row, scales, scores)),
+        **dict(summarize_result(principal, row, scales)),
         scales=[
             _build_scale_result(scale, scores[scale.key], previous_scores.get(scale.key), benchmark)
             for scale in scales
@@ -84,10 +84,6 @@ async def _find_previous_attempt(db_session: AsyncSession, attempt: Attempt) -> 
         .order_by(Attempt.submitted_at.desc())
         .limit(1)
     )
-
-
-async def _load_scores(db_session: AsyncSession, attempt: Attempt) -> dict[str, Decimal]:
-    return (await load_scores_by_attempt(db_session, [attempt.id]))[attempt.id]
 
 
 async def _list_top_careers(

@@ -34,6 +34,7 @@ class ScoringItem:
 @dataclass(frozen=True)
 class AttemptScores:
     scale_scores: dict[str, Decimal]
+    """By scale key, in the order of the scales' first items."""
     total_score: Decimal
 
 

@@ -30,6 +30,12 @@ SELECT_SCORING_ITEMS = (
     )
     .join(Scale, (Scale.assessment_id == Item.assessment_id) & (Scale.key == Item.scale_key))
     .where(Item.assessment_id == bindparam("assessment_id"))
+    .order_by(Scale.position)
+)
+SELECT_SCALE_KEYS = (
+    select(Scale.key)
+    .where(Scale.assessment_id == bindparam("assessment_id"))
+    .order_by(Scale.position)
 )
 SELECT_COUNTS = select(ScoreCount.scale_key, ScoreCount.score, ScoreCount.attempt_count).where(
     ScoreCount.assessment_id == bindparam("assessment_id")
@@ -37,9 +43,17 @@ SELECT_COUNTS = select(ScoreCount.scale_key, ScoreCount.score, ScoreCount.attemp
 
 
 async def load_scoring_items(db_session: AsyncSession, assessment_id: UUID) -> list[ScoringItem]:
+    """Return the items in the order of their scales, which `Attempt.scale_scores` relies on."""
     parameters = {"assessment_id": assessment_id}
     rows = await execute_without_orm(db_session, SELECT_SCORING_ITEMS, parameters)
     return [ScoringItem(*row) for row in rows.all()]
+
+
+async def load_scale_keys(db_session: AsyncSession, assessment_id: UUID) -> list[str]:
+    """Return the key of each element of `Attempt.scale_scores`."""
+    parameters = {"assessment_id": assessment_id}
+    rows = await execute_without_orm(db_session, SELECT_SCALE_KEYS, parameters)
+    return list(rows.scalars())
 
 
 async def load_benchmark(db_session: AsyncSession, assessment_id: UUID) -> Benchmark:
