@@ -51,6 +51,18 @@ async def test_manager_counts_only_their_scope(
     assert (dashboard["counts"]["total"], dashboard["lateSubmissionCount"]) == (1, 1)
 
 
+async def test_deactivated_candidate_has_nothing_to_finish(
+    admin_client, factory, institution, subscription, candidate
+):
+    assignment = await factory.create_assignment(subscription)
+    await factory.create_attempt(assignment, candidate, state="started")
+    await factory.create_attempt(
+        assignment, await factory.create_member(institution, "candidate", status="deactivated")
+    )
+
+    assert (await fetch_dashboard(admin_client))["unfinishedCount"] == 1
+
+
 async def test_another_institution_is_not_counted(factory, subscription, candidate, sign_in):
     await factory.create_attempt(
         await factory.create_assignment(subscription), candidate, state="submitted"

@@ -28,10 +28,9 @@ export function AdminFigures({ dashboard }: FiguresProps): ReactElement {
 
 export function ManagerFigures({ dashboard }: FiguresProps): ReactElement {
   const navigation = useStackNavigation();
-  const counts = dashboard?.counts;
   const unfinished = {
     label: 'Still to finish',
-    value: counts ? formatNumber(counts.invited + counts.started) : UNKNOWN_VALUE,
+    value: dashboard ? formatNumber(dashboard.unfinishedCount) : UNKNOWN_VALUE,
     onPress: () => navigation.navigate('LiveProgress'),
   };
   return <Figures dashboard={dashboard} roleStat={unfinished} />;

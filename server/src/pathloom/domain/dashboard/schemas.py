@@ -24,6 +24,8 @@ class SetupStep(Schema):
 class Dashboard(Schema):
     counts: ProgressCounts
     """Over the attempts of every active assignment."""
+    unfinished_count: int
+    """The open attempts among `counts`, except those of deactivated candidates."""
     active_assignment_count: int
     active_assignments: list[AssignmentSummary]
     """The few that close next."""
