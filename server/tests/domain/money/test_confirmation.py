@@ -127,19 +127,38 @@ async def test_money_is_marked_returned_once(seller, fetch_returns):
     assert sorted(response.status_code for response in responses) == [204, 409]
 
 
-async def test_attempt_restored_onto_a_seat_owes_no_wholesale(seller, fetch_all):
-    payment = await seller.start_sale()
+async def restore_only_attempt(seller, fetch_all):
     [candidate_id] = await fetch_all(select(Attempt.candidate_id))
-    await seller.admin_client.post(f"/attempts/{payment.body['attemptId']}/cancel")
-    await seller.update_row(seller.subscription, pricing_model="bulk", seats_remaining=1)
     await seller.admin_client.post(
         f"/assignments/{seller.assignment.id}/candidates",
         json={"candidateIds": [str(candidate_id)]},
     )
 
+
+async def test_attempt_restored_onto_a_seat_owes_no_wholesale(seller, fetch_all):
+    payment = await seller.start_sale()
+    await seller.admin_client.post(f"/attempts/{payment.body['attemptId']}/cancel")
+    await seller.update_row(seller.subscription, pricing_model="bulk", seats_remaining=1)
+    await restore_only_attempt(seller, fetch_all)
+
     await payment.confirm_transfer()
 
     assert await seller.fetch_entries() == [("sale", 2000, 2000), ("platform_fee", -200, 1800)]
+
+
+async def test_attempt_restored_after_a_price_rise_keeps_its_split(seller, fetch_all):
+    payment = await seller.start_sale()
+    await seller.admin_client.post(f"/attempts/{payment.body['attemptId']}/cancel")
+    await seller.operator_client.put(
+        f"/operator/assessments/{seller.subscription.assessment_id}/prices",
+        json={"wholesaleCost": 2500},
+    )
+    await seller.update_row(seller.subscription, retail_price=4000)
+    await restore_only_attempt(seller, fetch_all)
+
+    await payment.confirm_transfer()
+
+    assert await seller.fetch_entries() == ONE_SALE
 
 
 async def test_dismissed_return_leaves_the_queue(seller, fetch_returns):

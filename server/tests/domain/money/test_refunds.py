@@ -75,3 +75,18 @@ async def test_year_with_an_attempt_cannot_be_refunded(create_seller):
     await seller.invite_candidate(wholesale_owed=0)
 
     assert get_error_code(await payment.request_refund()) == "purchase_already_used"
+
+
+async def test_year_with_a_restored_attempt_cannot_be_refunded(create_seller, factory, clock):
+    seller = await create_seller(pricing_model="subscription")
+    candidate = await factory.create_member(seller.institution, "candidate")
+    await factory.create_attempt(seller.assignment, candidate, state="cancelled")
+    clock.advance_time(days=1)
+    payment = await seller.complete_purchase()
+    response = await seller.admin_client.post(
+        f"/assignments/{seller.assignment.id}/candidates",
+        json={"candidateIds": [str(candidate.id)]},
+    )
+    response.raise_for_status()
+
+    assert get_error_code(await payment.request_refund()) == "purchase_already_used"

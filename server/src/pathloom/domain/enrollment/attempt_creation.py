@@ -100,7 +100,13 @@ async def _upsert_attempts(
         *(literal(value, columns[name].type) for name, value in values.items()),
     ).where(match_any(Membership.id, candidate_ids), ~is_enrolled)
     # A restored attempt keeps its retail_price, because a pending payment may name that amount.
-    restored_values = {name: values[name] for name in ("state", "wholesale_owed", "holds_seat")}
+    # It therefore owes no more wholesale than it did, and never more than that price.
+    restored_values = {name: values[name] for name in ("state", "holds_seat", "created_at")}
+    restored_values["wholesale_owed"] = func.least(
+        terms.wholesale_owed,
+        func.nullif(Attempt.wholesale_owed, 0),
+        func.coalesce(Attempt.retail_price, 0),
+    )
     enrolled_ids = await db_session.scalars(
         insert(Attempt)
         .from_select(["id", "candidate_id", *values], rows)
