@@ -66,6 +66,14 @@ async def test_blocked_date_has_no_slots(mentor, mentor_client, candidate_client
     assert (await list_start_times(candidate_client, mentor))[0] == "03-09 10:00"
 
 
+async def test_blocked_date_is_dropped_once_it_has_passed_for_the_mentor(mentor_client):
+    await put_availability(
+        mentor_client, timeZone="Pacific/Honolulu", blockedDates=["2027-02-27", "2027-02-28"]
+    )
+
+    assert read_json(await mentor_client.get("/mentor-profile"))["blockedDates"] == ["2027-02-28"]
+
+
 async def test_slots_start_at_least_an_hour_ahead(mentor, candidate_client, clock):
     clock.current_time = datetime(2027, 3, 2, 9, 45, tzinfo=UTC)
 

@@ -61,8 +61,10 @@ async def list_mentor_suggestions(
 
 
 @router.get("/mentor-profile")
-async def get_mentor_profile(db_session: DbSession, principal: Mentor) -> OwnMentorProfile | None:
-    return await service.find_own_profile(db_session, principal)
+async def get_mentor_profile(
+    db_session: DbSession, principal: Mentor, current_time: CurrentTime
+) -> OwnMentorProfile | None:
+    return await service.find_own_profile(db_session, principal, current_time)
 
 
 @router.put("/mentor-profile", status_code=204)

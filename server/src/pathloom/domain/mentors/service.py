@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, func, select, update
@@ -5,6 +6,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
+from pathloom.core.clock import get_local_date
 from pathloom.core.errors import NotFoundError
 from pathloom.core.text_search import match_words
 from pathloom.domain.access.principal import Principal
@@ -64,10 +66,16 @@ async def require_free_capacity(
 
 
 async def find_own_profile(
-    db_session: AsyncSession, principal: Principal
+    db_session: AsyncSession, principal: Principal, current_time: datetime
 ) -> OwnMentorProfile | None:
-    profile = await db_session.get(MentorProfile, principal.membership_id)
-    return OwnMentorProfile.model_validate(profile) if profile else None
+    """Leave out the blocked dates that have passed, so that the next save removes them."""
+    row = await db_session.get(MentorProfile, principal.membership_id)
+    if row is None:
+        return None
+    profile = OwnMentorProfile.model_validate(row)
+    local_date = get_local_date(current_time, row.time_zone)
+    profile.blocked_dates = [date for date in row.blocked_dates if date >= local_date]
+    return profile
 
 
 async def save_profile(
