@@ -30,6 +30,17 @@ async def test_mail_is_sent_in_the_name_of_the_institution(
     assert message["From"].addresses[0].display_name == institution.name
 
 
+async def test_delayed_mail_is_dated_when_it_is_sent(
+    notify_member, candidate, clock, deliver_mails
+):
+    await notify_member(candidate)
+    clock.advance_time(days=3)
+
+    [message] = await deliver_mails()
+
+    assert message["Date"].datetime == clock.current_time
+
+
 async def test_mail_to_an_invited_member_carries_a_code(
     notify_member, factory, institution, deliver_mails
 ):

@@ -1,6 +1,7 @@
 """Renders a notification as a mail with text and HTML parts."""
 
 from dataclasses import dataclass
+from datetime import datetime
 from email.headerregistry import Address
 from email.message import EmailMessage
 from email.utils import make_msgid
@@ -46,6 +47,7 @@ def render_mail(
     brand: MailBrand,
     sender_address: str,
     code: str | None,
+    current_time: datetime,
 ) -> EmailMessage:
     is_invitation = code and isinstance(recipient, Membership)
     link_path = f"invite/{code}" if is_invitation else notification.link_path
@@ -62,7 +64,7 @@ def render_mail(
     message["From"] = sender
     message["To"] = _build_address(recipient.full_name, recipient.email)
     message["Subject"] = " ".join(notification.title.split())
-    message["Date"] = notification.created_at
+    message["Date"] = current_time
     message["Message-ID"] = make_msgid(domain=sender.domain)
     message.set_content(TEMPLATES.get_template("notification.txt").render(context))
     message.add_alternative(TEMPLATES.get_template("notification.html").render(context), "html")

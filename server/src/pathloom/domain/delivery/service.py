@@ -58,6 +58,7 @@ async def deliver_next_mail_across_tenants(
                 code=await _issue_mail_code(
                     db_session, settings, notification, membership, current_time
                 ),
+                current_time=current_time,
             )
             await mail_sender.send_mail(message)
     except MailDeliveryError as error:
