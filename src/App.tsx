@@ -33,7 +33,11 @@ export function App({ runtime }: { runtime: Runtime }): ReactElement {
     const subscription = AppState.addEventListener('change', state =>
       focusManager.setFocused(state === 'active'),
     );
-    return () => subscription.remove();
+    return () => {
+      subscription.remove();
+      // A remounted app can miss the change to 'active', and would then neither poll nor retry.
+      focusManager.setFocused(undefined);
+    };
   }, []);
 
   function observeTouch(): boolean {

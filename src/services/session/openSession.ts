@@ -79,11 +79,13 @@ export async function openSession(options: SessionOptions): Promise<OpenSession>
     if (checkIdleTimeout()) {
       return;
     }
-    if (Math.abs(clock.getCurrentTime() - record.lastActivityAt) >= ACTIVITY_SAVE_INTERVAL_MS) {
-      updateRecord({ lastActivityAt: clock.getCurrentTime() });
+    // Not the monotonic clock, which stops while the phone sleeps. This one can also be set back.
+    const currentTime = clock.getCurrentTime();
+    if (Math.abs(currentTime - record.lastActivityAt) >= ACTIVITY_SAVE_INTERVAL_MS) {
+      updateRecord({ lastActivityAt: currentTime });
     }
-    if (clock.getMonotonicTime() - lastReportAt >= ACTIVITY_REPORT_INTERVAL_MS) {
-      lastReportAt = clock.getMonotonicTime();
+    if (Math.abs(currentTime - lastReportAt) >= ACTIVITY_REPORT_INTERVAL_MS) {
+      lastReportAt = currentTime;
       // A lost report is made up by the next one.
       void Promise.allSettled([api.post('/auth/activity')]);
     }

@@ -84,6 +84,11 @@ export function createSessionManager(dependencies: Dependencies): SessionManager
   }
 
   async function restoreSession(): Promise<void> {
+    if (sessionStore.getState().isRestored) {
+      // Android has recreated the activity, which remounts the app in the running process.
+      currentSession?.checkIdleTimeout();
+      return;
+    }
     await preferencesStore.persist.rehydrate();
     const sessionStorage = createSessionStorage(services);
     // The keychain is unreadable after some system updates. Signing in again repairs it.

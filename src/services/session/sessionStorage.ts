@@ -33,7 +33,8 @@ export function createSessionStorage(services: Services): SessionStorage {
 
   async function writeItem(key: string, value: string, target = storage): Promise<void> {
     if (!isErased) {
-      await target.setItem(key, value);
+      // A session that cannot be stored still works in memory, and can send queued answers.
+      await Promise.allSettled([target.setItem(key, value)]);
     }
   }
 
