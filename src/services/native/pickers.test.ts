@@ -53,15 +53,19 @@ test('a cancelled document picker resolves to null', async () => {
   expect(await pickers.pickDocument('csv')).toBeNull();
 });
 
-test('a content:// document is uploaded from a local copy, under its own name', async () => {
-  const localUri = 'file:///cache/upload';
-  jest.mocked(pick).mockResolvedValue([cloudDocument]);
-  jest
-    .mocked(keepLocalCopy)
-    .mockResolvedValue([{ status: 'success', sourceUri: cloudDocument.uri, localUri }]);
+test.each([cloudDocument.uri, 'file:///tmp/Inbox/roster.csv'])(
+  'the document %s is uploaded from a local copy, under its own name',
+  async uri => {
+    const localUri = 'file:///cache/upload';
+    jest.mocked(pick).mockResolvedValue([{ ...cloudDocument, uri }]);
+    jest.mocked(keepLocalCopy).mockResolvedValue([{ status: 'success', sourceUri: uri, localUri }]);
 
-  expect(await pickers.pickDocument('csv')).toMatchObject({ uri: localUri, name: 'Class 1/2.csv' });
-});
+    expect(await pickers.pickDocument('csv')).toMatchObject({
+      uri: localUri,
+      name: 'Class 1/2.csv',
+    });
+  },
+);
 
 test('a document that cannot be downloaded rejects', async () => {
   jest.mocked(pick).mockResolvedValue([cloudDocument]);
@@ -70,10 +74,4 @@ test('a document that cannot be downloaded rejects', async () => {
     .mockResolvedValue([{ status: 'error', sourceUri: cloudDocument.uri, copyError: 'offline' }]);
 
   await expect(pickers.pickDocument('csv')).rejects.toThrow('offline');
-});
-
-test('a file:// document is used where it is', async () => {
-  jest.mocked(pick).mockResolvedValue([{ ...cloudDocument, uri: 'file:///inbox/roster.csv' }]);
-
-  expect((await pickers.pickDocument('csv'))?.uri).toBe('file:///inbox/roster.csv');
 });

@@ -16,13 +16,11 @@ const DOCUMENT_TYPES = {
 };
 
 /**
- * Copies an Android document to the cache. React Native takes the length of an upload from
+ * iOS deletes its own copy of a picked file after about a minute, possibly between an import's
+ * preview and its confirmation. On Android, React Native takes the length of an upload from
  * `InputStream.available()`, which is wrong for a file that a cloud provider streams.
  */
-async function resolveFileUri(uri: string): Promise<string> {
-  if (!uri.startsWith('content://')) {
-    return uri;
-  }
+async function copyToCache(uri: string): Promise<string> {
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName: 'upload' }],
     destination: 'cachesDirectory',
@@ -63,7 +61,7 @@ export const pickers: Pickers = {
     try {
       const [{ uri, name, type, size }] = await pick({ type: DOCUMENT_TYPES[format] });
       return {
-        uri: await resolveFileUri(uri),
+        uri: await copyToCache(uri),
         name: name ?? `file.${format}`,
         type: type ?? 'text/plain',
         size: size ?? 0,
