@@ -1,5 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
+import { getCanonicalTimeZone, getPortableTimeZone } from './timeZones';
+
 /** An ISO 8601 timestamp, milliseconds since the epoch, or a Date. */
 export type Instant = string | number | Date;
 
@@ -7,7 +9,8 @@ const RELATIVE_DAY_LIMIT = 6;
 
 /** Formats in the phone's locale, and in its time zone unless `options` names another. */
 export function formatInstant(instant: Instant, options: Intl.DateTimeFormatOptions): string {
-  return new Intl.DateTimeFormat(undefined, options).format(new Date(instant));
+  const timeZone = getPortableTimeZone(options.timeZone);
+  return new Intl.DateTimeFormat(undefined, { ...options, timeZone }).format(new Date(instant));
 }
 
 /** "28 Jan" */
@@ -49,7 +52,7 @@ export function formatRelativeDay(instant: Instant, currentTime: Instant): strin
 }
 
 export function getDeviceTimeZone(): string {
-  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+  return getCanonicalTimeZone(new Intl.DateTimeFormat().resolvedOptions().timeZone);
 }
 
 /** "New York" for "America/New_York". */

@@ -4,6 +4,7 @@ import { array, date, type InferType, object, string } from 'yup';
 
 import type { Schemas } from '@/api/types';
 import type { StackParams } from '@/types/navigation';
+import { getPortableTimeZone } from '@/utils/timeZones';
 
 const DEFAULT_OPEN_MINUTES = 14 * 24 * 60;
 const DEFAULT_CLOSING_HOUR = 17;
@@ -80,7 +81,7 @@ export function suggestClosingTime(startTime: Date | number, timeZone: string): 
   const timeFormat = new Intl.DateTimeFormat('en-GB', {
     hour: '2-digit',
     minute: '2-digit',
-    timeZone,
+    timeZone: getPortableTimeZone(timeZone),
   });
   const [hour = 0, minute = 0] = timeFormat.format(closingDay).split(':').map(Number);
   return addMinutes(closingDay, (DEFAULT_CLOSING_HOUR - hour) * 60 - minute);

@@ -2,6 +2,8 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { type ReactElement, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
+import { getPortableTimeZone } from '@/utils/timeZones';
+
 import type { DatePickerProps } from '../types';
 
 export function NativeDatePicker(props: DatePickerProps): ReactElement {
@@ -14,7 +16,7 @@ export function NativeDatePicker(props: DatePickerProps): ReactElement {
       display="spinner"
       value={props.value}
       minimumDate={props.minimumDate}
-      timeZoneName={props.timeZone}
+      timeZoneName={getPortableTimeZone(props.timeZone)}
       themeVariant={props.colorScheme}
       onValueChange={(_event, value) => props.onChange(value)}
     />
@@ -30,7 +32,7 @@ function AndroidDialog(props: DatePickerProps): null {
       mode,
       value,
       minimumDate,
-      timeZoneName: timeZone,
+      timeZoneName: getPortableTimeZone(timeZone),
       onDismiss: onClose,
       onValueChange(_event, pickedValue) {
         onClose();
