@@ -1,12 +1,9 @@
 import { QueryClient, useQuery } from '@tanstack/react-query';
-import { renderAsync } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 import type { Query } from '@/hooks/api/useApiQuery';
-import { RuntimeContext } from '@/hooks/useRuntime';
-import { createRuntime } from '@/services/runtime';
 
-import { createFakeServices } from './fakeServices';
+import { renderWithRuntime } from './renderWithRuntime';
 
 export interface QuerySource<Data> {
   queryFn(): Promise<Data>;
@@ -14,7 +11,7 @@ export interface QuerySource<Data> {
   initialDataUpdatedAt?: number;
 }
 
-/** Renders a component on a real query, without the app around it or a server. */
+/** Renders a component on a real query. */
 export async function renderQuery<Data>(
   source: QuerySource<Data>,
   renderContent: (query: Query<Data>) => ReactElement,
@@ -22,19 +19,10 @@ export async function renderQuery<Data>(
   const queryClient = new QueryClient({
     defaultOptions: { queries: { retry: false, gcTime: Infinity } },
   });
-  const runtime = createRuntime(
-    { apiUrl: '', institutionCode: null },
-    { ...createFakeServices(), connectivity: { subscribe: () => () => {} } },
-    { Gradient: () => null, DatePicker: () => null },
-  );
 
   function QueryConsumer(): ReactElement {
     return renderContent(useQuery({ queryKey: ['test'], ...source }, queryClient));
   }
 
-  await renderAsync(
-    <RuntimeContext value={runtime}>
-      <QueryConsumer />
-    </RuntimeContext>,
-  );
+  await renderWithRuntime(<QueryConsumer />);
 }

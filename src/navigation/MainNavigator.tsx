@@ -3,12 +3,14 @@ import { createDrawerNavigator } from '@react-navigation/drawer';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { TabHeader } from '@/components/brand/TabHeader';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { spacing } from '@/theme/tokens';
 import type { DrawerParams, TabParams } from '@/types/navigation';
 
 import { DrawerContent } from './DrawerContent';
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 import type { FeatureRoutes, TabRoute } from './routeTypes';
 import { TABS } from './tabs';
 
@@ -48,6 +50,11 @@ function TabNavigator({ tabs }: { tabs: TabRoute[] }): ReactElement {
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
       }}
+      screenLayout={({ route, children }) => (
+        <ScreenErrorBoundary header={<TabHeader title={route.name} />}>
+          {children}
+        </ScreenErrorBoundary>
+      )}
     >
       {orderedTabs.map(({ name, component, icon, activeIcon, badge: Badge }) => (
         <Tabs.Screen

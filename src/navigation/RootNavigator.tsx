@@ -3,11 +3,13 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo } from 'react';
 
+import { ScreenHeader } from '@/components';
 import { useSessionLifecycle } from '@/hooks/useSessionLifecycle';
 import { useTheme } from '@/hooks/useTheme';
 import type { StackParams } from '@/types/navigation';
 
 import { MainNavigator } from './MainNavigator';
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 import { createLinking } from './linking';
 import { getRoutes } from './registry';
 import type { Audience } from './routeTypes';
@@ -25,7 +27,15 @@ export function RootNavigator({ audience }: { audience: Audience }): ReactElemen
   return (
     <NavigationContainer theme={useNavigationTheme()} linking={linking}>
       <PortalProvider>
-        <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
+        <Stack.Navigator
+          initialRouteName={initialRouteName}
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ children }) => (
+            <ScreenErrorBoundary header={<ScreenHeader title="Something went wrong" />}>
+              {children}
+            </ScreenErrorBoundary>
+          )}
+        >
           {routes.tabs.length > 0 && (
             <Stack.Screen name="Main">{() => <MainNavigator routes={routes} />}</Stack.Screen>
           )}
