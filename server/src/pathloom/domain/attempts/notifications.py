@@ -9,7 +9,8 @@ from pathloom.core.events import ProgressEvent, queue_event
 from pathloom.domain.access.roles import Role
 from pathloom.domain.attempts.models import Attempt, AttemptState
 from pathloom.domain.catalog.models import Assessment
-from pathloom.domain.groups.models import Group, GroupCandidate, GroupManager
+from pathloom.domain.groups.models import GroupManager
+from pathloom.domain.groups.scope import select_containing_group_ids
 from pathloom.domain.memberships.models import Membership, MembershipStatus
 from pathloom.domain.notifications.models import NotificationChannel, NotificationKind
 from pathloom.domain.notifications.service import NotificationContent, notify_members
@@ -91,15 +92,8 @@ async def notify_of_late_submission(
 
 def _select_staff_ids(attempt: Attempt) -> Select[UUID]:
     """Select the admins, and the managers of the candidate's groups or of their ancestors."""
-    own_groups = (
-        select(GroupCandidate.group_id)
-        .where(GroupCandidate.candidate_id == attempt.candidate_id)
-        .cte(recursive=True)
-    )
-    groups = own_groups.union(
-        select(Group.parent_id).join(own_groups, Group.id == own_groups.c.group_id)
-    )
-    manager_ids = select(GroupManager.manager_id).where(GroupManager.group_id.in_(select(groups)))
+    group_ids = select_containing_group_ids(attempt.candidate_id)
+    manager_ids = select(GroupManager.manager_id).where(GroupManager.group_id.in_(group_ids))
     return select(Membership.id).where(
         Membership.institution_id == attempt.institution_id,
         Membership.status == MembershipStatus.ACTIVE,

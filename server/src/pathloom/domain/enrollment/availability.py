@@ -4,7 +4,7 @@ from datetime import datetime
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, exists, select
+from sqlalchemy import ColumnElement, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.clock import get_local_date
@@ -18,7 +18,7 @@ from pathloom.domain.currencies.exchange_rates import ExchangeRates, load_exchan
 from pathloom.domain.enrollment.attempt_creation import ENROLLED_COUNT
 from pathloom.domain.enrollment.pricing import find_terms_error, get_candidate_price, needs_seat
 from pathloom.domain.enrollment.schemas import AvailableAssignment
-from pathloom.domain.groups.models import Group, GroupCandidate
+from pathloom.domain.groups.scope import select_containing_group_ids
 from pathloom.domain.institutions.models import Institution
 from pathloom.domain.subscriptions.models import Subscription
 from pathloom.domain.subscriptions.seats import is_subscription_expired
@@ -27,7 +27,7 @@ from pathloom.domain.subscriptions.seats import is_subscription_expired
 def build_offer_filter(candidate_id: UUID) -> ColumnElement[bool]:
     """Match the self-registration assignments whose target groups contain `candidate_id`."""
     targeting_ids = select(AssignmentGroup.assignment_id).where(
-        AssignmentGroup.group_id.in_(_select_containing_group_ids(candidate_id))
+        AssignmentGroup.group_id.in_(select_containing_group_ids(candidate_id))
     )
     return (Assignment.mode == EnrollmentMode.SELF_REGISTER) & Assignment.id.in_(targeting_ids)
 
@@ -62,20 +62,6 @@ async def describe_available_assignment(
 ) -> AvailableAssignment:
     result = await db_session.execute(_select_offers().where(Assignment.id == assignment.id))
     return _build_offer(result.one(), await load_exchange_rates(db_session), current_time)
-
-
-def _select_containing_group_ids(candidate_id: UUID) -> Select[UUID]:
-    """Select the groups of `candidate_id` and their ancestors."""
-    own_groups = (
-        select(Group.id, Group.parent_id)
-        .join(GroupCandidate, GroupCandidate.group_id == Group.id)
-        .where(GroupCandidate.candidate_id == candidate_id)
-        .cte(recursive=True)
-    )
-    groups = own_groups.union(
-        select(Group.id, Group.parent_id).join(own_groups, Group.id == own_groups.c.parent_id)
-    )
-    return select(groups.c.id)
 
 
 def _select_offers() -> AnySelect:

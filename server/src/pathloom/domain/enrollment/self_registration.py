@@ -12,7 +12,7 @@ from pathloom.domain.enrollment.attempt_creation import enroll_candidates
 from pathloom.domain.enrollment.availability import build_offer_filter
 from pathloom.domain.enrollment.errors import AssignmentFullError, EnrollmentCancelledError
 from pathloom.domain.enrollment.schemas import JoinedAssignment
-from pathloom.domain.subscriptions.seats import SeatsExhaustedError, SubscriptionExpiredError
+from pathloom.domain.subscriptions.errors import SeatsExhaustedError, SubscriptionExpiredError
 
 
 async def join_available_assignment(

@@ -46,6 +46,20 @@ def select_candidate_ids(group_ids: GroupIds) -> Select[UUID]:
     return select(GroupCandidate.candidate_id).where(is_in_groups).correlate(None)
 
 
+def select_containing_group_ids(candidate_id: UUID) -> Select[UUID]:
+    """Select the groups of `candidate_id` and their ancestors."""
+    own_groups = (
+        select(Group.id, Group.parent_id)
+        .join(GroupCandidate, GroupCandidate.group_id == Group.id)
+        .where(GroupCandidate.candidate_id == candidate_id)
+        .cte(recursive=True)
+    )
+    groups = own_groups.union(
+        select(Group.id, Group.parent_id).join(own_groups, Group.id == own_groups.c.parent_id)
+    )
+    return select(groups.c.id)
+
+
 def select_visible_group_ids(principal: Principal) -> Select[UUID]:
     if principal.role is Role.ADMIN:
         return (

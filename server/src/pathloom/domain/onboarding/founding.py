@@ -16,6 +16,7 @@ from pathloom.domain.notifications.service import NotificationContent, notify_op
 from pathloom.domain.onboarding.errors import AwaitingApprovalError
 from pathloom.domain.onboarding.schemas import FoundedInstitution, InstitutionCreation
 from pathloom.domain.users.models import User
+from pathloom.domain.users.service import lock_user
 
 CODE_PREFIX_LENGTH = 5
 CODE_SUFFIX_LENGTH = 6
@@ -31,7 +32,7 @@ async def found_institution(
 ) -> FoundedInstitution:
     """Create a pending institution. A repeated `idempotency_key` returns the first one."""
     # The lock makes a concurrent retry wait, and then find this request's institution.
-    founder = await db_session.get_one(User, founder_user_id, with_for_update={"key_share": True})
+    founder = await lock_user(db_session, founder_user_id)
     admin = await _find_founding_membership(db_session, founder, creation.idempotency_key)
     if admin is None:
         await _refuse_second_pending_institution(db_session, founder)

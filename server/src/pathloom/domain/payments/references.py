@@ -1,7 +1,8 @@
 """The short reference that a payer types into a transfer."""
 
 import re
-import secrets
+
+from pathloom.domain.codes.service import generate_code
 
 PREFIX = "PL"
 # Without vowels, so that no word reads as a reference, and without look-alikes such as 0 and O.
@@ -12,7 +13,7 @@ REFERENCE_PATTERN = re.compile(rf"{PREFIX}(?:[\s-]?[{ALPHABET}]){{{RANDOM_LENGTH
 
 
 def generate_reference() -> str:
-    return PREFIX + "".join(secrets.choice(ALPHABET) for _ in range(RANDOM_LENGTH))
+    return PREFIX + generate_code(RANDOM_LENGTH, ALPHABET)
 
 
 def find_references(text: str) -> set[str]:

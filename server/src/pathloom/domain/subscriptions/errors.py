@@ -15,3 +15,11 @@ class AlreadySubscribedError(ConflictError):
 
 class AssessmentNotOnSaleError(ConflictError):
     code = "assessment_not_on_sale"
+
+
+class SeatsExhaustedError(ConflictError):
+    code = "seats_exhausted"
+
+
+class SubscriptionExpiredError(ConflictError):
+    code = "subscription_expired"

@@ -6,16 +6,9 @@ from uuid import UUID
 from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pathloom.core.errors import ConflictError, NotFoundError
+from pathloom.core.errors import NotFoundError
+from pathloom.domain.subscriptions.errors import SeatsExhaustedError, SubscriptionExpiredError
 from pathloom.domain.subscriptions.models import PricingModel, Subscription
-
-
-class SeatsExhaustedError(ConflictError):
-    code = "seats_exhausted"
-
-
-class SubscriptionExpiredError(ConflictError):
-    code = "subscription_expired"
 
 
 async def lock_subscription(

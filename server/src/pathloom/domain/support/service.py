@@ -13,7 +13,7 @@ from pathloom.domain.support.models import SupportTicket, TicketMessage, TicketS
 from pathloom.domain.support.notifications import notify_author, notify_support_team
 from pathloom.domain.support.queries import build_ticket_filter, get_ticket, list_ticket_messages
 from pathloom.domain.support.schemas import TicketCreation, TicketDetail
-from pathloom.domain.users.models import User
+from pathloom.domain.users.service import lock_user
 
 MAX_OPEN_TICKET_COUNT = 10
 MAX_MESSAGE_COUNT = 100
@@ -29,7 +29,7 @@ async def create_ticket(
 ) -> TicketDetail:
     """Open a ticket. A repeated `idempotency_key` returns the first one."""
     # The lock serializes one author's requests, for the retry lookup and the limit.
-    await db_session.get_one(User, principal.user_id, with_for_update={"key_share": True})
+    await lock_user(db_session, principal.user_id)
     if ticket_id := await _find_retried_ticket_id(db_session, principal, creation):
         return await get_ticket(db_session, principal, ticket_id)
     await _check_open_ticket_count(db_session, principal)
