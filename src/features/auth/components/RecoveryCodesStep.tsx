@@ -15,6 +15,7 @@ import {
 } from '@/components';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
 import { useServices } from '@/hooks/useRuntime';
+import { useShareText } from '@/hooks/useShareText';
 import { useToast } from '@/hooks/useToast';
 
 import { StepIntro } from './StepIntro';
@@ -28,7 +29,7 @@ export function RecoveryCodesStep({ codes, onDone }: RecoveryCodesStepProps): Re
   const { sharing } = useServices();
   const toast = useToast();
   const text = codes.join('\n');
-  const shareCodes = useApiMutation(() => sharing.shareText(text), { isReadOnly: true });
+  const shareText = useShareText();
   const finishSetup = useApiMutation(onDone, { isReadOnly: true });
   usePreventRemove(true, () => toast.showError('Save your codes first. They are shown only once.'));
 
@@ -72,7 +73,7 @@ export function RecoveryCodesStep({ codes, onDone }: RecoveryCodesStepProps): Re
         </Card>
         <Row gap="sm" justify="center" isWrapping>
           <Chip label="Copy codes" icon="content-copy" onPress={copyCodes} />
-          <Chip label="Share" icon="share-variant-outline" onPress={() => shareCodes.mutate()} />
+          <Chip label="Share" icon="share-variant-outline" onPress={() => shareText(text)} />
         </Row>
         <Banner
           tone="warning"

@@ -4,10 +4,12 @@ import { Card, Chip, Column, QrCode, Row, Text } from '@/components';
 import { APP_LINK_PREFIX } from '@/config/links';
 import type { InstitutionSettings } from '@/hooks/api/useInstitutionSettings';
 import { useServices } from '@/hooks/useRuntime';
+import { useShareText } from '@/hooks/useShareText';
 import { useToast } from '@/hooks/useToast';
 
 export function InstitutionCodeCard({ settings }: { settings: InstitutionSettings }): ReactElement {
   const { sharing } = useServices();
+  const shareText = useShareText();
   const toast = useToast();
   const { name, code, status } = settings;
   const link = `${APP_LINK_PREFIX}institution/${code}`;
@@ -35,7 +37,7 @@ export function InstitutionCodeCard({ settings }: { settings: InstitutionSetting
         <Chip
           label="Share link"
           icon="share-variant-outline"
-          onPress={() => sharing.shareText(`Open ${name} with the code ${code}: ${link}`)}
+          onPress={() => shareText(`Open ${name} with the code ${code}: ${link}`)}
         />
       </Row>
     </Card>

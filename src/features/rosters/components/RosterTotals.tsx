@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Banner, EqualRow, StatTile, TextLink } from '@/components';
 import type { RosterImport } from '@/hooks/api/useRosters';
-import { useServices } from '@/hooks/useRuntime';
+import { useShareText } from '@/hooks/useShareText';
 import { formatCount, formatList, formatNumber } from '@/utils/text';
 
 import { formatRowErrors, getAddedLabel } from '../rosterMessages';
@@ -16,7 +16,7 @@ export function RosterTotals({
   roster: RosterImport;
   isImported: boolean;
 }): ReactElement {
-  const { sharing } = useServices();
+  const shareText = useShareText();
   const { candidates, errors, newGroupNames } = roster;
   return (
     <>
@@ -47,7 +47,7 @@ export function RosterTotals({
         <TextLink
           label="Share the skipped rows"
           icon="share-variant-outline"
-          onPress={() => sharing.shareText(formatRowErrors(errors))}
+          onPress={() => shareText(formatRowErrors(errors))}
         />
       )}
     </>

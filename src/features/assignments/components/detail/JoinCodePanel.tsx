@@ -7,6 +7,7 @@ import { useRevokeJoinCode } from '@/hooks/api/useSelfRegistration';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useServices } from '@/hooks/useRuntime';
 import { useInstitution } from '@/hooks/useSession';
+import { useShareText } from '@/hooks/useShareText';
 import { useToast } from '@/hooks/useToast';
 import { formatNumber } from '@/utils/text';
 
@@ -22,6 +23,7 @@ export function JoinCodePanel({
   seatLimit,
 }: JoinCodePanelProps): ReactElement {
   const { sharing } = useServices();
+  const shareText = useShareText();
   const institution = useInstitution();
   const confirm = useConfirm();
   const toast = useToast();
@@ -66,7 +68,7 @@ export function JoinCodePanel({
         <Chip
           label="Share link"
           icon="share-variant-outline"
-          onPress={() => sharing.shareText(invitation)}
+          onPress={() => shareText(invitation)}
         />
       </Row>
       <Card>
