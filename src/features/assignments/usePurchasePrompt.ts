@@ -24,13 +24,13 @@ export function usePurchasePrompt(
       return;
     }
     const lacksSeats = error.code === 'seats_exhausted';
-    const remedy = lacksSeats ? 'Buy more seats' : 'Renew the subscription';
+    const actionLabel = lacksSeats ? 'Buy more seats' : 'Renew the subscription';
     if (role !== 'admin') {
-      toast.showError(`Ask an administrator to ${remedy.toLowerCase()}.`);
+      toast.showError(`Ask an administrator to ${actionLabel.toLowerCase()}.`);
       return;
     }
     const isConfirmed = await confirm({
-      title: `${remedy}?`,
+      title: `${actionLabel}?`,
       message: `${describeError(error)} What you entered is kept while you buy.`,
       confirmLabel: lacksSeats ? 'Buy more' : 'Renew',
       cancelLabel: 'Not now',

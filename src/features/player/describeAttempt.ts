@@ -60,7 +60,7 @@ export function describeSchedule(attempt: AttemptSummary, currentTime: number): 
 }
 
 /** What the candidate must know before paying or starting, or why they cannot. */
-export function describeObstacle(attempt: AttemptSummary): string | null {
+export function describeStartWarning(attempt: AttemptSummary): string | null {
   if (attempt.state === 'cancelled') {
     return 'Staff cancelled this test for you.';
   }

@@ -36,7 +36,7 @@ SAMPLE_VALUES = {
     "title": "New title",
 }
 # Fields that are valid only together with an ID.
-COMPANION_VALUES = {
+DEPENDENT_VALUES = {
     ("POST /assignments", "destinationGroupId"): {"mode": "self_register"},
     ("PUT /assignment-drafts", "destinationGroupId"): {"mode": "self_register"},
 }
@@ -78,7 +78,7 @@ class Operation:
             elif field.is_required:
                 values[field.location][field.name] = SAMPLE_VALUES.get(field.name, "sample")
         for field_name in ids_by_field_name:
-            values["body"] |= COMPANION_VALUES.get((str(self), field_name), {})
+            values["body"] |= DEPENDENT_VALUES.get((str(self), field_name), {})
         return await client.request(
             self.method,
             self.path.format(**values["path"]),

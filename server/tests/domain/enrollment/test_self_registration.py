@@ -106,7 +106,7 @@ async def test_cancelled_candidate_cannot_join_again(create_offer, admin_client,
     assert (await candidate_client.post(join_url)).json()["code"] == "enrollment_cancelled"
 
 
-async def test_offer_with_an_outdated_price_has_no_places(
+async def test_offer_with_an_outdated_price_is_full(
     create_offer, candidate_client, factory, subscription
 ):
     await create_offer(payer="candidate")

@@ -45,7 +45,7 @@ async def second_client(sign_in, second_candidate):
 
 
 @pytest.fixture
-def sign_in_elsewhere(factory, sign_in):
+def sign_in_to_other_tenant(factory, sign_in):
     async def create_other_tenant_client(role):
         return await sign_in(await factory.create_member(await factory.create_institution(), role))
 

@@ -52,8 +52,10 @@ async def test_ending_wins_a_race_with_acceptance(
     assert await get_state(mentor_client, requested_session) == "cancelled"
 
 
-async def test_outsiders_cannot_end_a_connection(second_client, sign_in_elsewhere, connection_id):
-    for client in (second_client, await sign_in_elsewhere("admin")):
+async def test_outsiders_cannot_end_a_connection(
+    second_client, sign_in_to_other_tenant, connection_id
+):
+    for client in (second_client, await sign_in_to_other_tenant("admin")):
         assert (await client.post(f"/connections/{connection_id}/end")).status_code == 404
 
 

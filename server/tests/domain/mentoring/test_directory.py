@@ -33,8 +33,8 @@ async def test_next_free_time_skips_accepted_sessions(second_client, mentor):
 
 
 @pytest.mark.usefixtures("mentor")
-async def test_mentors_of_another_institution_are_not_listed(sign_in_elsewhere):
-    client = await sign_in_elsewhere("candidate")
+async def test_mentors_of_another_institution_are_not_listed(sign_in_to_other_tenant):
+    client = await sign_in_to_other_tenant("candidate")
 
     assert await list_items(client, "/mentors") == []
     assert await list_suggested_names(client) == []

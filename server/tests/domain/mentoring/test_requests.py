@@ -71,8 +71,8 @@ async def test_full_mentor_takes_requests_only_from_mentees(
     assert (await post_request(candidate_client, mentor)).status_code == 201
 
 
-async def test_mentor_of_another_institution_cannot_be_requested(sign_in_elsewhere, mentor):
-    response = await post_request(await sign_in_elsewhere("candidate"), mentor)
+async def test_mentor_of_another_institution_cannot_be_requested(sign_in_to_other_tenant, mentor):
+    response = await post_request(await sign_in_to_other_tenant("candidate"), mentor)
 
     assert response.status_code == 404
 

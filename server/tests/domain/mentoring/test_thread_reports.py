@@ -111,8 +111,8 @@ async def test_reported_mentor_cannot_restore_as_an_admin(
     assert read_error(await client.post(f"{report_path}/restore")) == (403, "report_self_review")
 
 
-async def test_report_is_hidden_from_other_institutions(sign_in_elsewhere, report_path):
-    client = await sign_in_elsewhere("admin")
+async def test_report_is_hidden_from_other_institutions(sign_in_to_other_tenant, report_path):
+    client = await sign_in_to_other_tenant("admin")
 
     assert (await client.get(f"{report_path}/messages")).status_code == 404
     assert await list_items(client, "/thread-reports") == []

@@ -20,18 +20,18 @@ export function WithdrawalRequestScreen(): ReactElement {
   const navigation = useStackNavigation();
   const { status } = useInstitution();
   const query = useFinanceSummary();
-  const obstacle = query.data && findObstacle(query.data, status);
-  if (query.data && !obstacle) {
+  const refusalReason = query.data && findRefusalReason(query.data, status);
+  if (query.data && !refusalReason) {
     return <WithdrawalForm summary={query.data} />;
   }
   return (
     <Screen header={<ScreenHeader title="Withdraw" backKind="close" />}>
       <QueryBody query={query}>
         {() =>
-          obstacle && (
+          refusalReason && (
             <EmptyState
               icon="bank-transfer-out"
-              {...obstacle}
+              {...refusalReason}
               action={{ label: 'See withdrawals', onPress: () => navigation.popTo('Withdrawals') }}
             />
           )
@@ -41,7 +41,7 @@ export function WithdrawalRequestScreen(): ReactElement {
   );
 }
 
-function findObstacle(
+function findRefusalReason(
   summary: Summary,
   status: Schemas['InstitutionStatus'],
 ): { title: string; message: string } | null {

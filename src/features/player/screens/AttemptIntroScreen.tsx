@@ -23,7 +23,7 @@ import { formatDay, formatTime } from '@/utils/dates';
 import { formatCount, formatNumber } from '@/utils/text';
 
 import { IntroAction } from '../components/IntroAction';
-import { describeObstacle } from '../describeAttempt';
+import { describeStartWarning } from '../describeAttempt';
 
 export function AttemptIntroScreen(): ReactElement {
   const { attemptId } = useRouteParams<'AttemptIntro'>();
@@ -73,10 +73,10 @@ function IntroHeadline({ attempt }: { attempt: AttemptSummary }): ReactElement {
 
 function IntroDetails({ attempt }: { attempt: AttemptSummary }): ReactElement {
   const institution = useInstitution();
-  const obstacle = describeObstacle(attempt);
+  const startWarning = describeStartWarning(attempt);
   return (
     <>
-      {obstacle && <Banner tone="warning" message={obstacle} />}
+      {startWarning && <Banner tone="warning" message={startWarning} />}
       {attempt.restartedAt && attempt.nextStep === 'start' && (
         <Banner icon="restart" message="Staff restarted this test. Start when you are ready." />
       )}
