@@ -68,6 +68,10 @@ export default typescript.config(
         { zones: [...layerZones, ...featureZones, { target: './src', from: ['./dev', './test'] }] },
       ],
       'no-restricted-globals': ['error', '__DEV__'],
+      'no-restricted-imports': [
+        'error',
+        { name: 'date-fns', message: 'Metro bundles the whole index. Import date-fns/<function>.' },
+      ],
       'no-restricted-syntax': [
         'error',
         {

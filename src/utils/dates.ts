@@ -1,4 +1,5 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
 
 import { getCanonicalTimeZone, getPortableTimeZone } from './timeZones';
 
@@ -11,6 +12,11 @@ const RELATIVE_DAY_LIMIT = 6;
 export function formatInstant(instant: Instant, options: Intl.DateTimeFormatOptions): string {
   const timeZone = getPortableTimeZone(options.timeZone);
   return new Intl.DateTimeFormat(undefined, { ...options, timeZone }).format(new Date(instant));
+}
+
+/** "2027-01-28", in the phone's time zone. */
+export function formatIsoDate(date: Date): string {
+  return formatISO(date, { representation: 'date' });
 }
 
 /** "28 Jan" */

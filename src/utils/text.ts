@@ -1,7 +1,14 @@
+export const UNKNOWN_VALUE = '–';
+
 const numberFormat = new Intl.NumberFormat();
 
 export function formatNumber(value: number): string {
   return numberFormat.format(value);
+}
+
+/** Formats `value`, or returns a dash while it has not loaded. */
+export function formatOptionalNumber(value: number | undefined): string {
+  return value === undefined ? UNKNOWN_VALUE : formatNumber(value);
 }
 
 /** "1 candidate", "2,400 candidates" */

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
-import { createTint } from '@/theme/colors';
 import { radius, spacing } from '@/theme/tokens';
 
 import { Icon, type IconName } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { getChoiceColors } from '../forms/ChoiceTiles';
 import { layout } from '../layout/styles';
 
 const ICON_SIZE = 24;
@@ -31,16 +31,13 @@ export function AnswerRow({
   onPress,
 }: AnswerRowProps): ReactElement {
   const { colors } = useTheme();
-  const colorStyle = isChecked
-    ? { backgroundColor: createTint(colors.brand), borderColor: colors.brand }
-    : { backgroundColor: colors.surface, borderColor: colors.border };
   return (
     <Touchable
       role={role}
       aria-label={label}
       aria-checked={isChecked}
       onPress={onPress}
-      style={[styles.row, colorStyle]}
+      style={[styles.row, getChoiceColors(colors, isChecked)]}
     >
       <Icon name={icon} size={ICON_SIZE} color={isChecked ? 'brand' : 'muted'} />
       <Text weight={isChecked ? 'semibold' : 'medium'} style={layout.fill}>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import type { Schemas } from '@/api/types';
+import { toggleId } from '@/utils/selection';
 
 import { AnswerRow } from './AnswerRow';
 import type { IconName } from '../common/Icon';
@@ -34,13 +35,7 @@ export function ItemView({ item, prompt, optionIndexes, onChange }: ItemViewProp
   const instruction = isMulti ? 'Choose all that apply.' : prompt || 'Choose one answer.';
 
   function selectOption(index: number): void {
-    if (!isMulti) {
-      onChange([index]);
-    } else if (optionIndexes.includes(index)) {
-      onChange(optionIndexes.filter(optionIndex => optionIndex !== index));
-    } else {
-      onChange([...optionIndexes, index]);
-    }
+    onChange(isMulti ? toggleId(optionIndexes, index) : [index]);
   }
 
   return (

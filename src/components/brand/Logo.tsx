@@ -4,7 +4,7 @@ import { Image, View } from 'react-native';
 
 import { PLATFORM_BRANDING, useBranding } from '@/hooks/useBranding';
 import { useIsOnline } from '@/hooks/useConnection';
-import { useRuntime } from '@/hooks/useRuntime';
+import { useLogoUri } from '@/hooks/useLogoUri';
 import { useTheme } from '@/hooks/useTheme';
 import { BLACK, isReadable, shiftColor, WHITE } from '@/theme/colors';
 
@@ -18,11 +18,11 @@ interface LogoProps {
 }
 
 export function Logo({ size = 40, imageUri }: LogoProps): ReactElement {
-  const { apiUrl } = useRuntime().config;
   const branding = useBranding();
+  const logoUri = useLogoUri(branding.logoUrl);
   const markColor = shiftColor(useTheme().colors.primary, BLACK, color => isReadable(color, WHITE));
   const [failedUri, setFailedUri] = useState<string | null>(null);
-  const uri = imageUri === undefined ? branding.logoUrl && apiUrl + branding.logoUrl : imageUri;
+  const uri = imageUri === undefined ? logoUri : imageUri;
   const isOnline = useIsOnline();
 
   // A tab's header stays mounted, so an image that failed offline is retried on reconnection.

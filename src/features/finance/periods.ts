@@ -1,13 +1,18 @@
-import { endOfMonth, formatISO, parseISO, startOfMonth, startOfYear, subMonths } from 'date-fns';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { startOfYear } from 'date-fns/startOfYear';
+import { subMonths } from 'date-fns/subMonths';
 
 import type { LedgerPeriod } from '@/hooks/api/useFinance';
+import { formatIsoDate } from '@/utils/dates';
 
 export type PeriodPreset = 'thisMonth' | 'lastMonth' | 'thisYear';
 
 export function createPeriod(firstDay: Date, lastDay: Date): LedgerPeriod {
   return {
-    fromDate: formatISO(firstDay, { representation: 'date' }),
-    toDate: formatISO(lastDay, { representation: 'date' }),
+    fromDate: formatIsoDate(firstDay),
+    toDate: formatIsoDate(lastDay),
   };
 }
 

@@ -1,7 +1,8 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
-import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
+
+import { formatIsoDate } from '@/utils/dates';
 
 export const MAX_BLOCKED_DATE_COUNT = 366;
 
@@ -12,7 +13,7 @@ export interface DateRange {
 
 /** Lists the days of `range` as "2027-03-01". */
 export function listIsoDates(range: DateRange): string[] {
-  return eachDayOfInterval(range).map(day => formatISO(day, { representation: 'date' }));
+  return eachDayOfInterval(range).map(formatIsoDate);
 }
 
 export function groupConsecutiveDates(isoDates: readonly string[]): DateRange[] {

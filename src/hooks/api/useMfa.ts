@@ -7,7 +7,6 @@ import { type Mutation, useApiMutation } from './useApiMutation';
 // that has expired answers 401, which must not end the current session.
 const CHALLENGE_OPTIONS = { hasInlineError: true, isReadOnly: true };
 
-/** A mutation, because the query cache would write the secret to storage. */
 export function useStartMfaSetup(): Mutation<Schemas['MfaSetupRequest'], Schemas['MfaSetup']> {
   const { publicApi } = useRuntime();
   return useApiMutation(

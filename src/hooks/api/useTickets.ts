@@ -21,7 +21,7 @@ export function useTicket(ticketId: string): Query<TicketDetail> {
   });
 }
 
-/** A mutation, because every query's data is written to the phone's storage. */
+/** A mutation, so that the image loads on request and stays out of the query cache. */
 export function useLoadTicketScreenshot(
   ticketId: string,
 ): Mutation<void, Schemas['TicketScreenshot']> {

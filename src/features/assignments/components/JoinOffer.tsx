@@ -3,21 +3,21 @@ import type { ReactElement } from 'react';
 import type { Schemas } from '@/api/types';
 import { Banner, Card, Column, DetailRow, HeroCard, Logo, Row, Text } from '@/components';
 import { ResultsVisibilityNotice } from '@/components/joining/ResultsVisibilityNotice';
-import { useRuntime } from '@/hooks/useRuntime';
+import { useLogoUri } from '@/hooks/useLogoUri';
 import { formatDateTime } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 
 import { describeAssessment } from '../labels';
 
 export function JoinOffer({ preview }: { preview: Schemas['JoinCodePreview'] }): ReactElement {
-  const { apiUrl } = useRuntime().config;
   const { assignment, branding, hasJoined } = preview;
   const { assessment, price, currency } = assignment;
+  const logoUri = useLogoUri(branding.logoUrl);
   return (
     <>
       <HeroCard>
         <Row>
-          <Logo size={52} imageUri={branding.logoUrl && apiUrl + branding.logoUrl} />
+          <Logo size={52} imageUri={logoUri} />
           <Column isFilling>
             <Text variant="caption" color="onPrimary">
               {branding.name}

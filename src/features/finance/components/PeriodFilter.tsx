@@ -1,4 +1,6 @@
-import { max, min, parseISO } from 'date-fns';
+import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
+import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 
 import { DateField, EqualRow, FilterChips } from '@/components';

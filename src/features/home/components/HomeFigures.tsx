@@ -7,9 +7,7 @@ import { useFinanceSummary } from '@/hooks/api/useFinance';
 import { useOpenTab } from '@/hooks/useOpenTab';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { formatMoney } from '@/utils/money';
-import { formatNumber, formatPercent } from '@/utils/text';
-
-const UNKNOWN_VALUE = '–';
+import { formatOptionalNumber, formatPercent, UNKNOWN_VALUE } from '@/utils/text';
 
 interface FiguresProps {
   dashboard: Schemas['Dashboard'] | undefined;
@@ -30,7 +28,7 @@ export function ManagerFigures({ dashboard }: FiguresProps): ReactElement {
   const navigation = useStackNavigation();
   const unfinished = {
     label: 'Still to finish',
-    value: dashboard ? formatNumber(dashboard.unfinishedCount) : UNKNOWN_VALUE,
+    value: formatOptionalNumber(dashboard?.unfinishedCount),
     onPress: () => navigation.navigate('LiveProgress'),
   };
   return <Figures dashboard={dashboard} roleStat={unfinished} />;
@@ -42,7 +40,7 @@ function Figures({ dashboard, roleStat }: FiguresProps & { roleStat: HeroStat })
   const completionText = dashboard ? formatPercent(completion) : UNKNOWN_VALUE;
   const activeAssignments = {
     label: 'Active assignments',
-    value: dashboard ? formatNumber(dashboard.activeAssignmentCount) : UNKNOWN_VALUE,
+    value: formatOptionalNumber(dashboard?.activeAssignmentCount),
     onPress: () => navigation.navigate('Assignments'),
   };
   return (

@@ -8,7 +8,7 @@ import { useMentorDashboard } from '@/hooks/api/useMentors';
 import { useGreeting } from '@/hooks/useGreeting';
 import { useOpenTab } from '@/hooks/useOpenTab';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
-import { formatNumber } from '@/utils/text';
+import { formatOptionalNumber } from '@/utils/text';
 
 import { MentorAgenda } from '../components/MentorAgenda';
 import { MentorSetupCard } from '../components/MentorSetupCard';
@@ -44,17 +44,17 @@ export function MentorHomeScreen(): ReactElement {
             stats={[
               {
                 label: 'Candidates',
-                value: formatFigure(dashboard?.menteeCount),
+                value: formatOptionalNumber(dashboard?.menteeCount),
                 onPress: () => openTab('Candidates'),
               },
               {
                 label: 'Requests',
-                value: formatFigure(dashboard?.requestCount),
+                value: formatOptionalNumber(dashboard?.requestCount),
                 onPress: () => navigation.navigate('MentorSessionList', { view: 'requested' }),
               },
               {
                 label: 'Unread',
-                value: formatFigure(unreadCount),
+                value: formatOptionalNumber(unreadCount),
                 onPress: () => openTab('Messages'),
               },
             ]}
@@ -75,8 +75,4 @@ export function MentorHomeScreen(): ReactElement {
       </ScrollBody>
     </Screen>
   );
-}
-
-function formatFigure(count: number | undefined): string {
-  return count === undefined ? '–' : formatNumber(count);
 }

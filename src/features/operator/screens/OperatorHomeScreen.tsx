@@ -16,7 +16,7 @@ import { useJobStatuses, usePlatformOverview } from '@/hooks/api/usePlatformHeal
 import { useGreeting } from '@/hooks/useGreeting';
 import { useOpenTab } from '@/hooks/useOpenTab';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
-import { formatNumber } from '@/utils/text';
+import { formatOptionalNumber } from '@/utils/text';
 
 import { AttentionList } from '../components/AttentionList';
 import { HealthList } from '../components/HealthList';
@@ -32,15 +32,18 @@ export function OperatorHomeScreen(): ReactElement {
   const items = useAttentionItems(overview.data, queues.data);
 
   const stats = [
-    { label: 'To do', value: formatFigure(items?.reduce((sum, item) => sum + item.count, 0)) },
+    {
+      label: 'To do',
+      value: formatOptionalNumber(items?.reduce((sum, item) => sum + item.count, 0)),
+    },
     {
       label: 'Institutions',
-      value: formatFigure(overview.data?.activeInstitutionCount),
+      value: formatOptionalNumber(overview.data?.activeInstitutionCount),
       onPress: () => openTab('Institutions'),
     },
     {
       label: 'Candidates',
-      value: formatFigure(overview.data?.candidateCount),
+      value: formatOptionalNumber(overview.data?.candidateCount),
       onPress: () => openTab('Institutions'),
     },
   ];
@@ -97,8 +100,4 @@ export function OperatorHomeScreen(): ReactElement {
       </ScrollBody>
     </Screen>
   );
-}
-
-function formatFigure(count: number | undefined): string {
-  return count === undefined ? '–' : formatNumber(count);
 }

@@ -1,4 +1,5 @@
-import { addMonths, format } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { format } from 'date-fns/format';
 import { type ReactElement, useState } from 'react';
 
 import {
@@ -19,7 +20,7 @@ import { useMonthlySummaries, useOperatorQueues } from '@/hooks/api/useOperatorF
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { formatInstant } from '@/utils/dates';
-import { formatNumber } from '@/utils/text';
+import { formatOptionalNumber } from '@/utils/text';
 
 import { MonthlySummaryCard } from '../components/MonthlySummaryCard';
 
@@ -62,7 +63,7 @@ export function OperatorFinanceScreen(): ReactElement {
           <HeroStats
             stats={QUEUES.map(({ countName, label, screen }) => ({
               label,
-              value: queues.data ? formatNumber(queues.data[countName]) : '–',
+              value: formatOptionalNumber(queues.data?.[countName]),
               onPress: () => navigation.navigate(screen),
             }))}
           />

@@ -1,10 +1,10 @@
 import { addWeeks } from 'date-fns/addWeeks';
-import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 
 import { DateField, ListCard, SwitchRow } from '@/components';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { formatIsoDate } from '@/utils/dates';
 
 const DEFAULT_WEEK_COUNT = 2;
 
@@ -39,8 +39,4 @@ export function DueDateField({ value, onChange }: DueDateFieldProps): ReactEleme
       )}
     </>
   );
-}
-
-function formatIsoDate(date: Date): string {
-  return formatISO(date, { representation: 'date' });
 }
