@@ -100,7 +100,7 @@ async def _upsert_attempts(
         *(literal(value, columns[name].type) for name, value in values.items()),
     ).where(match_any(Membership.id, candidate_ids), ~is_enrolled)
     # A restored attempt keeps its retail_price, because a pending payment may name that amount.
-    # It therefore owes no more wholesale than it did, and never more than that price.
+    # Its wholesale_owed is therefore capped at that price, and at an earlier nonzero value.
     restored_values = {name: values[name] for name in ("state", "holds_seat", "created_at")}
     restored_values["wholesale_owed"] = func.least(
         terms.wholesale_owed,
