@@ -11,5 +11,5 @@ const PNG_CONTENT = new Uint8Array(readFileSync(join(__dirname, 'fixtures/logo.p
 export async function pickImage(phone: TestPhone, content: BlobPart = PNG_CONTENT): Promise<void> {
   const file = createUploadFile('image.png', 'image/png', content);
   phone.services.pickers.pickImage.mockResolvedValueOnce({ status: 'picked', file });
-  await pressButton('PNG or JPG, up to 1 MB');
+  await pressButton(/^PNG or JPG/);
 }

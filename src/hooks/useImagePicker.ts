@@ -4,19 +4,25 @@ import type { UploadFile } from '@/types/files';
 
 import { useServices } from './useRuntime';
 
-const MAX_IMAGE_BYTES = 1024 * 1024;
+const BYTES_PER_MEGABYTE = 1024 * 1024;
 const IMAGE_TYPE_PATTERN = /^image\/(png|jpe?g)$/;
 
 export type ImagePickFailure = 'denied' | 'tooLarge' | 'unreadable';
+
+export interface ImageLimits {
+  maxDimension: number;
+  /** Applies after the picker has scaled the image to `maxDimension`. */
+  maxMegabytes: number;
+}
 
 interface ImagePicker {
   failure: ImagePickFailure | null;
   pickImage(): Promise<void>;
 }
 
-/** Calls `onPick` only with a PNG or JPEG of at most 1 MB. */
+/** Calls `onPick` only with a PNG or JPEG within `limits`. */
 export function useImagePicker(
-  maxDimension: number,
+  limits: ImageLimits,
   onPick: (file: UploadFile) => void,
 ): ImagePicker {
   const { pickers } = useServices();
@@ -25,7 +31,7 @@ export function useImagePicker(
   function acceptFile(file: UploadFile): void {
     if (!IMAGE_TYPE_PATTERN.test(file.type)) {
       setFailure('unreadable');
-    } else if (file.size > MAX_IMAGE_BYTES) {
+    } else if (file.size > limits.maxMegabytes * BYTES_PER_MEGABYTE) {
       setFailure('tooLarge');
     } else {
       onPick(file);
@@ -35,7 +41,7 @@ export function useImagePicker(
   async function pickImage(): Promise<void> {
     setFailure(null);
     try {
-      const result = await pickers.pickImage(maxDimension);
+      const result = await pickers.pickImage(limits.maxDimension);
       if (result.status === 'picked') {
         acceptFile(result.file);
       } else if (result.status === 'denied') {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Image, Linking, StyleSheet } from 'react-native';
 
-import { type ImagePickFailure, useImagePicker } from '@/hooks/useImagePicker';
+import { type ImageLimits, type ImagePickFailure, useImagePicker } from '@/hooks/useImagePicker';
 import { WHITE } from '@/theme/colors';
 import { radius } from '@/theme/tokens';
 import type { UploadFile } from '@/types/files';
@@ -16,7 +16,7 @@ import { ListRow } from '../lists/ListRow';
 
 const FAILURE_MESSAGES: Record<ImagePickFailure, string> = {
   denied: 'Photo access is off. Allow it in your phone’s settings to choose an image.',
-  tooLarge: 'This image is larger than 1 MB. Crop it or choose another one.',
+  tooLarge: 'This image is too large. Crop it or choose another one.',
   unreadable: 'This image could not be used. Choose a PNG or JPG.',
 };
 
@@ -24,7 +24,7 @@ const SETTINGS_ACTION = { label: 'Open settings', onPress: () => Linking.openSet
 
 interface ImagePickerCardProps {
   title: string;
-  maxDimension: number;
+  limits: ImageLimits;
   imageUri: string | null;
   /** Receives null when the user removes the image. */
   onChange(file: UploadFile | null): void;
@@ -32,17 +32,17 @@ interface ImagePickerCardProps {
 
 export function ImagePickerCard({
   title,
-  maxDimension,
+  limits,
   imageUri,
   onChange,
 }: ImagePickerCardProps): ReactElement {
-  const { failure, pickImage } = useImagePicker(maxDimension, onChange);
+  const { failure, pickImage } = useImagePicker(limits, onChange);
   return (
     <Column gap="sm">
       <ListCard>
         <ListRow
           title={title}
-          subtitle="PNG or JPG, up to 1 MB"
+          subtitle={`PNG or JPG, up to ${limits.maxMegabytes} MB`}
           leading={
             imageUri ? (
               <Image source={{ uri: imageUri }} resizeMode="contain" style={styles.thumbnail} />

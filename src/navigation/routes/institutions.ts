@@ -8,11 +8,15 @@ import { StaffAccessScreen } from '@/features/staff/screens/StaffAccessScreen';
 import { StaffMemberScreen } from '@/features/staff/screens/StaffMemberScreen';
 import { StaffScreen } from '@/features/staff/screens/StaffScreen';
 
-import type { FeatureRoutes } from '../routeTypes';
+import { type FeatureRoutes, MEMBERS } from '../routeTypes';
 
 export const institutionsRoutes: FeatureRoutes = {
   screens: [
-    { name: 'InstitutionWizard', component: InstitutionWizardScreen, audiences: ['unaffiliated'] },
+    {
+      name: 'InstitutionWizard',
+      component: InstitutionWizardScreen,
+      audiences: [...MEMBERS, 'unaffiliated'],
+    },
     {
       name: 'InstitutionSettings',
       component: InstitutionSettingsScreen,

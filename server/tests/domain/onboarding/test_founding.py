@@ -33,6 +33,13 @@ def post_institution(founder_client):
     return send_request
 
 
+async def test_member_of_another_institution_can_found_one(candidate_client):
+    await candidate_client.post("/institutions", data=FORM)
+
+    memberships = (await candidate_client.get("/me/memberships")).json()["items"]
+    assert {membership["role"] for membership in memberships} == {"admin", "candidate"}
+
+
 async def test_founder_becomes_the_active_admin(post_institution, fetch_all):
     response = await post_institution()
 

@@ -4,7 +4,7 @@ from base64 import b64decode
 import pytest
 
 from pathloom.domain.support.service import MAX_OPEN_TICKET_COUNT
-from tests.support.images import decode_image, encode_image
+from tests.support.images import decode_image, encode_image, encode_noise_png
 
 FORM = {"subject": "Cannot pay", "body": "The button does nothing."}
 
@@ -126,6 +126,16 @@ async def test_support_works_without_an_institution(factory, sign_in):
     client = await sign_in(await factory.create_user())
 
     assert (await client.post("/tickets", data=FORM)).status_code == 201
+
+
+async def test_large_screenshot_is_compressed_to_one_megabyte(candidate_client):
+    upload = encode_noise_png(1280)
+    response = await candidate_client.post("/tickets", data=FORM, files={"screenshot": upload})
+
+    screenshot = await candidate_client.get(f"/tickets/{response.json()['id']}/screenshot")
+
+    stored_image = b64decode(screenshot.json()["dataUri"].partition(",")[2])
+    assert len(stored_image) <= 1024 * 1024 < len(upload)
 
 
 async def test_invalid_screenshot_opens_no_ticket(candidate_client):

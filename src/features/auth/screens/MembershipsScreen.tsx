@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button, EmptyState, Screen, ScreenHeader, Text } from '@/components';
 import { useSwitchMembership } from '@/hooks/api/useMemberships';
+import { useRuntime } from '@/hooks/useRuntime';
 import { useIdentity } from '@/hooks/useSession';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 
@@ -11,6 +12,7 @@ export function MembershipsScreen(): ReactElement {
   const { user, role } = useIdentity();
   const navigation = useStackNavigation();
   const switchMembership = useSwitchMembership();
+  const canFound = useRuntime().config.institutionCode === null && role !== 'operator';
 
   return (
     <Screen
@@ -30,6 +32,14 @@ export function MembershipsScreen(): ReactElement {
             variant="secondary"
             onPress={() => navigation.navigate('EnterCode')}
           />
+          {canFound && (
+            <Button
+              label="Set up a career center"
+              icon="office-building-outline"
+              variant="secondary"
+              onPress={() => navigation.navigate('InstitutionWizard')}
+            />
+          )}
         </>
       }
     >

@@ -8,7 +8,7 @@ import { ColorField } from './ColorField';
 import { ColorSwatches } from './ColorSwatches';
 import type { BrandingDraft } from '../useBrandingDraft';
 
-const MAX_LOGO_DIMENSION = 512;
+const LOGO_LIMITS = { maxDimension: 512, maxMegabytes: 1 };
 
 /** Render inside a BrandThemeProvider that has the colors of `draft`. */
 export function BrandingFields({
@@ -23,7 +23,7 @@ export function BrandingFields({
       <BrandPreview name={name} logoUri={draft.logoUri} />
       <ImagePickerCard
         title="Logo"
-        maxDimension={MAX_LOGO_DIMENSION}
+        limits={LOGO_LIMITS}
         imageUri={draft.logoUri}
         onChange={draft.setLogo}
       />

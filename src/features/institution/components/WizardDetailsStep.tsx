@@ -43,7 +43,7 @@ export function WizardDetailsStep({
         label="Type"
         hint={
           typeField.value === 'individual'
-            ? 'You will be its administrator and its mentor.'
+            ? 'You will be its administrator and its mentor. Change roles with Switch institution in the menu.'
             : undefined
         }
         options={Object.values(INSTITUTION_TYPES)}

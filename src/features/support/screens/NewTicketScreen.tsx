@@ -20,7 +20,7 @@ import type { UploadFile } from '@/types/files';
 import { createIdempotencyKey } from '@/utils/identifiers';
 import { createTextSchema, MAX_LONG_TEXT_LENGTH } from '@/utils/validation';
 
-const MAX_SCREENSHOT_DIMENSION = 1280;
+const SCREENSHOT_LIMITS = { maxDimension: 1280, maxMegabytes: 5 };
 
 const ticketSchema = object({
   subject: createTextSchema('Enter a subject'),
@@ -78,7 +78,7 @@ export function NewTicketScreen(): ReactElement {
         />
         <ImagePickerCard
           title="Screenshot"
-          maxDimension={MAX_SCREENSHOT_DIMENSION}
+          limits={SCREENSHOT_LIMITS}
           imageUri={screenshot?.uri ?? null}
           onChange={setScreenshot}
         />

@@ -3,8 +3,8 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, File, UploadFile
 
 from pathloom.api.dependencies import CurrentTime, DbSession
-from pathloom.api.image_uploads import read_image_upload
-from pathloom.api.policies import AccessPolicy, Admin, AnyUser
+from pathloom.api.image_uploads import read_logo_upload
+from pathloom.api.policies import MEMBER_ROLES, AccessPolicy, Admin, AnyUser
 from pathloom.domain.access.principal import UserPrincipal
 from pathloom.domain.institutions import regions
 from pathloom.domain.onboarding import founding, settings
@@ -18,7 +18,7 @@ from pathloom.domain.onboarding.schemas import (
 
 router = APIRouter()
 
-UnaffiliatedUser = Annotated[UserPrincipal, Depends(AccessPolicy((None,)))]
+Founder = Annotated[UserPrincipal, Depends(AccessPolicy((*MEMBER_ROLES, None)))]
 
 
 class InstitutionForm(InstitutionCreation):
@@ -37,12 +37,12 @@ async def get_region_options(_principal: AnyUser) -> regions.RegionOptions:
 @router.post("/institutions", status_code=201)
 async def found_institution(
     db_session: DbSession,
-    principal: UnaffiliatedUser,
+    principal: Founder,
     form: Annotated[InstitutionForm, File()],
     current_time: CurrentTime,
 ) -> FoundedInstitution:
     """Save the institution, its logo and its first admin in one transaction."""
-    logo_upload = await read_image_upload(form.logo)
+    logo_upload = await read_logo_upload(form.logo)
     return await founding.found_institution(
         db_session, principal.user_id, form, logo_upload=logo_upload, current_time=current_time
     )
@@ -71,7 +71,7 @@ async def change_branding(
     current_time: CurrentTime,
 ) -> InstitutionSettings:
     """Without `logo` or `removesLogo`, the current logo stays."""
-    logo_upload = await read_image_upload(form.logo)
+    logo_upload = await read_logo_upload(form.logo)
     return await settings.change_branding(
         db_session, principal, form, logo_upload=logo_upload, current_time=current_time
     )

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, File, UploadFile
 
 from pathloom.api.dependencies import CurrentTime, DbSession, PageQuery
-from pathloom.api.image_uploads import read_image_upload
+from pathloom.api.image_uploads import read_screenshot_upload
 from pathloom.api.policies import AnyUser
 from pathloom.core.pagination import Page
 from pathloom.domain.support import queries, service
@@ -42,7 +42,7 @@ async def create_ticket(
     form: Annotated[TicketForm, File()],
     current_time: CurrentTime,
 ) -> TicketDetail:
-    screenshot_upload = await read_image_upload(form.screenshot)
+    screenshot_upload = await read_screenshot_upload(form.screenshot)
     return await service.create_ticket(
         db_session, principal, form, screenshot_upload=screenshot_upload, current_time=current_time
     )

@@ -7,10 +7,10 @@ from PIL import Image, ImageOps
 
 from pathloom.domain.images.errors import InvalidImageError, TooManyPixelsError
 
-MAX_IMAGE_BYTES = 1024 * 1024
 MAX_PIXEL_COUNT = 4096 * 4096
 MAX_LOGO_DIMENSION = 512
-MAX_SCREENSHOT_DIMENSION = 1600
+# At this size, the JPEG of a screen or a photo stays under 1 MB.
+MAX_SCREENSHOT_DIMENSION = 1280
 
 
 async def encode_logo_png(upload: bytes) -> bytes:
