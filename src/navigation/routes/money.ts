@@ -84,7 +84,12 @@ export const moneyRoutes: FeatureRoutes = {
       isModal: true,
     },
     { name: 'MoneyToReturn', component: MoneyToReturnScreen, audiences: ['operator'] },
-    { name: 'PayoutQueue', component: PayoutQueueScreen, audiences: ['operator'] },
+    {
+      name: 'PayoutQueue',
+      component: PayoutQueueScreen,
+      audiences: ['operator'],
+      linkPath: 'payouts',
+    },
     { name: 'Currencies', component: CurrenciesScreen, audiences: ['operator'] },
     {
       name: 'CurrencyEditor',

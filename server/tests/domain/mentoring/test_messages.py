@@ -1,8 +1,9 @@
 import asyncio
 
-from sqlalchemy import func, select
+from sqlalchemy import func, select, update
 
 from pathloom.core.events import MemberEvent
+from pathloom.domain.auth.models import LoginSession
 from pathloom.domain.messages.service import MAX_MESSAGES_PER_MINUTE
 from pathloom.domain.notifications.models import Notification
 from tests.domain.mentoring.support import (
@@ -106,6 +107,26 @@ async def test_live_event_reaches_only_the_pair(
     assert adapters.event_publisher.events[-1] == MemberEvent(
         "message.created", (mentor.id, candidate.id)
     )
+
+
+async def test_message_to_a_signed_in_mentor_is_not_mailed(
+    candidate_client, mentor_client, connection_id, deliver_mails
+):
+    await post_message(candidate_client, connection_id)
+
+    assert "New message" not in [mail["Subject"] for mail in await deliver_mails()]
+
+
+async def test_message_to_a_timed_out_mentor_is_mailed(
+    candidate_client, mentor, connection_id, begin_transaction, clock, deliver_mails
+):
+    async with begin_transaction() as db_session:
+        statement = update(LoginSession).filter_by(membership_id=mentor.id)
+        await db_session.execute(statement.values(idle_expires_at=clock.current_time))
+
+    await post_message(candidate_client, connection_id)
+
+    assert "New message" in [mail["Subject"] for mail in await deliver_mails()]
 
 
 async def test_consecutive_messages_notify_once(candidate_client, connection_id, begin_transaction):

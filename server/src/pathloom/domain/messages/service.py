@@ -9,6 +9,7 @@ from pathloom.core.events import MemberEvent, queue_event
 from pathloom.core.pagination import Page, PageRequest, fetch_page
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.access.roles import Role
+from pathloom.domain.auth.models import LoginSession
 from pathloom.domain.connections.models import Connection
 from pathloom.domain.connections.service import get_connection, lock_connection
 from pathloom.domain.messages.conversations import build_unread_filter, get_conversation
@@ -121,6 +122,17 @@ async def _notify_partner(
         "New message",
         f"{'Your mentor' if sender.role is Role.MENTOR else 'A candidate'} sent you a message.",
         link_path=f"conversations/{conversation.connection_id}",
-        channel=NotificationChannel.PUSH,
+        channel=await _choose_channel(db_session, conversation.partner.id, current_time),
     )
     await notify_members(db_session, [conversation.partner.id], content, current_time)
+
+
+async def _choose_channel(
+    db_session: AsyncSession, recipient_id: UUID, current_time: datetime
+) -> NotificationChannel:
+    """The app raises a push notification itself, so none reaches a signed-out recipient."""
+    has_login_session = exists().where(
+        LoginSession.membership_id == recipient_id, LoginSession.idle_expires_at > current_time
+    )
+    is_signed_in = await db_session.scalar(select(has_login_session))
+    return NotificationChannel.PUSH if is_signed_in else NotificationChannel.EMAIL

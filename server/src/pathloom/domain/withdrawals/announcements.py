@@ -7,7 +7,11 @@ from pathloom.core.money import format_amount
 from pathloom.domain.audit.models import AuditAction
 from pathloom.domain.audit.service import record_audit_entry
 from pathloom.domain.notifications.models import NotificationKind
-from pathloom.domain.notifications.service import NotificationContent, notify_admins
+from pathloom.domain.notifications.service import (
+    NotificationContent,
+    notify_admins,
+    notify_operators,
+)
 from pathloom.domain.withdrawals.models import PayoutMethod, Withdrawal, WithdrawalStatus
 
 AUDIT_ACTIONS = {
@@ -21,12 +25,18 @@ DESTINATION_NAMES = {
     PayoutMethod.BANK_TRANSFER: "bank account",
     PayoutMethod.CARD: "card",
 }
+OPERATOR_NOTICE = NotificationContent(
+    kind=NotificationKind.PAYOUT,
+    title="A payout is waiting",
+    body="An institution has requested a withdrawal. Approve or reject it in the payout queue.",
+    link_path="payouts",
+)
 
 
 async def announce_status(
     db_session: AsyncSession, withdrawal: Withdrawal, actor_user_id: UUID, current_time: datetime
 ) -> None:
-    """Audit the status that `withdrawal` has just reached, and tell every admin."""
+    """Audit the status that `withdrawal` has just reached, and notify those it concerns."""
     record_audit_entry(
         db_session,
         AUDIT_ACTIONS[withdrawal.status],
@@ -43,6 +53,8 @@ async def announce_status(
         link_path="withdrawals",
     )
     await notify_admins(db_session, withdrawal.institution_id, content, current_time)
+    if withdrawal.status is WithdrawalStatus.REQUESTED:
+        await notify_operators(db_session, OPERATOR_NOTICE, current_time)
 
 
 def _describe_status(withdrawal: Withdrawal) -> str:
