@@ -39,3 +39,12 @@ test('named candidates are enough without a group', () => {
 test('a manual assignment omits a seat limit typed earlier', () => {
   expect(buildCreation(createValues({ seatLimit: '30' }), 'key')).not.toHaveProperty('seatLimit');
 });
+
+test.each([
+  ['100000', true],
+  ['100001', false],
+])('a seat limit of %s is valid: %s', (seatLimit, isValid) => {
+  const values = createValues({ mode: 'self_register', destinationGroupId: 'group', seatLimit });
+
+  expect(assignmentSchema.isValidSync(values)).toBe(isValid);
+});

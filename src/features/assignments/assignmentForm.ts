@@ -4,6 +4,7 @@ import { array, date, type InferType, object, string } from 'yup';
 
 import type { Schemas } from '@/api/types';
 import type { StackParams } from '@/types/navigation';
+import { parseSeatCount, SEAT_COUNT_ERROR } from '@/utils/seats';
 import { getPortableTimeZone } from '@/utils/timeZones';
 
 const DEFAULT_OPEN_MINUTES = 14 * 24 * 60;
@@ -31,7 +32,8 @@ export const assignmentSchema = object({
     .defined()
     .when('mode', {
       is: 'self_register',
-      then: schema => schema.matches(/^([1-9]\d{0,4})?$/, 'Enter a number from 1 to 99,999'),
+      then: schema =>
+        schema.test('seat-count', SEAT_COUNT_ERROR, text => !text || parseSeatCount(text) !== null),
     }),
   opensAt: date().required(),
   closesAt: date()
@@ -97,7 +99,7 @@ export function buildCreation(
   const modeFields =
     values.mode === 'manual'
       ? { candidateIds }
-      : { destinationGroupId, seatLimit: seatLimit ? Number(seatLimit) : null };
+      : { destinationGroupId, seatLimit: parseSeatCount(seatLimit) };
   return {
     ...sharedFields,
     ...modeFields,

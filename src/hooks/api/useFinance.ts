@@ -4,6 +4,9 @@ import { type Mutation, useApiMutation } from './useApiMutation';
 import { type PagedQuery, type Query, useApiPages, useApiQuery } from './useApiQuery';
 import { useServices } from '../useRuntime';
 
+// A candidate's payment raises no event for the admins.
+const SALES_REFRESH_OPTIONS = { liveEvents: ['notification.created'], isPolled: true } as const;
+
 /** ISO dates in the institution's time zone, both included. */
 export interface LedgerPeriod {
   fromDate: string;
@@ -11,15 +14,15 @@ export interface LedgerPeriod {
 }
 
 export function useFinanceSummary(): Query<Schemas['FinanceSummary']> {
-  return useApiQuery('/finance/summary', { liveEvents: ['notification.created'] });
+  return useApiQuery('/finance/summary', SALES_REFRESH_OPTIONS);
 }
 
 export function useEarnings(query: LedgerPeriod): Query<Schemas['Earnings']> {
-  return useApiQuery('/finance/earnings', { query, liveEvents: ['notification.created'] });
+  return useApiQuery('/finance/earnings', { query, ...SALES_REFRESH_OPTIONS });
 }
 
 export function useLedgerEntries(query: LedgerPeriod): PagedQuery<Schemas['LedgerEntryView']> {
-  return useApiPages('/ledger-entries', { query, liveEvents: ['notification.created'] });
+  return useApiPages('/ledger-entries', { query, ...SALES_REFRESH_OPTIONS });
 }
 
 export function useExportLedger(): Mutation<LedgerPeriod> {

@@ -4,7 +4,7 @@ export type InstitutionsParams = {
   InstitutionDetails: undefined;
   Branding: undefined;
   Staff: undefined;
-  InviteStaff: undefined;
+  InviteStaff: { role: 'mentor' } | undefined;
   StaffMember: { membershipId: string };
   StaffAccess: { membershipId: string };
   AuditLog: undefined;

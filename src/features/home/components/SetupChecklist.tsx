@@ -5,6 +5,8 @@ import { IconCircle, type IconName, ListCard, ListRow, ProgressBar, Section } fr
 import { useOpenTab } from '@/hooks/useOpenTab';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 
+import { findNextSetupStep } from '../findNextSetupStep';
+
 type StepName = Schemas['SetupStepName'];
 
 const STEP_CONTENT: Record<StepName, { title: string; hint: string; icon: IconName }> = {
@@ -46,7 +48,7 @@ const STEP_CONTENT: Record<StepName, { title: string; hint: string; icon: IconNa
 export function SetupChecklist({ steps }: { steps: Schemas['SetupStep'][] }): ReactElement | null {
   const stepActions = useStepActions();
   const [isExpanded, setIsExpanded] = useState(false);
-  const nextStep = steps.find(step => !step.isDone);
+  const nextStep = findNextSetupStep(steps);
   if (!nextStep) {
     return null;
   }

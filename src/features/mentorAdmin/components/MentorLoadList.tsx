@@ -49,7 +49,10 @@ export function MentorLoadList({ header, isSelected, onPress }: MentorLoadListPr
             icon="account-heart-outline"
             title="No mentors yet"
             message="Invite a member of staff as a mentor. They appear here once they accept."
-            action={{ label: 'Invite a mentor', onPress: () => navigation.navigate('InviteStaff') }}
+            action={{
+              label: 'Invite a mentor',
+              onPress: () => navigation.navigate('InviteStaff', { role: 'mentor' }),
+            }}
           />
         )
       }

@@ -1,19 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { Column, FilterChips, TextField } from '@/components';
-import { formatNumber } from '@/utils/text';
+import { parseSeatCount, SEAT_COUNT_ERROR } from '@/utils/seats';
 
-const MAX_SEAT_COUNT = 100_000;
 const PACKAGE_OPTIONS = ['10', '25', '50', '100', '250', '500'].map(size => ({
   value: size,
   label: size,
 }));
-
-/** Returns null for text that is not a number of seats that can be ordered. */
-export function parseSeatCount(text: string): number | null {
-  const seatCount = /^\d+$/.test(text.trim()) ? Number(text) : 0;
-  return seatCount >= 1 && seatCount <= MAX_SEAT_COUNT ? seatCount : null;
-}
 
 interface SeatCountFieldProps {
   text: string;
@@ -29,11 +22,7 @@ export function SeatCountField({ text, onChange }: SeatCountFieldProps): ReactEl
         inputMode="numeric"
         selectTextOnFocus
         value={text}
-        error={
-          parseSeatCount(text)
-            ? undefined
-            : `Enter a number from 1 to ${formatNumber(MAX_SEAT_COUNT)}`
-        }
+        error={parseSeatCount(text) ? undefined : SEAT_COUNT_ERROR}
         onChangeText={onChange}
       />
       <FilterChips options={PACKAGE_OPTIONS} value={text} onChange={onChange} />

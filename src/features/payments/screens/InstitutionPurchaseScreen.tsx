@@ -9,10 +9,11 @@ import { usePurchaseCheckout } from '@/hooks/api/usePayments';
 import { useRouteParams } from '@/hooks/useRouteParams';
 import { formatDate } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
+import { parseSeatCount } from '@/utils/seats';
 
 import { CheckoutForm } from '../components/CheckoutForm';
 import { OpenPaymentBanner } from '../components/OpenPaymentBanner';
-import { parseSeatCount, SeatCountField } from '../components/SeatCountField';
+import { SeatCountField } from '../components/SeatCountField';
 
 const DEFAULT_SEAT_COUNT = 50;
 

@@ -3,7 +3,13 @@ import type { HeroStat } from '@/components';
 import { EDUCATION_LABELS } from '@/components/careers/careerLabels';
 import { calculateRatio, formatCount, formatList, formatNumber, formatPercent } from '@/utils/text';
 
-import { createScoreRow, formatRangePoint, formatScore, sortByScore } from './scores';
+import {
+  createScoreRow,
+  formatRangePoint,
+  formatScore,
+  formatScoreWithMaximum,
+  sortByScore,
+} from './scores';
 import {
   createAdviceBlock,
   createBenchmarkBlock,
@@ -33,14 +39,27 @@ export function createGroupDocument(
   sections: readonly ReportSection[],
 ): ReportDocument {
   const rankedReport = { ...report, scales: sortByScore(report.scales, scale => scale.mean) };
-  const [strongestNames = []] = report.topScaleNames;
   return {
     subjectName: report.groupName,
     assessmentTitle: report.assessment.title,
-    headlineLabel: strongestNames.length > 1 ? 'Strongest areas, tied' : 'Strongest area',
-    headline: formatList(strongestNames) || 'None stands out',
+    ...createGroupHeadline(report),
     stats: listHeroStats(rankedReport),
     blocks: sections.flatMap(section => SECTION_BUILDERS[section](rankedReport)),
+  };
+}
+
+function createGroupHeadline({
+  scales,
+  topScaleNames,
+}: Report): Pick<ReportDocument, 'headline' | 'headlineLabel'> {
+  const [scale] = scales;
+  if (scale && scales.length === 1) {
+    return { headlineLabel: 'Mean score', headline: formatScoreWithMaximum(scale.mean, scale) };
+  }
+  const [strongestNames = []] = topScaleNames;
+  return {
+    headlineLabel: strongestNames.length > 1 ? 'Strongest areas, tied' : 'Strongest area',
+    headline: formatList(strongestNames) || 'None stands out',
   };
 }
 

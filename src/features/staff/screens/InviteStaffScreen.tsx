@@ -7,14 +7,16 @@ import {
 } from '@/components/institution/StaffContactFields';
 import { type StaffAccess, useInviteStaffMember } from '@/hooks/api/useStaff';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useRouteParams } from '@/hooks/useRouteParams';
 import { useInstitution } from '@/hooks/useSession';
 
 import { StaffAccessFields } from '../components/StaffAccessFields';
 
 export function InviteStaffScreen(): ReactElement {
+  const role = useRouteParams<'InviteStaff'>()?.role ?? 'group_manager';
   const { status } = useInstitution();
   const form = useStaffContactForm();
-  const [access, setAccess] = useState<StaffAccess>({ role: 'group_manager', groupIds: [] });
+  const [access, setAccess] = useState<StaffAccess>({ role, groupIds: [] });
   const invitation = useInviteStaffMember();
   const leaveScreen = useDiscardGuard(form.formState.isDirty);
   const sendInvitation = form.handleSubmit(contact =>
