@@ -12,6 +12,8 @@ x-server: &server
     ENCRYPTION_KEY: ${ENCRYPTION_KEY:?}
     SMTP_URL: ${SMTP_URL:?}
     MAIL_FROM: ${MAIL_FROM:?}
+    ANDROID_APP_URL: ${ANDROID_APP_URL:-}
+    IOS_APP_URL: ${IOS_APP_URL:-}
     # Only the proxy can reach the API, so its X-Forwarded-For header is trusted.
     FORWARDED_ALLOW_IPS: '*'
   depends_on:

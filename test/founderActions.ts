@@ -17,10 +17,10 @@ export async function registerFounder(server: TestServer, email: string): Promis
   await pressButton('I have saved my codes');
 }
 
-export async function submitInstitutionDetails(name: string): Promise<void> {
+export async function submitInstitutionDetails(name: string, country = 'Ghana'): Promise<void> {
   await fillField('Name of your center', name);
   await pressButton(/^Country:/);
-  await fillField('Search', 'Ghana');
-  await pressControl('radio', 'Ghana');
+  await fillField('Search', country);
+  await pressControl('radio', country);
   await pressButton('Continue');
 }

@@ -2,8 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { ACCOUNTS } from '@dev/testAccounts';
 
+import { openDeepLink } from '../accountActions';
+import { assignTest } from '../assignTest';
 import { assignToTwoCandidates, buyOneSeatPackage } from '../bulkPackage';
-import { pressButton } from '../interactions';
+import { fillField, pressButton, pressControl } from '../interactions';
 import { confirmLatestPayment } from '../paymentActions';
 import { launchApp, setUpTestServer } from '../testPhone';
 
@@ -29,6 +31,27 @@ test('a draft outlasts an idle sign-out while its purchase waits for the operato
   await pressButton('Send invitations');
 
   expect(await screen.findByLabelText('Invited: 2')).toBeOnTheScreen();
+});
+
+test('candidates to add are kept across a restart while their seats are bought', async () => {
+  const { title, assignmentId } = await assignTest(server);
+  const phone = await launchApp(server, ACCOUNTS.admin);
+  await openDeepLink(`assignments/${assignmentId}`);
+  await pressButton('Add candidates');
+  await pressButton(/^Individual candidates:/);
+  await fillField(/^Search/, ACCOUNTS.secondCandidate.email);
+  await pressControl('checkbox', ACCOUNTS.secondCandidate.fullName);
+  await pressButton('Done');
+  await pressButton('Send invitations');
+  await pressButton('Buy more');
+  await pressButton('Pay $5.00');
+  await screen.findByText('Payment received');
+  await phone.restartApp();
+
+  await pressButton(`Draft: ${title}`);
+  await pressButton('Send invitations');
+
+  expect(await screen.findByText('1 candidate invited')).toBeOnTheScreen();
 });
 
 test('a draft can be deleted', async () => {

@@ -31,7 +31,18 @@ test('a logo over 1 MB is refused before the upload', async () => {
 
   await pickImage(phone, new Uint8Array(1024 * 1024 + 1));
 
-  expect(await screen.findByText(/larger than 1 MB/)).toBeOnTheScreen();
+  expect(await screen.findByText(/This image is too large/)).toBeOnTheScreen();
+});
+
+test('the shared link is a web address with the code in its fragment', async () => {
+  const { services } = await launchApp(server, ACCOUNTS.otherAdmin);
+  await openDrawerItem('Settings');
+
+  await pressButton('Share link');
+
+  expect(services.sharing.shareText).toHaveBeenCalledWith(
+    expect.stringMatching(/ http:\S+\/open\?institution=[\w-]+#institution\/AKOMA$/),
+  );
 });
 
 test('an invited group manager is listed with the chosen group', async () => {
@@ -49,6 +60,15 @@ test('an invited group manager is listed with the chosen group', async () => {
   expect(await screen.findByRole('button', { name: 'Esi Badu' })).toHaveTextContent(
     /Digital Skills/,
   );
+});
+
+test('inviting from the empty mentor list preselects the mentor role', async () => {
+  await launchApp(server, ACCOUNTS.otherAdmin);
+  await openDrawerItem('Mentoring');
+
+  await pressButton('Invite a mentor');
+
+  expect(await screen.findByRole('radio', { name: 'Mentor' })).toBeChecked();
 });
 
 test('the operator approves an institution from Home', async () => {

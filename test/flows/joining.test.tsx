@@ -3,7 +3,13 @@ import { Linking } from 'react-native';
 
 import { ACCOUNTS } from '@dev/testAccounts';
 
-import { NEW_PASSWORD, openDeepLink, readTotpSecret, submitSignIn } from '../accountActions';
+import {
+  NEW_PASSWORD,
+  openDeepLink,
+  readTotpSecret,
+  redeemMailedInvitation,
+  submitSignIn,
+} from '../accountActions';
 import { fillField, openDrawerItem, pressButton, pressControl } from '../interactions';
 import { launchApp, setUpTestServer } from '../testPhone';
 
@@ -123,4 +129,26 @@ test('a link that needs a session opens after sign-in', async () => {
   await submitSignIn(ACCOUNTS.candidate);
 
   expect(await screen.findByText('Signed-in devices')).toBeOnTheScreen();
+});
+
+test('the link of a used invitation leads to sign-in', async () => {
+  await inviteCandidate('joined@example.org');
+  await redeemMailedInvitation(server, 'joined@example.org');
+  await launchApp(server);
+
+  await openDeepLink(`invite/${await server.readMailedCode('joined@example.org')}`);
+
+  expect(await screen.findByRole('button', { name: 'Go to sign-in' })).toBeOnTheScreen();
+});
+
+test('a mailed link switches to the membership that it was sent to', async () => {
+  const { email, fullName } = ACCOUNTS.admin;
+  const adminApi = await server.createClient(ACCOUNTS.admin);
+  const { id } = await adminApi.post('/staff', { body: { email, fullName, role: 'mentor' } });
+  await adminApi.post('/me/memberships/{membership_id}/accept', { path: { membership_id: id } });
+  await launchApp(server, ACCOUNTS.admin);
+
+  await openDeepLink(`memberships/${id}/sessions`);
+
+  expect(await screen.findByText('Nothing planned')).toBeOnTheScreen();
 });

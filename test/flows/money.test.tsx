@@ -26,16 +26,19 @@ async function payForNewTest(
   return phone;
 }
 
-test('the catalog of a new institution asks for its first subscription', async () => {
+test.each([
+  ['Ghana', 'Subscribe to your first assessment.'],
+  ['Japan', 'No prices in JPY yet'],
+])('the catalog of a new institution in %s says "%s"', async (country, expectedText) => {
   await launchApp(server);
-  await registerFounder(server, 'abena@volta.example');
-  await submitInstitutionDetails('Volta Skills');
+  await registerFounder(server, `abena@${country.toLowerCase()}.example`);
+  await submitInstitutionDetails('Volta Skills', country);
   await pressButton('Continue');
   await pressButton('Create center');
 
   await openTab('Catalog');
 
-  expect(await screen.findByText('Subscribe to your first assessment.')).toBeOnTheScreen();
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 test('a failed payment can be tried again', async () => {
@@ -64,6 +67,27 @@ test('the waiting screen unlocks when the operator confirms the money', async ()
   await confirmLatestPayment(operator);
 
   expect(await screen.findByRole('button', { name: 'Share receipt' })).toBeOnTheScreen();
+});
+
+test('a test with a pending payment is not offered for sale again', async () => {
+  await payForNewTest('defer');
+  await screen.findByText('Waiting for your payment');
+
+  await pressButton('Close');
+
+  expect(await screen.findByRole('button', { name: 'See your pending payment' })).toBeOnTheScreen();
+});
+
+test('Home lists an order that waits for its payment', async () => {
+  const admin = await server.createClient(ACCOUNTS.otherAdmin);
+  const { items } = await admin.get('/assignable-subscriptions');
+  await admin.post('/payments', {
+    body: { subscriptionId: items[0]?.id, seatCount: 7, method: 'mobile_money' },
+  });
+
+  await launchApp(server, ACCOUNTS.otherAdmin);
+
+  expect(await screen.findByText(/^Order: .* 7 seats$/)).toBeOnTheScreen();
 });
 
 test('a card payment opens the payment page of its currency', async () => {

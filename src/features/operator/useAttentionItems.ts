@@ -13,7 +13,7 @@ export interface AttentionItem {
   onPress(): void;
 }
 
-/** The operator's queues that are not empty. Undefined until both sources have loaded. */
+/** Missing set-up, and the queues that are not empty. Undefined until both sources have loaded. */
 export function useAttentionItems(
   overview: Schemas['PlatformOverview'] | undefined,
   queues: Schemas['OperatorQueues'] | undefined,
@@ -24,6 +24,22 @@ export function useAttentionItems(
     return undefined;
   }
   const items: AttentionItem[] = [
+    {
+      title: 'Add a currency',
+      subtitle: 'An institution needs one to be approved',
+      count: overview.currencyCount === 0 ? 1 : 0,
+      icon: 'swap-horizontal',
+      tone: 'warning',
+      onPress: () => navigate('Currencies'),
+    },
+    {
+      title: 'Publish an assessment',
+      subtitle: 'Institutions see an empty catalog',
+      count: overview.publishedAssessmentCount === 0 ? 1 : 0,
+      icon: 'clipboard-plus-outline',
+      tone: 'warning',
+      onPress: () => openTab('Catalog'),
+    },
     {
       title: 'Institutions to approve',
       subtitle: 'Their invitations are on hold',

@@ -7,7 +7,11 @@ export type OfferFilter = ApiRequest<'get', '/catalog'>['query'];
 export type PriceTerms = Omit<Schemas['SubscriptionCreate'], 'assessmentId'>;
 
 export function useOffers(query: OfferFilter): PagedQuery<Schemas['Offer']> {
-  return useApiPages('/catalog', { query, keepsPreviousData: true });
+  return useApiPages('/catalog', {
+    query,
+    keepsPreviousData: true,
+    liveEvents: ['notification.created'],
+  });
 }
 
 export function useOfferFacets(): Query<Schemas['OfferFacets']> {

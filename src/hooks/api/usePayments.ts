@@ -6,6 +6,7 @@ import { purchaseOnce } from '@/services/billing/purchaseOnce';
 import { type Mutation, useApiMutation } from './useApiMutation';
 import { type PagedQuery, type Query, useApiPages, useApiQuery } from './useApiQuery';
 import { useServices } from '../useRuntime';
+import { useIdentity } from '../useSession';
 
 // A socket event can be lost while the payer is in their bank's app.
 const PENDING_POLL_INTERVAL_MS = 15_000;
@@ -30,6 +31,17 @@ export function usePurchaseCheckout(
 
 export function usePayments(query: PaymentFilter): PagedQuery<Schemas['PaymentView']> {
   return useApiPages('/payments', { query, liveEvents: ['payment.updated'] });
+}
+
+/** The caller's own payments that wait for the operator: a candidate's, or an admin's orders. */
+export function usePendingPayments(): Schemas['PaymentView'][] {
+  const { role } = useIdentity();
+  const { data = [] } = useApiPages('/payments', {
+    query: { status: 'pending', payer: role === 'admin' ? 'institution' : 'candidate' },
+    isEnabled: role === 'admin' || role === 'candidate',
+    liveEvents: ['payment.updated'],
+  });
+  return data;
 }
 
 export function usePayment(paymentId: string): Query<Schemas['PaymentDetail']> {

@@ -2,6 +2,8 @@ from cryptography.fernet import Fernet
 from pydantic import Field, PositiveInt, SecretStr, field_validator
 from pydantic_settings import BaseSettings
 
+OPTIONAL_HTTPS_URL_PATTERN = r"^(https://\S+)?$"
+
 
 class DatabaseSettings(BaseSettings):
     database_url: str
@@ -18,6 +20,10 @@ class Settings(DatabaseSettings):
 
     public_url: str = Field(pattern=r"^https?://[^/]+$")
     """Origin at which phones and mail clients reach the API."""
+
+    android_app_url: str = Field(default="", pattern=OPTIONAL_HTTPS_URL_PATTERN)
+    ios_app_url: str = Field(default="", pattern=OPTIONAL_HTTPS_URL_PATTERN)
+    """The app's store pages, offered to someone who opens a link without the app."""
 
     browser_origins: list[str] = []
     """Origins that CORS admits. Phones need none."""

@@ -9,6 +9,7 @@ PUBLIC_OPERATIONS = {
     "GET /health/live",
     "GET /health/ready",
     "GET /logos/{institution_id}/{digest}",
+    "GET /open",
     "POST /auth/login",
     "POST /auth/logout",
     "POST /auth/mfa/recover",

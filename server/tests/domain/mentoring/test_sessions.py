@@ -127,3 +127,9 @@ async def test_done_session_counts_in_the_load_of_the_mentor(
 
     loads = await list_items(admin_client, "/mentor-loads")
     assert [(load["menteeCount"], load["heldSessionCount"]) for load in loads] == [(0, 0), (1, 1)]
+
+
+async def test_session_shows_the_connection_that_its_acceptance_made(
+    requested_session, accepted_session
+):
+    assert (requested_session["isConnected"], accepted_session["isConnected"]) == (False, True)

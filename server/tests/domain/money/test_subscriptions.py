@@ -150,3 +150,12 @@ async def test_group_manager_sees_no_prices(factory, institution, sign_in, path)
     client = await sign_in(await factory.create_member(institution, "group_manager"))
 
     assert (await client.get(path)).status_code == 403
+
+
+async def test_offer_holds_the_split_of_its_saved_price(admin_client, factory, institution):
+    assessment = await factory.create_assessment(wholesale_cost=500)
+    await factory.create_subscription(institution, assessment, retail_price=2000)
+
+    offer = (await admin_client.get(f"/catalog/{assessment.id}")).json()
+
+    assert offer["split"]["institutionShare"] == 1300

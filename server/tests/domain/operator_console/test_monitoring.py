@@ -65,6 +65,7 @@ async def test_overview_counts_what_needs_attention(
     await candidate_client.post("/tickets", data={"subject": "Help", "body": "Please"})
     for _ in range(2):
         await factory.create_institution(status="pending")
+    await factory.create_assessment()
 
     assert (await operator_client.get("/operator/overview")).json() == {
         "activeInstitutionCount": 1,
@@ -73,6 +74,8 @@ async def test_overview_counts_what_needs_attention(
         "withoutAdminCount": 2,
         "openTicketCount": 1,
         "failedDeliveryCount": 1,
+        "currencyCount": 0,
+        "publishedAssessmentCount": 1,
     }
 
 

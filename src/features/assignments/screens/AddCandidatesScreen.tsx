@@ -1,62 +1,36 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
-import { Banner, Button, ErrorBanner, Screen, ScreenHeader, ScrollBody } from '@/components';
-import { CandidatesField } from '@/components/groups/CandidatesField';
-import { GroupsField } from '@/components/groups/GroupFields';
-import { useAddAssignmentCandidates } from '@/hooks/api/useAssignments';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { FormLoader } from '@/components/forms/FormLoader';
+import { useAdditionDraft } from '@/hooks/api/useAssignmentDrafts';
+import { useGroups } from '@/hooks/api/useGroups';
 import { useRouteParams } from '@/hooks/useRouteParams';
-import { useStackNavigation } from '@/hooks/useStackNavigation';
+import { useIdentity } from '@/hooks/useSession';
 
-import { usePurchasePrompt } from '../usePurchasePrompt';
+import { ADD_CANDIDATES_TITLE, AddCandidatesForm } from '../components/AddCandidatesForm';
 
+/** Only an admin can buy seats, so only an admin can have a draft. */
 export function AddCandidatesScreen(): ReactElement {
   const { assignmentId } = useRouteParams<'AddAssignmentCandidates'>();
-  const addCandidates = useAddAssignmentCandidates(assignmentId);
-  const navigation = useStackNavigation();
-  const promptPurchase = usePurchasePrompt(params =>
-    navigation.navigate('InstitutionPurchase', params),
+  return useIdentity().role === 'admin' ? (
+    <DraftLoader assignmentId={assignmentId} />
+  ) : (
+    <AddCandidatesForm
+      assignmentId={assignmentId}
+      initialTargets={{ groupIds: [], candidateIds: [] }}
+    />
   );
-  const [groupIds, setGroupIds] = useState<string[]>([]);
-  const [candidateIds, setCandidateIds] = useState<string[]>([]);
-  const hasSelection = groupIds.length + candidateIds.length > 0;
-  const leaveScreen = useDiscardGuard(hasSelection);
+}
 
-  function sendInvitations(): void {
-    addCandidates.mutate(
-      { groupIds, candidateIds },
-      { onSuccess: () => leaveScreen(), onError: promptPurchase },
-    );
-  }
-
+function DraftLoader({ assignmentId }: { assignmentId: string }): ReactElement {
+  // Prefetches for the form, in parallel with the draft.
+  useGroups();
   return (
-    <Screen
-      header={<ScreenHeader title="Add candidates" backKind="close" />}
-      footer={
-        <Button
-          label="Send invitations"
-          isDisabled={!hasSelection}
-          isBusy={addCandidates.isPending}
-          onPress={sendInvitations}
-        />
-      }
+    <FormLoader
+      title={ADD_CANDIDATES_TITLE}
+      query={useAdditionDraft(assignmentId)}
+      createDraft={targets => targets}
     >
-      <ScrollBody>
-        <GroupsField
-          label="Groups"
-          hint="Subgroups are included."
-          value={groupIds}
-          onChange={setGroupIds}
-        />
-        <CandidatesField
-          label="Individual candidates"
-          placeholder="Add by name"
-          value={candidateIds}
-          onChange={setCandidateIds}
-        />
-        <Banner message="Anyone who is already in this assignment is skipped, and uses no second seat." />
-        <ErrorBanner error={addCandidates.error} />
-      </ScrollBody>
-    </Screen>
+      {targets => <AddCandidatesForm assignmentId={assignmentId} initialTargets={targets} />}
+    </FormLoader>
   );
 }

@@ -1,5 +1,6 @@
 import { type ReactElement, useCallback, useContext, useEffect } from 'react';
 
+import { hasErrorCode } from '@/api/errors';
 import { BrandThemeProvider } from '@/components';
 import { useLookUpCode } from '@/hooks/api/useCodes';
 import { useBranding } from '@/hooks/useBranding';
@@ -9,6 +10,7 @@ import { SessionContext } from '@/hooks/useSession';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 
 import { TextCodeStep } from '../components/TextCodeStep';
+import { ExpiredLinkStep } from '../components/joining/ExpiredLinkStep';
 import { SignedInJoinStep } from '../components/joining/SignedInJoinStep';
 import { SignedOutJoinStep } from '../components/joining/SignedOutJoinStep';
 
@@ -45,6 +47,9 @@ export function EnterCodeScreen(): ReactElement {
     }
   }, [linkedCode, lookUpCode]);
 
+  if (linkedCode && hasErrorCode(lookup.error, 'unknown_code')) {
+    return <ExpiredLinkStep isSignedIn={isSignedIn} />;
+  }
   if (lookup.isSuccess && !isSignedIn) {
     return <SignedOutJoinStep code={lookup.variables} match={lookup.data} />;
   }

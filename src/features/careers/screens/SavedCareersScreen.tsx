@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import type { Schemas } from '@/api/types';
 import { EmptyState, PagedList, Screen, ScreenHeader } from '@/components';
 import { OccupationCredits } from '@/components/careers/OccupationCredits';
 import { EDUCATION_LABELS } from '@/components/careers/careerLabels';
@@ -15,6 +16,7 @@ export function SavedCareersScreen(): ReactElement {
   const { candidateId, isOwn } = useViewedCandidate(useRouteParams<'SavedCareers'>()?.candidateId);
   const query = useSavedCareers(candidateId);
   const careers = query.data;
+  const interestResult = useResults({ candidateId }).data?.find(result => result.isInterestProfile);
   return (
     <Screen header={<ScreenHeader title="Saved careers" />}>
       <PagedList
@@ -31,7 +33,9 @@ export function SavedCareersScreen(): ReactElement {
         header={
           careers?.some(career => career.credit) && <OccupationCredits occupations={careers} />
         }
-        empty={<NoSavedCareers candidateId={candidateId} isOwn={isOwn} />}
+        empty={
+          <NoSavedCareers candidateId={candidateId} isOwn={isOwn} interestResult={interestResult} />
+        }
       />
     </Screen>
   );
@@ -40,12 +44,13 @@ export function SavedCareersScreen(): ReactElement {
 function NoSavedCareers({
   candidateId,
   isOwn,
+  interestResult,
 }: {
   candidateId: string;
   isOwn: boolean;
+  interestResult: Schemas['ResultSummary'] | undefined;
 }): ReactElement {
   const navigation = useStackNavigation();
-  const interestResult = useResults({ candidateId }).data?.find(result => result.isInterestProfile);
   return (
     <EmptyState
       icon="bookmark-outline"

@@ -2,30 +2,46 @@ import type { ReactElement } from 'react';
 
 import type { Schemas } from '@/api/types';
 import { IconCircle, ListCard, ListRow, Section } from '@/components';
+import { describePurchase } from '@/components/money/labels';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { formatDate } from '@/utils/dates';
 import { formatCount } from '@/utils/text';
 
 export function AttentionSection({
   dashboard,
+  pendingOrders,
 }: {
   dashboard: Schemas['Dashboard'];
+  pendingOrders: Schemas['PaymentView'][];
 }): ReactElement | null {
   const navigation = useStackNavigation();
   const { lateSubmissionCount, failedDeliveryCount, drafts } = dashboard;
-  if (lateSubmissionCount === 0 && failedDeliveryCount === 0 && drafts.length === 0) {
+  if (lateSubmissionCount + failedDeliveryCount + drafts.length + pendingOrders.length === 0) {
     return null;
   }
   return (
     <Section title="Needs attention">
       <ListCard>
-        {drafts.map(({ idempotencyKey, assessmentTitle, savedAt }) => (
+        {drafts.map(({ idempotencyKey, assignmentId, assessmentTitle, savedAt }) => (
           <ListRow
             key={idempotencyKey}
             title={`Draft: ${assessmentTitle}`}
-            subtitle={`Not sent yet · saved ${formatDate(savedAt)}`}
+            subtitle={`${assignmentId ? 'Candidates to add' : 'Not sent yet'} · saved ${formatDate(savedAt)}`}
             leading={<IconCircle icon="clipboard-edit-outline" />}
-            onPress={() => navigation.navigate('AssignmentDraft', { idempotencyKey })}
+            onPress={() =>
+              assignmentId
+                ? navigation.navigate('AddAssignmentCandidates', { assignmentId })
+                : navigation.navigate('AssignmentDraft', { idempotencyKey })
+            }
+          />
+        ))}
+        {pendingOrders.map(order => (
+          <ListRow
+            key={order.id}
+            title={`Order: ${describePurchase(order)}`}
+            subtitle="Usable once your payment is confirmed"
+            leading={<IconCircle icon="clock-outline" tone="warning" />}
+            onPress={() => navigation.navigate('PaymentDetail', { paymentId: order.id })}
           />
         ))}
         {lateSubmissionCount > 0 && (

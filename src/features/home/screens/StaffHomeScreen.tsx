@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { ListSkeleton, QueryView, Screen, ScrollBody, TabHeader } from '@/components';
 import { InstitutionStatusBanner } from '@/components/institution/InstitutionStatusBanner';
 import { useDashboard } from '@/hooks/api/useDashboard';
+import { usePendingPayments } from '@/hooks/api/usePayments';
 import { useGreeting } from '@/hooks/useGreeting';
 import { useIdentity } from '@/hooks/useSession';
 
@@ -17,6 +18,7 @@ export function StaffHomeScreen(): ReactElement {
   const { role } = useIdentity();
   const queryClient = useQueryClient();
   const dashboardQuery = useDashboard();
+  const pendingOrders = usePendingPayments();
   const greeting = useGreeting();
   const Figures = role === 'admin' ? AdminFigures : ManagerFigures;
   return (
@@ -33,7 +35,7 @@ export function StaffHomeScreen(): ReactElement {
         <QueryView query={dashboardQuery} skeleton={<ListSkeleton rowCount={3} />}>
           {dashboard => (
             <>
-              <AttentionSection dashboard={dashboard} />
+              <AttentionSection dashboard={dashboard} pendingOrders={pendingOrders} />
               <SetupChecklist steps={dashboard.setupSteps} />
               <ActiveAssignments assignments={dashboard.activeAssignments} />
             </>

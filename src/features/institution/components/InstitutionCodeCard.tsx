@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 
 import { Card, Chip, Column, QrCode, Row, Text } from '@/components';
-import { APP_LINK_PREFIX } from '@/config/links';
 import type { InstitutionSettings } from '@/hooks/api/useInstitutionSettings';
 import { useServices } from '@/hooks/useRuntime';
 import { useShareText } from '@/hooks/useShareText';
 import { useToast } from '@/hooks/useToast';
+import { useWebLink } from '@/hooks/useWebLink';
 
 export function InstitutionCodeCard({ settings }: { settings: InstitutionSettings }): ReactElement {
   const { sharing } = useServices();
   const shareText = useShareText();
   const toast = useToast();
   const { name, code, status } = settings;
-  const link = `${APP_LINK_PREFIX}institution/${code}`;
+  const link = useWebLink(`institution/${code}`);
 
   function copyCode(): void {
     sharing.copyText(code);

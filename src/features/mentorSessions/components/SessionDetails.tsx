@@ -22,7 +22,6 @@ import {
   getPartner,
   SESSION_BADGES,
 } from '@/components/mentoring/sessionText';
-import { useConversation } from '@/hooks/api/useConversations';
 import type { MentorSession } from '@/hooks/api/useMentorSessions';
 import { useIdentity } from '@/hooks/useSession';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
@@ -31,10 +30,9 @@ import { getFirstName } from '@/utils/text';
 import { LocationRow } from './LocationRow';
 
 export function SessionDetails({ session }: { session: MentorSession }): ReactElement {
-  const { connectionId, state, location } = session;
+  const { connectionId, isConnected, state, location } = session;
   const navigation = useStackNavigation();
   const { role } = useIdentity();
-  const { data: conversation } = useConversation(connectionId);
   const isMentor = role === 'mentor';
   const { fullName } = getPartner(session, role);
   return (
@@ -58,14 +56,14 @@ export function SessionDetails({ session }: { session: MentorSession }): ReactEl
         {state === 'accepted' && location && <LocationRow location={location} />}
         <ListRow
           title={
-            conversation?.canSend === false
+            !isConnected && state !== 'requested'
               ? 'Earlier messages'
               : `Message ${getFirstName(fullName)}`
           }
           leading={<IconCircle icon="message-text-outline" />}
           onPress={() => navigation.navigate('Conversation', { connectionId })}
         />
-        {isMentor && conversation?.connectionStatus === 'active' && (
+        {isMentor && isConnected && (
           <ListRow
             title="Results and plan"
             leading={<IconCircle icon="chart-box-outline" tone="accent" />}

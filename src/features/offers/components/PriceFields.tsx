@@ -10,7 +10,7 @@ import { SplitCard } from './SplitCard';
 import type { PriceValues } from '../usePriceForm';
 
 interface PriceFieldsProps {
-  offer: Schemas['Offer'];
+  offer: Schemas['OfferDetail'];
   control: Control<PriceValues>;
 }
 

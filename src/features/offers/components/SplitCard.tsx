@@ -18,37 +18,54 @@ import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { type Currency, formatAmount, formatMoney } from '@/utils/money';
 
 interface SplitCardProps {
-  offer: Schemas['Offer'];
+  offer: Schemas['OfferDetail'];
   pricingModel: Schemas['PricingModel'];
   retailPrice: number | null;
 }
 
-export function SplitCard({ offer, pricingModel, retailPrice }: SplitCardProps): ReactElement {
-  const query = usePriceSplit(offer.id, pricingModel, useDebouncedValue(retailPrice));
+export function SplitCard(props: SplitCardProps): ReactElement {
   return (
     <Card>
       <Text role="heading" variant="subtitle" weight="bold">
         On each sale
       </Text>
-      {retailPrice === null ? (
-        <Text color="muted">
-          Enter a price of {formatMoney(offer.wholesaleCost, offer.currency)} or more to see what
-          you earn.
-        </Text>
-      ) : (
-        <QueryView
-          query={query}
-          isSecondary
-          skeleton={
-            <Skeleton>
-              <SkeletonBlock height={146} />
-            </Skeleton>
-          }
-        >
-          {split => <SplitRows split={split} currency={offer.currency} />}
-        </QueryView>
-      )}
+      <SplitContent {...props} />
     </Card>
+  );
+}
+
+function SplitContent({ offer, pricingModel, retailPrice }: SplitCardProps): ReactElement {
+  const { currency, subscription } = offer;
+  const hasSavedTerms =
+    subscription?.pricingModel === pricingModel && subscription.retailPrice === retailPrice;
+  const query = usePriceSplit(
+    offer.id,
+    pricingModel,
+    useDebouncedValue(hasSavedTerms ? null : retailPrice),
+  );
+
+  if (retailPrice === null) {
+    return (
+      <Text color="muted">
+        Enter a price of {formatMoney(offer.wholesaleCost, currency)} or more to see what you earn.
+      </Text>
+    );
+  }
+  if (hasSavedTerms && offer.split) {
+    return <SplitRows split={offer.split} currency={currency} />;
+  }
+  return (
+    <QueryView
+      query={query}
+      isSecondary
+      skeleton={
+        <Skeleton>
+          <SkeletonBlock height={146} />
+        </Skeleton>
+      }
+    >
+      {split => <SplitRows split={split} currency={currency} />}
+    </QueryView>
   );
 }
 

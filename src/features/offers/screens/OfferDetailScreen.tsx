@@ -15,6 +15,7 @@ import {
 import { ProductHeading } from '@/components/money/ProductHeading';
 import type { Query } from '@/hooks/api/useApiQuery';
 import { useOffer, useSavePriceTerms } from '@/hooks/api/useOffers';
+import { usePendingPayments } from '@/hooks/api/usePayments';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useRouteParams } from '@/hooks/useRouteParams';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
@@ -34,8 +35,17 @@ const HELP_STEPS = [
 
 export function OfferDetailScreen(): ReactElement {
   const query = useOffer(useRouteParams<'CatalogDetail'>().assessmentId);
+  const subscriptionId = query.data?.subscription?.id;
+  const pendingOrder = usePendingPayments().find(order => order.subscriptionId === subscriptionId);
   if (query.data) {
-    return <OfferForm key={query.data.id} offer={query.data} query={query} />;
+    return (
+      <OfferForm
+        key={query.data.id}
+        offer={query.data}
+        query={query}
+        pendingOrderId={pendingOrder?.id}
+      />
+    );
   }
   return (
     <Screen header={<ScreenHeader title="Assessment" />}>
@@ -49,9 +59,11 @@ export function OfferDetailScreen(): ReactElement {
 function OfferForm({
   offer,
   query,
+  pendingOrderId,
 }: {
   offer: Schemas['OfferDetail'];
   query: Query<unknown>;
+  pendingOrderId: string | undefined;
 }): ReactElement {
   const { title, category, subscription } = offer;
   const navigation = useStackNavigation();
@@ -107,6 +119,17 @@ function OfferForm({
           ]}
         />
         {subscription && <AllowanceCard subscription={subscription} isOnSale={offer.isOnSale} />}
+        {pendingOrderId && (
+          <Banner
+            tone="warning"
+            icon="clock-outline"
+            message="Your order is usable once your payment is confirmed."
+            action={{
+              label: 'See status',
+              onPress: () => navigation.navigate('PaymentDetail', { paymentId: pendingOrderId }),
+            }}
+          />
+        )}
         {offer.isPriceOutdated && (
           <Banner
             tone="danger"

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { hasErrorCode } from '@/api/errors';
 import {
   Card,
   Column,
@@ -9,6 +10,7 @@ import {
   PagedList,
   Row,
   Screen,
+  ScrollBody,
   SearchField,
   TabHeader,
   Text,
@@ -17,6 +19,7 @@ import { type OfferFilter, useOfferFacets, useOffers } from '@/hooks/api/useOffe
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 
 import { OfferRow } from '../components/OfferRow';
+import { PricesNotReady } from '../components/PricesNotReady';
 
 function listFilterOptions(
   categories: string[],
@@ -47,8 +50,18 @@ export function OffersScreen(): ReactElement {
     setFilterValue('all');
   }
 
+  const header = <TabHeader title="Catalog" />;
+  if (hasErrorCode(query.error, 'currency_not_configured')) {
+    return (
+      <Screen header={header}>
+        <ScrollBody onRefresh={query.refetch}>
+          <PricesNotReady />
+        </ScrollBody>
+      </Screen>
+    );
+  }
   return (
-    <Screen header={<TabHeader title="Catalog" />}>
+    <Screen header={header}>
       <PagedList
         query={query}
         items={query.data}

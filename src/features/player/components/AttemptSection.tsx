@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AssessmentIcon, Badge, ListCard, ListRow, Section } from '@/components';
 import type { AttemptSummary } from '@/hooks/api/useAttempts';
+import { usePendingPayments } from '@/hooks/api/usePayments';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 
@@ -16,6 +17,19 @@ interface AttemptSectionProps {
 export function AttemptSection({ title, attempts }: AttemptSectionProps): ReactElement | null {
   const navigation = useStackNavigation();
   const currentTime = useCurrentTime();
+  const pendingPayments = usePendingPayments();
+
+  function renderStatus({ id, nextStep, amountDue }: AttemptSummary): ReactElement {
+    if (nextStep !== 'pay') {
+      return <Badge {...STEP_BADGES[nextStep]} />;
+    }
+    return pendingPayments.some(payment => payment.attemptId === id) ? (
+      <Badge label="Payment pending" tone="warning" />
+    ) : (
+      <PriceTag amountMinor={amountDue} />
+    );
+  }
+
   if (attempts.length === 0) {
     return null;
   }
@@ -28,13 +42,7 @@ export function AttemptSection({ title, attempts }: AttemptSectionProps): ReactE
             leading={<AssessmentIcon category={attempt.category} />}
             title={attempt.title}
             subtitle={describeSchedule(attempt, currentTime)}
-            trailing={
-              attempt.nextStep === 'pay' ? (
-                <PriceTag amountMinor={attempt.amountDue} />
-              ) : (
-                <Badge {...STEP_BADGES[attempt.nextStep]} />
-              )
-            }
+            trailing={renderStatus(attempt)}
             onPress={() => navigation.navigate('AttemptIntro', { attemptId: attempt.id })}
           />
         ))}

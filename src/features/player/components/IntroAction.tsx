@@ -12,7 +12,12 @@ import { formatMoney } from '@/utils/money';
 import { useAnswerQueue } from '../hooks/useAnswerQueue';
 import { useQueueActions } from '../hooks/useQueueActions';
 
-export function IntroAction({ attempt }: { attempt: AttemptSummary }): ReactElement {
+interface IntroActionProps {
+  attempt: AttemptSummary;
+  pendingPaymentId: string | undefined;
+}
+
+export function IntroAction({ attempt, pendingPaymentId }: IntroActionProps): ReactElement {
   const navigation = useStackNavigation();
   const { currency } = useInstitution();
   const isOnline = useIsOnline();
@@ -44,7 +49,13 @@ export function IntroAction({ attempt }: { attempt: AttemptSummary }): ReactElem
         />
       );
     case 'pay':
-      return (
+      return pendingPaymentId ? (
+        <Button
+          label="See your pending payment"
+          icon="clock-outline"
+          onPress={() => navigation.navigate('PaymentDetail', { paymentId: pendingPaymentId })}
+        />
+      ) : (
         <Button
           label={`Buy for ${formatMoney(attempt.amountDue ?? 0, currency)}`}
           onPress={() => navigation.navigate('AttemptCheckout', params)}

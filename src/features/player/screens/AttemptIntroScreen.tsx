@@ -17,6 +17,7 @@ import {
 } from '@/components';
 import { ResultsVisibilityNotice } from '@/components/joining/ResultsVisibilityNotice';
 import { type AttemptSummary, useAttempt } from '@/hooks/api/useAttempts';
+import { usePendingPayments } from '@/hooks/api/usePayments';
 import { useRouteParams } from '@/hooks/useRouteParams';
 import { useInstitution } from '@/hooks/useSession';
 import { formatDay, formatTime } from '@/utils/dates';
@@ -28,6 +29,7 @@ import { describeStartWarning } from '../describeAttempt';
 export function AttemptIntroScreen(): ReactElement {
   const { attemptId } = useRouteParams<'AttemptIntro'>();
   const query = useAttempt(attemptId);
+  const pendingPayment = usePendingPayments().find(payment => payment.attemptId === attemptId);
   return (
     <Screen
       header={
@@ -36,7 +38,9 @@ export function AttemptIntroScreen(): ReactElement {
           {query.data && <IntroHeadline attempt={query.data} />}
         </BrandHeader>
       }
-      footer={query.data && <IntroAction attempt={query.data} />}
+      footer={
+        query.data && <IntroAction attempt={query.data} pendingPaymentId={pendingPayment?.id} />
+      }
     >
       <QueryBody query={query}>{attempt => <IntroDetails attempt={attempt} />}</QueryBody>
     </Screen>

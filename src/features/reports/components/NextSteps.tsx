@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import type { Schemas } from '@/api/types';
 import { IconCircle, ListCard, ListRow, ProgressBar, Section } from '@/components';
-import { useActionPlan } from '@/hooks/api/usePlans';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useViewedCandidate } from '@/hooks/useViewedCandidate';
 import { formatCount } from '@/utils/text';
@@ -9,12 +9,13 @@ import { formatCount } from '@/utils/text';
 /** The candidate's ways into careers, which need an interest result, and into their plan. */
 export function NextSteps({
   interestAttemptId,
+  steps,
 }: {
   interestAttemptId: string | undefined;
+  steps: Schemas['PlanStepDetail'][];
 }): ReactElement {
   const navigation = useStackNavigation();
   const { candidateId } = useViewedCandidate();
-  const steps = useActionPlan(candidateId).data?.steps ?? [];
   const completedCount = steps.filter(step => step.isCompleted).length;
   return (
     <Section title="Your next steps">

@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 
 import { Column, EmptyState, PagedList, Screen, Section, TabHeader } from '@/components';
 import { ResultRow } from '@/components/reports/ResultRow';
+import { useActionPlan } from '@/hooks/api/usePlans';
 import { usePrefetchedResults, useResults } from '@/hooks/api/useReports';
 import { useOpenTab } from '@/hooks/useOpenTab';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
+import { useViewedCandidate } from '@/hooks/useViewedCandidate';
 
 import { NextSteps } from '../components/NextSteps';
 
@@ -13,6 +15,7 @@ export function ResultsScreen(): ReactElement {
   const openTab = useOpenTab();
   const query = useResults();
   const results = query.data;
+  const planSteps = useActionPlan(useViewedCandidate().candidateId).data?.steps ?? [];
   usePrefetchedResults(results);
   return (
     <Screen header={<TabHeader title="Results" />}>
@@ -25,6 +28,7 @@ export function ResultsScreen(): ReactElement {
           results?.length ? (
             <Column gap="lg">
               <NextSteps
+                steps={planSteps}
                 interestAttemptId={results.find(result => result.isInterestProfile)?.attemptId}
               />
               <Section title="Your reports" />

@@ -55,7 +55,7 @@ class AssignmentGroup(TenantMixin, Base):
 
 
 class AssignmentDraft(TenantMixin, Base):
-    """A request for an assignment that its author has put off until a purchase succeeds."""
+    """A new assignment, or an addition to one, that is put off until a purchase succeeds."""
 
     __tablename__ = "assignment_drafts"
 

@@ -15,7 +15,6 @@ from pathloom.domain.memberships.models import Membership
 from pathloom.domain.notifications.models import Notification
 from pathloom.domain.users.models import User
 
-APP_LINK_PREFIX = "pathloom://"
 TEMPLATES = Environment(
     loader=PackageLoader("pathloom.domain.delivery"),
     autoescape=select_autoescape(),
@@ -47,17 +46,16 @@ def render_mail(
     brand: MailBrand,
     sender_address: str,
     code: str | None,
+    link_url: str | None,
     current_time: datetime,
 ) -> EmailMessage:
-    is_invitation = code and isinstance(recipient, Membership)
-    link_path = f"invite/{code}" if is_invitation else notification.link_path
     context = {
         "brand": brand,
         "recipient_name": recipient.full_name,
         "title": notification.title,
         "body": notification.body,
         "code": code,
-        "link_url": link_path and APP_LINK_PREFIX + link_path,
+        "link_url": link_url,
     }
     sender = _build_address(brand.name, sender_address)
     message = EmailMessage()

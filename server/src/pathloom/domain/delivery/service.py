@@ -10,6 +10,7 @@ from pathloom.core.settings import Settings
 from pathloom.domain.access.roles import InstitutionStatus
 from pathloom.domain.codes.models import CodePurpose
 from pathloom.domain.codes.service import issue_code
+from pathloom.domain.delivery.links import build_mail_link
 from pathloom.domain.delivery.mail import build_mail_brand, render_mail
 from pathloom.domain.institutions.models import Institution
 from pathloom.domain.memberships.models import CURRENT_STATUSES, Membership, MembershipStatus
@@ -50,14 +51,16 @@ async def deliver_next_mail_across_tenants(
     try:
         # The savepoint discards the code of a mail that was not accepted.
         async with db_session.begin_nested():
+            code = await _issue_mail_code(
+                db_session, settings, notification, membership, current_time
+            )
             message = render_mail(
                 notification,
                 recipient=membership or user,
                 brand=build_mail_brand(settings, institution),
                 sender_address=mail_sender.sender_address,
-                code=await _issue_mail_code(
-                    db_session, settings, notification, membership, current_time
-                ),
+                code=code,
+                link_url=build_mail_link(settings, notification, code),
                 current_time=current_time,
             )
             await mail_sender.send_mail(message)

@@ -10,6 +10,7 @@ from pathloom.domain.access.principal import Principal, require_active_instituti
 from pathloom.domain.assignments.join_codes import generate_join_code
 from pathloom.domain.assignments.models import Assignment, AssignmentGroup, EnrollmentMode
 from pathloom.domain.attempts.assignment_scope import get_visible_assignment
+from pathloom.domain.enrollment.addition_drafts import delete_addition_draft
 from pathloom.domain.enrollment.announcements import (
     AVAILABILITY_TITLE,
     INVITATION_TITLE,
@@ -77,6 +78,7 @@ async def add_candidates(
     """Enroll and invite those of `targets` who are not enrolled, and return their number."""
     assignment = await get_visible_assignment(db_session, principal, assignment_id)
     target_ids = await resolve_targets(db_session, principal, targets)
+    await delete_addition_draft(db_session, principal, assignment_id)
     enrolled_ids = await enroll_candidates(db_session, assignment, target_ids, current_time)
     await notify_candidates(
         db_session,

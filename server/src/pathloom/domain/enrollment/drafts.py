@@ -1,6 +1,7 @@
-"""Builder input that waits for a purchase. Only its author reads it, and no phone keeps it."""
+"""Form input that waits for a purchase. Only its author reads it, and no phone keeps it."""
 
 from datetime import datetime
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.dialects.postgresql import insert
@@ -29,17 +30,32 @@ async def save_draft(
     subscription = await lock_subscription(
         db_session, principal.institution_id, creation.subscription_id
     )
-    values = {
-        "assessment_id": subscription.assessment_id,
-        "content": creation.model_dump(mode="json"),
-        "saved_at": current_time,
-    }
+    await upsert_draft(
+        db_session,
+        principal,
+        creation.idempotency_key,
+        assessment_id=subscription.assessment_id,
+        content=creation.model_dump(mode="json"),
+        current_time=current_time,
+    )
+
+
+async def upsert_draft(
+    db_session: AsyncSession,
+    principal: Principal,
+    idempotency_key: str,
+    *,
+    assessment_id: UUID,
+    content: dict[str, object],
+    current_time: datetime,
+) -> None:
+    values = {"assessment_id": assessment_id, "content": content, "saved_at": current_time}
     await db_session.execute(
         insert(AssignmentDraft)
         .values(
             institution_id=principal.institution_id,
             author_id=principal.membership_id,
-            idempotency_key=creation.idempotency_key,
+            idempotency_key=idempotency_key,
             **values,
         )
         .on_conflict_do_update(
@@ -52,6 +68,7 @@ async def list_drafts(db_session: AsyncSession, principal: Principal) -> list[Dr
     rows = await db_session.execute(
         select(
             AssignmentDraft.idempotency_key,
+            AssignmentDraft.content["assignment_id"].astext.label("assignment_id"),
             AssignmentDraft.saved_at,
             Assessment.title.label("assessment_title"),
         )
@@ -67,10 +84,8 @@ async def get_draft(
     db_session: AsyncSession, principal: Principal, idempotency_key: str
 ) -> DraftContent:
     """Return the draft without the groups that have been deleted since it was saved."""
-    content = await db_session.scalar(
-        select(AssignmentDraft.content).where(_build_draft_filter(principal, idempotency_key))
-    )
-    if content is None:
+    content = await find_draft_content(db_session, principal, idempotency_key)
+    if content is None or "assignment_id" in content:
         raise NotFoundError("idempotency_key matches no draft of the caller")
     draft = DraftContent.model_validate(content)
     group_ids = set(await db_session.scalars(select_visible_group_ids(principal)))
@@ -78,6 +93,14 @@ async def get_draft(
     if draft.destination_group_id not in group_ids:
         draft.destination_group_id = None
     return draft
+
+
+async def find_draft_content(
+    db_session: AsyncSession, principal: Principal, idempotency_key: str
+) -> dict[str, object] | None:
+    return await db_session.scalar(
+        select(AssignmentDraft.content).where(_build_draft_filter(principal, idempotency_key))
+    )
 
 
 async def delete_draft(

@@ -50,14 +50,19 @@ class AssignmentCreation(AssignmentTerms):
 
 class DraftSummary(Schema):
     idempotency_key: str
+    assignment_id: UUID | None
+    """Set if the draft adds candidates to an existing assignment."""
     assessment_title: str
     saved_at: datetime
 
 
-class DraftContent(Schema):
-    subscription_id: UUID
+class DraftTargets(Schema):
     group_ids: list[UUID]
     candidate_ids: list[UUID]
+
+
+class DraftContent(DraftTargets):
+    subscription_id: UUID
     payer: Payer
     mode: EnrollmentMode
     opens_at: datetime

@@ -8,7 +8,7 @@ from sqlalchemy.orm import aliased
 from pathloom.core.errors import NotFoundError
 from pathloom.core.pagination import AnyRow, AnySelect, Page, PageRequest, fetch_page
 from pathloom.domain.access.principal import Principal
-from pathloom.domain.connections.models import Connection
+from pathloom.domain.connections.models import Connection, ConnectionStatus
 from pathloom.domain.connections.scope import select_visible_connections
 from pathloom.domain.connections.service import get_connection, lock_connection
 from pathloom.domain.mentor_sessions.actions import get_current_state, list_actions
@@ -105,6 +105,7 @@ def _build_detail(row: AnyRow, principal: Principal, current_time: datetime) -> 
     return MentorSessionDetail(
         id=session.id,
         connection_id=session.connection_id,
+        is_connected=row.Connection.status is ConnectionStatus.ACTIVE,
         mentor=row.mentor,
         candidate=row.candidate,
         state=state,

@@ -60,6 +60,7 @@ class MentorSlot(Schema):
 class MentorSessionDetail(MentorSlot):
     id: UUID
     connection_id: UUID
+    is_connected: bool
     mentor: MentoringParticipant
     candidate: MentoringParticipant
     state: MentorSessionState

@@ -1,8 +1,10 @@
 from datetime import datetime, timedelta
 
-from sqlalchemy import func, select
+from sqlalchemy import func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pathloom.domain.catalog.models import Assessment, AssessmentStatus
+from pathloom.domain.currencies.models import CurrencySetting
 from pathloom.domain.institutions.models import Institution
 from pathloom.domain.job_runs.intervals import JOB_INTERVALS
 from pathloom.domain.job_runs.models import JobRun
@@ -34,6 +36,8 @@ async def get_overview_across_tenants(
         "candidate_count": (Membership, IS_CURRENT_CANDIDATE),
         "open_ticket_count": (SupportTicket, SupportTicket.status == TicketStatus.OPEN),
         "failed_delivery_count": (Notification, build_recent_failure_filter(current_time)),
+        "currency_count": (CurrencySetting, true()),
+        "published_assessment_count": (Assessment, Assessment.status == AssessmentStatus.ACTIVE),
     }
     counts = [
         select(func.count()).select_from(model).where(condition).label(field_name)

@@ -65,3 +65,5 @@ class PlatformOverview(Schema):
     without_admin_count: int
     open_ticket_count: int
     failed_delivery_count: int
+    currency_count: int
+    published_assessment_count: int

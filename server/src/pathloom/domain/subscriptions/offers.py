@@ -21,11 +21,13 @@ from pathloom.domain.subscriptions.schemas import (
     OfferFacets,
     OfferFilter,
     OfferScale,
+    PriceSplit,
     SampleQuestion,
     SubscriptionStatus,
     SubscriptionView,
 )
 from pathloom.domain.subscriptions.seats import is_subscription_expired
+from pathloom.domain.subscriptions.split import calculate_split
 
 SAMPLE_QUESTION_COUNT = 3
 
@@ -96,6 +98,7 @@ async def get_offer_detail(
         item_prompt=assessment.item_prompt,
         scales=[OfferScale.model_validate(scale) for scale in scales],
         sample_questions=await _list_sample_questions(db_session, assessment),
+        split=_calculate_saved_split(offer),
     )
 
 
@@ -113,6 +116,14 @@ def build_subscription_view(
         subscription_end=end_date,
         days_left=max(0, (end_date - local_date).days + 1) if end_date else None,
         status=_get_status(subscription, local_date),
+    )
+
+
+def _calculate_saved_split(offer: Offer) -> PriceSplit | None:
+    if (subscription := offer.subscription) is None:
+        return None
+    return calculate_split(
+        subscription.retail_price, offer.wholesale_cost, subscription.pricing_model
     )
 
 

@@ -89,6 +89,8 @@ class OfferDetail(Offer):
     item_prompt: str
     scales: list[OfferScale]
     sample_questions: list[SampleQuestion]
+    split: PriceSplit | None
+    """The split under the terms of `subscription`."""
 
 
 class OfferFacets(Schema):

@@ -5,13 +5,14 @@ import { useForm } from 'react-hook-form';
 import type { Schemas } from '@/api/types';
 import { Button, QueryBody, Screen, ScreenHeader } from '@/components';
 import { InstitutionStatusBanner } from '@/components/institution/InstitutionStatusBanner';
-import { useSaveAssignmentDraft } from '@/hooks/api/useAssignmentDrafts';
+import { useDeleteAssignmentDraft, useSaveAssignmentDraft } from '@/hooks/api/useAssignmentDrafts';
 import { useAssignableSubscriptions } from '@/hooks/api/useAssignments';
+import { useGroups } from '@/hooks/api/useGroups';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 
 import { AssignmentFields } from './AssignmentFields';
-import { DeleteDraftButton } from './DeleteDraftButton';
+import { DeleteDraftButton } from '../DeleteDraftButton';
 import { NoSubscriptions } from './NoSubscriptions';
 import { ReviewStep } from './ReviewStep';
 import { assignmentSchema, type AssignmentValues, buildCreation } from '../../assignmentForm';
@@ -31,7 +32,10 @@ export function AssignmentBuilder({
 }: AssignmentBuilderProps): ReactElement {
   const navigation = useStackNavigation();
   const subscriptionsQuery = useAssignableSubscriptions();
+  // Prefetches for the group fields, in parallel with the subscriptions.
+  useGroups();
   const saveDraft = useSaveAssignmentDraft();
+  const deleteDraft = useDeleteAssignmentDraft(idempotencyKey);
   const [creation, setCreation] = useState<Schemas['AssignmentCreation'] | null>(null);
   const { control, handleSubmit, formState, getValues, reset } = useForm({
     resolver: yupResolver(assignmentSchema),
@@ -61,7 +65,7 @@ export function AssignmentBuilder({
     );
   }
   const deleteButton = (isRestored || saveDraft.isSuccess) && (
-    <DeleteDraftButton idempotencyKey={idempotencyKey} onDeleted={() => leaveScreen()} />
+    <DeleteDraftButton deleteDraft={deleteDraft} onDeleted={() => leaveScreen()} />
   );
   return (
     <Screen

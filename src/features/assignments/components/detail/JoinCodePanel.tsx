@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 
 import type { Schemas } from '@/api/types';
 import { Button, Card, Chip, Column, DetailRow, QrCode, Row, Text } from '@/components';
-import { APP_LINK_PREFIX } from '@/config/links';
 import { useRevokeJoinCode } from '@/hooks/api/useSelfRegistration';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useServices } from '@/hooks/useRuntime';
 import { useInstitution } from '@/hooks/useSession';
 import { useShareText } from '@/hooks/useShareText';
 import { useToast } from '@/hooks/useToast';
+import { useWebLink } from '@/hooks/useWebLink';
 import { formatNumber } from '@/utils/text';
 
 type JoinCodePanelProps = Schemas['SelfRegistrationSettings'] & {
@@ -29,7 +29,7 @@ export function JoinCodePanel({
   const toast = useToast();
   const revokeJoinCode = useRevokeJoinCode(assignment.id);
   const { title } = assignment.assessment;
-  const link = `${APP_LINK_PREFIX}join/${joinCode}`;
+  const link = useWebLink(`join/${joinCode}`);
   const invitation = `Join ${title} at ${institution.name}: open ${link} or enter the code ${joinCode} in the app.`;
 
   function copyCode(): void {

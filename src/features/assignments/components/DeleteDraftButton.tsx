@@ -1,25 +1,24 @@
 import type { ReactElement } from 'react';
 
 import { IconButton } from '@/components';
-import { useDeleteAssignmentDraft } from '@/hooks/api/useAssignmentDrafts';
+import type { Mutation } from '@/hooks/api/useApiMutation';
 import { useConfirm } from '@/hooks/useConfirm';
 
 interface DeleteDraftButtonProps {
-  idempotencyKey: string;
+  deleteDraft: Mutation;
   onDeleted(): void;
 }
 
 export function DeleteDraftButton({
-  idempotencyKey,
+  deleteDraft,
   onDeleted,
 }: DeleteDraftButtonProps): ReactElement {
   const confirm = useConfirm();
-  const deleteDraft = useDeleteAssignmentDraft(idempotencyKey);
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Delete this draft?',
-      message: 'Nobody has been invited. Anything you bought or ordered for it stays.',
+      message: 'Nobody in it has been invited. Anything you bought or ordered for it stays.',
       confirmLabel: 'Delete',
       isDestructive: true,
     });
