@@ -1,6 +1,7 @@
 """Amounts are integers in the minor unit of their currency."""
 
 from decimal import ROUND_HALF_UP, Decimal
+from functools import lru_cache
 from typing import Annotated
 
 from babel.numbers import format_currency, get_currency_precision, is_currency
@@ -48,5 +49,7 @@ def convert_to_major_units(amount_minor: int, currency: str) -> Decimal:
     return Decimal(amount_minor).scaleb(-get_currency_exponent(currency))
 
 
+# Babel is slow, and the thousands of payments of a statement have the same few amounts.
+@lru_cache
 def format_amount(amount_minor: int, currency: str) -> str:
     return format_currency(convert_to_major_units(amount_minor, currency), currency, locale="en")

@@ -7,7 +7,8 @@ from uuid import UUID
 from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pathloom.core.queries import match_any
+from pathloom.core.events import ProgressEvent, queue_event
+from pathloom.core.queries import match_any, match_selected
 from pathloom.domain.access.principal import Principal, require_active_institution
 from pathloom.domain.assignments.models import Assignment
 from pathloom.domain.attempts import errors, rules
@@ -93,10 +94,12 @@ async def expire_attempts_across_tenants(db_session: AsyncSession, current_time:
         .where(Attempt.state.in_(OPEN_STATES), Assignment.closes_at <= current_time)
         .with_for_update(key_share=True, skip_locked=True)
     )
-    for attempt in await db_session.scalars(
+    rows = await db_session.execute(
         update(Attempt)
-        .where(Attempt.id.in_(due_ids))
+        .where(match_selected(Attempt.id, due_ids))
         .values(state=AttemptState.EXPIRED)
-        .returning(Attempt)
-    ):
-        queue_state_event(db_session, attempt)
+        .returning(Attempt.institution_id, Attempt.assignment_id, Attempt.candidate_id)
+        .execution_options(synchronize_session=False)
+    )
+    for row in rows.all():
+        queue_event(db_session, ProgressEvent("attempt.state", *row))

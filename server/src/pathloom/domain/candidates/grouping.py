@@ -6,10 +6,10 @@ Writers lock the institution, as tree edits do, so a group cannot be deleted whi
 from collections.abc import Mapping
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, delete, func, literal, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pathloom.core.bulk_insert import build_bulk_insert
 from pathloom.core.errors import NotFoundError
 from pathloom.core.queries import match_any
 from pathloom.domain.access.principal import Principal
@@ -24,16 +24,13 @@ from pathloom.domain.memberships.models import Membership
 async def add_to_groups(
     db_session: AsyncSession, institution_id: UUID, group_ids_by_candidate_id: Mapping[UUID, UUID]
 ) -> None:
-    rows = select(
-        literal(institution_id),
-        func.unnest(literal(list(group_ids_by_candidate_id), ARRAY(Uuid))),
-        func.unnest(literal(list(group_ids_by_candidate_id.values()), ARRAY(Uuid))),
-    )
-    await db_session.execute(
-        insert(GroupCandidate)
-        .from_select(["institution_id", "candidate_id", "group_id"], rows)
-        .on_conflict_do_nothing()
-    )
+    rows = [
+        {"candidate_id": candidate_id, "group_id": group_id}
+        for candidate_id, group_id in group_ids_by_candidate_id.items()
+    ]
+    if rows:
+        insertion = build_bulk_insert(GroupCandidate, rows, institution_id=institution_id)
+        await db_session.execute(insertion.on_conflict_do_nothing())
 
 
 async def move_candidates(

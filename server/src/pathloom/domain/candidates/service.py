@@ -1,12 +1,13 @@
 from collections.abc import Sequence
 from datetime import datetime
+from typing import Protocol
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, func, literal, select, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import update
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pathloom.core.bulk_insert import build_bulk_insert
 from pathloom.core.errors import ForbiddenError, NotFoundError
 from pathloom.core.phones import normalize_optional_phone
 from pathloom.domain.access.principal import Principal
@@ -20,36 +21,45 @@ from pathloom.domain.institutions.models import Institution
 from pathloom.domain.institutions.service import lock_institution
 from pathloom.domain.member_access.errors import InvitationNotOpenError
 from pathloom.domain.member_access.guards import lock_managed_membership
-from pathloom.domain.member_access.invitations import send_invitations
+from pathloom.domain.member_access.invitations import build_invitation_content, send_invitations
 from pathloom.domain.memberships.models import Membership, MembershipStatus
 from pathloom.domain.notifications.models import DeliveryStatus, Notification
+from pathloom.domain.notifications.service import notify_members
+
+
+class Contact(Protocol):
+    full_name: str
+    email: str
+    phone: str | None
 
 
 async def invite_candidates(
     db_session: AsyncSession,
     principal: Principal,
-    contacts: Sequence[CandidateContact],
+    contacts: Sequence[Contact],
     current_time: datetime,
 ) -> dict[str, UUID]:
     """Invite the `contacts` that are not candidates yet. Return their membership IDs by email."""
-    values = {
-        "id": func.gen_random_uuid(),
-        "institution_id": literal(principal.institution_id),
-        "role": literal(Role.CANDIDATE.value),
-        "status": literal(MembershipStatus.INVITED.value),
-        "full_name": func.unnest(literal([contact.full_name for contact in contacts], ARRAY(Text))),
-        "email": func.unnest(literal([contact.email for contact in contacts], ARRAY(Text))),
-        "phone": func.unnest(literal([contact.phone for contact in contacts], ARRAY(Text))),
-        "created_at": literal(current_time),
-    }
-    rows = await db_session.execute(
-        insert(Membership)
-        .from_select(list(values), select(*values.values()))
-        .on_conflict_do_nothing()
-        .returning(Membership.id, Membership.email)
+    if not contacts:
+        return {}
+    insertion = build_bulk_insert(
+        Membership,
+        [
+            {"full_name": contact.full_name, "email": contact.email, "phone": contact.phone}
+            for contact in contacts
+        ],
+        institution_id=principal.institution_id,
+        role=Role.CANDIDATE,
+        status=MembershipStatus.INVITED,
+        created_at=current_time,
     )
-    ids_by_email = {row.email: row.id for row in rows}
-    await send_invitations(db_session, principal, list(ids_by_email.values()), current_time)
+    result = await db_session.execute(
+        insertion.on_conflict_do_nothing().returning(Membership.email, Membership.id)
+    )
+    ids_by_email = dict(result.all())
+    institution = await db_session.get_one(Institution, principal.institution_id)
+    content = build_invitation_content(institution, Role.CANDIDATE)
+    await notify_members(db_session, list(ids_by_email.values()), content, current_time)
     return ids_by_email
 
 

@@ -40,7 +40,7 @@ async def resolve_targets(
             ),
         )
     )
-    statuses = {row.id: row.status for row in rows}
+    statuses = dict(rows.all())
     if missing_ids := set(targets.candidate_ids).difference(statuses):
         raise NotFoundError(f"candidate {min(missing_ids)} does not exist")
     return {candidate_id for candidate_id, status in statuses.items() if status in CURRENT_STATUSES}

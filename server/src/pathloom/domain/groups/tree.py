@@ -21,8 +21,9 @@ class GroupTree:
         self._institution_id = institution_id
         self._groups_by_id = {group.id: group for group in groups}
         self._children_by_parent_id: dict[UUID | None, list[Group]] = defaultdict(list)
+        self._groups_by_parent_and_name: dict[tuple[UUID | None, str], Group] = {}
         for group in self._groups_by_id.values():
-            self._children_by_parent_id[group.parent_id].append(group)
+            self._attach_to_parent(group)
 
     def get_group(self, group_id: UUID) -> Group:
         if group_id not in self._groups_by_id:
@@ -33,8 +34,7 @@ class GroupTree:
         return self._children_by_parent_id[parent_id]
 
     def find_child(self, parent_id: UUID | None, name: str) -> Group | None:
-        children = self.get_children(parent_id)
-        return next((child for child in children if child.name.casefold() == name.casefold()), None)
+        return self._groups_by_parent_and_name.get((parent_id, name.casefold()))
 
     def get_depth(self, group_id: UUID | None) -> int:
         return self.get_group(group_id).depth if group_id else 0
@@ -56,7 +56,7 @@ class GroupTree:
                 f"institution has {MAX_GROUP_COUNT} groups", max_group_count=MAX_GROUP_COUNT
             )
         self._groups_by_id[group.id] = group
-        self.get_children(parent_id).append(group)
+        self._attach_to_parent(group)
         return group
 
     def update_group(self, group: Group, parent_id: UUID | None, name: str) -> None:
@@ -66,12 +66,20 @@ class GroupTree:
             raise GroupCycleError(f"parent_id {parent_id} is in the subtree of group {group.id}")
         _require_allowed_depth(max(node.depth for node in subtree) + depth_change)
         self._require_unique_name(group, parent_id, name)
-        self.get_children(group.parent_id).remove(group)
-        self.get_children(parent_id).append(group)
+        self._detach_from_parent(group)
         group.parent_id = parent_id
         group.name = name
+        self._attach_to_parent(group)
         for node in subtree:
             node.depth += depth_change
+
+    def _attach_to_parent(self, group: Group) -> None:
+        self.get_children(group.parent_id).append(group)
+        self._groups_by_parent_and_name[group.parent_id, group.name.casefold()] = group
+
+    def _detach_from_parent(self, group: Group) -> None:
+        self.get_children(group.parent_id).remove(group)
+        del self._groups_by_parent_and_name[group.parent_id, group.name.casefold()]
 
     def _list_subtree(self, root: Group) -> list[Group]:
         children = self.get_children(root.id)

@@ -1,3 +1,4 @@
+from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
@@ -6,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pathloom.core.bulk_insert import build_bulk_insert
 from pathloom.domain.ledger.models import LedgerEntry, LedgerEntryType
 
 
@@ -29,21 +31,24 @@ async def post_entries(
     db_session: AsyncSession, postings: Sequence[Posting], current_time: datetime
 ) -> None:
     """Append `postings` in order. The caller holds `lock_institution` for each institution."""
-    last_entries = {
-        institution_id: await _find_last_entry(db_session, institution_id)
-        for institution_id in {posting.institution_id for posting in postings}
-    }
+    postings_by_institution: dict[UUID, list[Posting]] = defaultdict(list)
     for posting in postings:
-        last_entry = last_entries[posting.institution_id]
-        entry = LedgerEntry(
-            **vars(posting),
-            sequence_number=last_entry.sequence_number + 1 if last_entry else 1,
-            balance_after=(last_entry.balance_after if last_entry else 0) + posting.amount,
-            created_at=current_time,
-        )
-        db_session.add(entry)
-        last_entries[posting.institution_id] = entry
-    await db_session.flush()
+        postings_by_institution[posting.institution_id].append(posting)
+    for institution_id, own_postings in postings_by_institution.items():
+        rows = _build_entry_rows(await _find_last_entry(db_session, institution_id), own_postings)
+        await db_session.execute(build_bulk_insert(LedgerEntry, rows, created_at=current_time))
+
+
+def _build_entry_rows(
+    last_entry: LedgerEntry | None, postings: Sequence[Posting]
+) -> list[dict[str, object]]:
+    first_number = last_entry.sequence_number + 1 if last_entry else 1
+    balance = last_entry.balance_after if last_entry else 0
+    rows = []
+    for sequence_number, posting in enumerate(postings, start=first_number):
+        balance += posting.amount
+        rows.append(vars(posting) | {"sequence_number": sequence_number, "balance_after": balance})
+    return rows
 
 
 async def _find_last_entry(db_session: AsyncSession, institution_id: UUID) -> LedgerEntry | None:

@@ -27,6 +27,14 @@ ROLE_PHRASES = {
 }
 
 
+def build_invitation_content(institution: Institution, role: Role) -> NotificationContent:
+    return NotificationContent(
+        NotificationKind.INVITE,
+        title=f"You are invited to {institution.name}",
+        body=f"{institution.name} invited you to its career center as {ROLE_PHRASES[role]}.",
+    )
+
+
 async def send_invitations(
     db_session: AsyncSession,
     principal: Principal,
@@ -54,11 +62,7 @@ async def send_institution_invitations(
         .group_by(Membership.role)
     )
     for role, invited_ids in ids_by_role:
-        content = NotificationContent(
-            NotificationKind.INVITE,
-            title=f"You are invited to {institution.name}",
-            body=f"{institution.name} invited you to its career center as {ROLE_PHRASES[role]}.",
-        )
+        content = build_invitation_content(institution, role)
         await notify_members(db_session, invited_ids, content, current_time)
 
 

@@ -4,9 +4,10 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 
-from sqlalchemy import insert, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pathloom.core.bulk_insert import build_bulk_insert
 from pathloom.core.events import MemberEvent, queue_event
 from pathloom.core.money import format_amount
 from pathloom.core.queries import match_any
@@ -62,14 +63,12 @@ async def notify_payers(
     rows = result.all()
     if not rows:
         return
-    await db_session.execute(
-        insert(Notification),
-        [
-            build_notification_values(notice.build_content(payment, title), current_time)
-            | {"institution_id": payment.institution_id, "membership_id": payer_id}
-            for payment, payer_id, title in rows
-        ],
-    )
+    notification_rows = [
+        build_notification_values(notice.build_content(payment, title), current_time)
+        | {"institution_id": payment.institution_id, "membership_id": payer_id}
+        for payment, payer_id, title in rows
+    ]
+    await db_session.execute(build_bulk_insert(Notification, notification_rows))
     payer_ids = tuple(payer_id for _, payer_id, _ in rows)
     queue_event(db_session, MemberEvent("notification.created", payer_ids))
     queue_event(db_session, MemberEvent("payment.updated", payer_ids))

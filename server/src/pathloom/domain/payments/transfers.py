@@ -4,9 +4,9 @@ from collections.abc import Sequence
 from datetime import datetime
 
 from sqlalchemy import select
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pathloom.core.bulk_insert import build_bulk_insert
 from pathloom.core.queries import match_any
 from pathloom.domain.access.errors import InstitutionSuspendedError
 from pathloom.domain.attempts.models import Attempt
@@ -67,7 +67,7 @@ async def _insert_records(
     db_session: AsyncSession, matches: Sequence[TransferMatch], current_time: datetime
 ) -> None:
     rows = [
-        _build_record_values(match, current_time)
+        _build_record_values(match)
         # Sorted, so that concurrent imports take the unique keys in one order and cannot deadlock.
         for match in sorted(matches, key=lambda match: match.transfer.transaction_key)
         if match.outcome in (TransferOutcome.CONFIRMED, TransferOutcome.TO_RETURN)
@@ -75,17 +75,15 @@ async def _insert_records(
     if not rows:
         return
     inserted_ids = await db_session.scalars(
-        insert(IncomingTransfer)
+        build_bulk_insert(IncomingTransfer, rows, created_at=current_time)
         .on_conflict_do_nothing()
         .returning(IncomingTransfer.id)
-        .execution_options(render_nulls=True),
-        rows,
     )
     if len(inserted_ids.all()) < len(rows):
         raise TransactionAlreadyUsedError("a concurrent request recorded the same external_ref")
 
 
-def _build_record_values(match: TransferMatch, current_time: datetime) -> dict[str, object]:
+def _build_record_values(match: TransferMatch) -> dict[str, object]:
     transfer = match.transfer
     return {
         "institution_id": transfer.payment.institution_id,
@@ -96,5 +94,4 @@ def _build_record_values(match: TransferMatch, current_time: datetime) -> dict[s
         "currency": transfer.currency,
         "status": TransferStatus.TO_RETURN if match.return_reason else TransferStatus.APPLIED,
         "return_reason": match.return_reason,
-        "created_at": current_time,
     }

@@ -1,5 +1,6 @@
 from collections.abc import Sequence
 from datetime import date, datetime, time, timedelta
+from functools import lru_cache
 from typing import NamedTuple
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -36,11 +37,15 @@ def build_reminder_content(attempts: Sequence[OpenAttempt]) -> NotificationConte
     return NotificationContent(
         NotificationKind.REMINDER,
         title=f"Reminder: finish {subject}",
-        body="\n".join(_describe_deadline(attempt) for attempt in attempts),
+        body="\n".join(
+            _describe_deadline(attempt.assessment_title, attempt.closes_at, attempt.time_zone)
+            for attempt in attempts
+        ),
         link_path="assessments" if other_attempts else f"attempts/{first_attempt.id}",
     )
 
 
-def _describe_deadline(attempt: OpenAttempt) -> str:
-    deadline = format_local_time(attempt.closes_at, attempt.time_zone)
-    return f"{attempt.assessment_title} closes on {deadline}."
+# Formatting a time is slow, and the reminders of a whole school name the same few deadlines.
+@lru_cache
+def _describe_deadline(assessment_title: str, closes_at: datetime, time_zone: str) -> str:
+    return f"{assessment_title} closes on {format_local_time(closes_at, time_zone)}."

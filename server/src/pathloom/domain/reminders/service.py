@@ -2,10 +2,10 @@ from collections import defaultdict
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import ColumnElement, Date, cast, exists, func
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pathloom.core.bulk_insert import build_bulk_insert
 from pathloom.core.clock import get_local_date
 from pathloom.core.events import MemberEvent, queue_event
 from pathloom.core.queries import match_any
@@ -16,6 +16,7 @@ from pathloom.domain.attempts.models import Attempt
 from pathloom.domain.enrollment.schemas import AssignmentTargets
 from pathloom.domain.enrollment.scope import build_visible_attempt_filter
 from pathloom.domain.enrollment.targets import resolve_targets
+from pathloom.domain.institutions.models import Institution
 from pathloom.domain.notifications.models import Notification
 from pathloom.domain.notifications.service import build_notification_values
 from pathloom.domain.reminders.models import RemindedAttempt
@@ -36,7 +37,13 @@ DUE_SEARCH_WINDOW = timedelta(days=max(DAYS_BEFORE_CLOSING) + 2)
 async def record_due_reminders_across_tenants(
     db_session: AsyncSession, current_time: datetime
 ) -> None:
-    due_attempts = await _find_due_attempts(db_session, current_time)
+    local_date = cast(func.timezone(Institution.time_zone, current_time), Date)
+    # The job runs many times a day, and only its first run has much to record.
+    has_reminder = exists().where(
+        Notification.membership_id == Attempt.candidate_id,
+        Notification.reminder_date == local_date,
+    )
+    due_attempts = await _find_due_attempts(db_session, current_time, ~has_reminder)
     await _record_reminders(db_session, due_attempts, current_time, is_immediate=False)
 
 
@@ -93,30 +100,28 @@ async def _record_reminders(
     attempts_by_candidate: dict[UUID, list[OpenAttempt]] = defaultdict(list)
     for attempt in attempts:
         attempts_by_candidate[attempt.candidate_id].append(attempt)
-    result = await db_session.execute(
-        insert(Notification)
-        .on_conflict_do_nothing()
-        .returning(Notification.id, Notification.membership_id),
+    reminder_rows = [
+        _build_reminder_row(attempts_by_candidate[candidate_id], current_time, is_immediate)
         # Sorted, so that concurrent runs take the unique keys in one order and cannot deadlock.
-        [
-            _build_reminder_row(attempts_by_candidate[candidate_id], current_time, is_immediate)
-            for candidate_id in sorted(attempts_by_candidate)
-        ],
+        for candidate_id in sorted(attempts_by_candidate)
+    ]
+    result = await db_session.execute(
+        build_bulk_insert(Notification, reminder_rows)
+        .on_conflict_do_nothing()
+        .returning(Notification.id, Notification.membership_id)
     )
     notification_ids = {row.membership_id: row.id for row in result}
     if notification_ids:
-        await db_session.execute(
-            insert(RemindedAttempt),
-            [
-                {
-                    "notification_id": notification_id,
-                    "attempt_id": attempt.id,
-                    "institution_id": attempt.institution_id,
-                }
-                for candidate_id, notification_id in notification_ids.items()
-                for attempt in attempts_by_candidate[candidate_id]
-            ],
-        )
+        attempt_rows = [
+            {
+                "notification_id": notification_id,
+                "attempt_id": attempt.id,
+                "institution_id": attempt.institution_id,
+            }
+            for candidate_id, notification_id in notification_ids.items()
+            for attempt in attempts_by_candidate[candidate_id]
+        ]
+        await db_session.execute(build_bulk_insert(RemindedAttempt, attempt_rows))
         queue_event(db_session, MemberEvent("notification.created", tuple(notification_ids)))
     return ReminderOutcome(
         sent_count=len(notification_ids),

@@ -9,7 +9,6 @@ from pathloom.core.queries import match_any
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.access.roles import Role
 from pathloom.domain.candidates.grouping import add_to_groups
-from pathloom.domain.candidates.schemas import CandidateContact
 from pathloom.domain.candidates.service import invite_candidates
 from pathloom.domain.groups.scope import get_visible_group
 from pathloom.domain.groups.service import load_group_tree
@@ -75,11 +74,7 @@ async def _apply_plan(
 ) -> None:
     db_session.add_all(plan.new_groups)
     await db_session.flush()
-    # Parsing has validated these values, and validating an address again is the slowest step.
-    contacts = [
-        CandidateContact.model_construct(full_name=row.full_name, email=row.email, phone=row.phone)
-        for row in plan.candidates_by_email.values()
-    ]
+    contacts = list(plan.candidates_by_email.values())
     ids_by_email = await invite_candidates(db_session, principal, contacts, current_time)
     await add_to_groups(
         db_session,
