@@ -5,6 +5,8 @@ import type { LiveEventName } from '@/api/queryClient';
 import type { Session } from '@/store/sessionStore';
 
 const REFRESH_INTERVAL_MS = 1_000;
+// Every watcher gets an event at the same instant. Without jitter they would all refetch at once.
+const MAX_REFRESH_JITTER_MS = 500;
 const REFUSAL_RETRY_DELAY_MS = 10_000;
 
 function isLiveQuery(query: Query): boolean {
@@ -42,11 +44,12 @@ export function connectLiveEvents(
     while (pendingEvents.size > 0) {
       const events = new Set(pendingEvents);
       pendingEvents.clear();
+      const intervalMs = REFRESH_INTERVAL_MS + Math.random() * MAX_REFRESH_JITTER_MS;
       await Promise.all([
         session.queryClient.invalidateQueries({
           predicate: query => query.meta?.liveEvents?.some(name => events.has(name)) ?? false,
         }),
-        new Promise<void>(resolve => setTimeout(resolve, REFRESH_INTERVAL_MS)),
+        new Promise<void>(resolve => setTimeout(resolve, intervalMs)),
       ]);
     }
     isRefreshing = false;

@@ -10,14 +10,18 @@ from pathloom.domain.access.principal import Principal
 from pathloom.domain.access.roles import Role
 from pathloom.domain.assignments.models import Assignment
 from pathloom.domain.attempts.assignment_scope import build_visible_assignment_filter
-from pathloom.domain.attempts.models import OPEN_STATES, Attempt, AttemptState
+from pathloom.domain.attempts.models import Attempt, AttemptState
 from pathloom.domain.dashboard.schemas import Dashboard
 from pathloom.domain.dashboard.setup_steps import list_setup_steps
 from pathloom.domain.delivery.failures import count_failed_deliveries
 from pathloom.domain.enrollment.drafts import list_drafts
 from pathloom.domain.enrollment.scope import build_visible_attempt_filter
-from pathloom.domain.memberships.models import CURRENT_STATUSES, Membership
-from pathloom.domain.progress.counts import build_count_columns, build_status_column
+from pathloom.domain.progress.counts import (
+    build_count_columns,
+    build_status_column,
+    select_state_totals,
+    select_unfinished_count,
+)
 from pathloom.domain.progress.schemas import AssignmentStatus, ProgressCounts
 from pathloom.domain.progress.summaries import list_assignments
 
@@ -29,18 +33,12 @@ async def get_dashboard(
 ) -> Dashboard:
     active_ids = await _list_active_assignment_ids(db_session, principal, current_time)
     is_visible = build_visible_attempt_filter(principal)
-    former_member_ids = select(Membership.id).where(
-        Membership.institution_id == principal.institution_id,
-        Membership.status.not_in(CURRENT_STATUSES),
+    is_active = match_any(Attempt.assignment_id, active_ids)
+    totals = select_state_totals().where(is_visible, is_active).subquery()
+    counts = await db_session.execute(select(*build_count_columns(totals, totals.c.state)))
+    unfinished_counts = await db_session.scalars(
+        select_unfinished_count(principal).where(is_active)
     )
-    is_unfinished = Attempt.state.in_(OPEN_STATES) & Attempt.candidate_id.not_in(former_member_ids)
-    result = await db_session.execute(
-        select(
-            *build_count_columns(Attempt.state),
-            func.count().filter(is_unfinished).label("unfinished"),
-        ).where(is_visible, match_any(Attempt.assignment_id, active_ids))
-    )
-    counts = result.one()
     late_submission_counts = await db_session.scalars(
         select(func.count()).where(is_visible, Attempt.state == AttemptState.SUBMITTED)
     )
@@ -52,8 +50,8 @@ async def get_dashboard(
         setup_steps = await list_setup_steps(db_session, principal.institution_id)
         drafts = await list_drafts(db_session, principal)
     return Dashboard(
-        counts=ProgressCounts.model_validate(counts),
-        unfinished_count=counts.unfinished,
+        counts=ProgressCounts.model_validate(counts.one()),
+        unfinished_count=unfinished_counts.one(),
         active_assignment_count=len(active_ids),
         active_assignments=assignments.items,
         late_submission_count=late_submission_counts.one(),

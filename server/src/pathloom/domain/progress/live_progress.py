@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -13,12 +13,15 @@ from pathloom.core.queries import CURRENT_TIME, match_selected
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.assignments.models import Assignment
 from pathloom.domain.attempts.current_state import build_current_state_column
-from pathloom.domain.attempts.models import OPEN_STATES, Attempt, AttemptState
+from pathloom.domain.attempts.models import Attempt, AttemptState
 from pathloom.domain.enrollment.scope import build_visible_attempt_filter
 from pathloom.domain.groups.models import Group, GroupCandidate
 from pathloom.domain.groups.scope import select_visible_group_ids
-from pathloom.domain.memberships.models import CURRENT_STATUSES, Membership
-from pathloom.domain.progress.counts import build_count_columns
+from pathloom.domain.progress.counts import (
+    build_count_columns,
+    select_state_totals,
+    select_unfinished_count,
+)
 from pathloom.domain.progress.participants import select_participants
 from pathloom.domain.progress.schemas import (
     GroupProgress,
@@ -54,14 +57,17 @@ async def get_live_progress(
 def _select_group_counts(principal: Principal, assignment_id: UUID) -> AnySelect:
     """Count each candidate in every visible group that holds them directly."""
     visible_ids = select_visible_group_ids(principal)
-    state = build_current_state_column(CURRENT_TIME)
-    counts = (
-        select(GroupCandidate.group_id, *build_count_columns(state))
-        .select_from(GroupCandidate)
-        .join(Attempt, Attempt.candidate_id == GroupCandidate.candidate_id)
-        .join(Assignment, Assignment.id == Attempt.assignment_id)
+    totals = (
+        select_state_totals(GroupCandidate.group_id)
+        .join_from(GroupCandidate, Attempt, Attempt.candidate_id == GroupCandidate.candidate_id)
         .where(Attempt.assignment_id == assignment_id, GroupCandidate.group_id.in_(visible_ids))
-        .group_by(GroupCandidate.group_id)
+        .subquery()
+    )
+    state = build_current_state_column(CURRENT_TIME, totals.c.state)
+    counts = (
+        select(totals.c.group_id, *build_count_columns(totals, state))
+        .join_from(totals, Assignment, Assignment.id == assignment_id)
+        .group_by(totals.c.group_id)
         .subquery()
     )
     is_visible_parent = (ParentGroup.id == Group.parent_id) & ParentGroup.id.in_(visible_ids)
@@ -96,16 +102,7 @@ def _select_answering(principal: Principal, assignment_id: UUID) -> AnySelect:
 
 @lru_cache(WATCHED_SCREEN_COUNT)
 def _select_remindable_count(principal: Principal, assignment_id: UUID) -> Select[int]:
-    return (
-        select(func.count())
-        .join_from(Attempt, Membership)
-        .where(
-            Attempt.assignment_id == assignment_id,
-            Attempt.state.in_(OPEN_STATES),
-            Membership.status.in_(CURRENT_STATUSES),
-            build_visible_attempt_filter(principal),
-        )
-    )
+    return select_unfinished_count(principal).where(Attempt.assignment_id == assignment_id)
 
 
 def _build_group_progress(row: AnyRow) -> GroupProgress:

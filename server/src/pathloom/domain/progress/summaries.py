@@ -21,7 +21,11 @@ from pathloom.domain.enrollment.cancellation import IS_CANCELLABLE
 from pathloom.domain.enrollment.scope import build_visible_attempt_filter, is_assignment_editable
 from pathloom.domain.groups.models import Group
 from pathloom.domain.groups.scope import select_visible_group_ids
-from pathloom.domain.progress.counts import build_count_columns, build_status_column
+from pathloom.domain.progress.counts import (
+    build_count_columns,
+    build_status_column,
+    select_state_totals,
+)
 from pathloom.domain.progress.schemas import (
     AssignmentDetail,
     AssignmentStatus,
@@ -103,11 +107,14 @@ def _select_summary(principal: Principal, assignment_id: UUID) -> AnySelect:
 
 
 def _select_summaries(principal: Principal, current_time: TimeValue) -> AnySelect:
-    counts = (
-        select(*build_count_columns(build_current_state_column(current_time)))
+    totals = (
+        select_state_totals()
         .where(Attempt.assignment_id == Assignment.id, build_visible_attempt_filter(principal))
-        .lateral()
+        .correlate(Assignment)
+        .subquery()
     )
+    state = build_current_state_column(current_time, totals.c.state)
+    counts = select(*build_count_columns(totals, state)).correlate(Assignment).lateral()
     group_names = (
         select(func.array_agg(aggregate_order_by(Group.name, Group.name)))
         .join(AssignmentGroup, AssignmentGroup.group_id == Group.id)
