@@ -5,6 +5,9 @@ import signal
 
 import httpx
 import socketio
+from redis.asyncio import Redis
+
+from dev.stack.processes import wait_until
 
 
 def connect_client(api_process, auth=None):
@@ -22,6 +25,7 @@ async def test_event_from_one_process_reaches_a_client_of_another(
     async with (
         socketio.AsyncSimpleClient() as admin_socket,
         connect_client(first_api, candidate_client.auth) as client,
+        Redis(host="127.0.0.1", port=stack.redis.port) as redis,
     ):
         await admin_socket.connect(
             f"http://127.0.0.1:{second_api.port}",
@@ -29,6 +33,8 @@ async def test_event_from_one_process_reaches_a_client_of_another(
             transports=["websocket"],
             wait_timeout=60,
         )
+        # A process subscribes to Redis in the background, when its first socket connects.
+        await wait_until(lambda: redis.pubsub_channels("socketio"))
         await client.post(f"/attempts/{attempt.id}/start")
         _event_name, payload = await admin_socket.receive(timeout=60)
 

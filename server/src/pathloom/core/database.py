@@ -2,9 +2,10 @@ from collections.abc import AsyncIterator, Mapping
 from contextlib import asynccontextmanager
 from typing import TypeVarTuple
 
-from sqlalchemy import Result, Select, make_url
+from sqlalchemy import Result, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.orm import Session
+from sqlalchemy.sql.selectable import TypedReturnsRows
 
 from pathloom.core.events import EventPublisher, pop_queued_events
 
@@ -19,14 +20,16 @@ PLANNER_SETTINGS = {
 ColumnTs = TypeVarTuple("ColumnTs")
 
 
-def create_database_engine(database_url: str) -> AsyncEngine:
+def create_database_engine(database_url: str, *, statement_timeout_ms: int = 0) -> AsyncEngine:
+    """A `statement_timeout_ms` of 0 lets a statement run for any time."""
+    server_settings = PLANNER_SETTINGS | {"statement_timeout": str(statement_timeout_ms)}
     return create_async_engine(
         make_url(database_url).set(drivername="postgresql+asyncpg"),
         pool_size=POOL_SIZE,
         max_overflow=0,
         # Bound parameters hold personal data, which must stay out of logged exceptions.
         hide_parameters=True,
-        connect_args={"server_settings": PLANNER_SETTINGS},
+        connect_args={"server_settings": server_settings},
     )
 
 
@@ -43,7 +46,9 @@ async def open_transaction(
 
 
 async def execute_without_orm(
-    db_session: AsyncSession, statement: Select[*ColumnTs], parameters: Mapping[str, object]
+    db_session: AsyncSession,
+    statement: TypedReturnsRows[*ColumnTs],
+    parameters: Mapping[str, object],
 ) -> Result[*ColumnTs]:
     """Flush, then run a `statement` that loads no model. It halves the cost of a small query."""
 

@@ -8,11 +8,16 @@ from pathloom.core.clock import SystemClock
 from pathloom.core.database import create_database_engine
 from pathloom.entrypoints.settings import ProductionSettings
 
+# A runaway query must not hold one of the few pooled connections after its client has given up.
+STATEMENT_TIMEOUT_MS = 60_000
+
 
 def create_production_adapters(
     settings: ProductionSettings, socket_manager: socketio.AsyncRedisManager
 ) -> Adapters:
-    engine = create_database_engine(settings.database_url)
+    engine = create_database_engine(
+        settings.database_url, statement_timeout_ms=STATEMENT_TIMEOUT_MS
+    )
     clock = SystemClock()
     return Adapters(
         engine=engine,

@@ -1,14 +1,13 @@
 from collections import defaultdict
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.database import execute_without_orm
 from pathloom.core.events import ProgressEvent, queue_event
-from pathloom.core.queries import match_any
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.attempts.access import lock_attempt
 from pathloom.domain.attempts.answer_upsert import (
@@ -20,6 +19,10 @@ from pathloom.domain.attempts.errors import InvalidAnswerError
 from pathloom.domain.attempts.models import Answer
 from pathloom.domain.attempts.rules import create_state_error, get_current_state
 from pathloom.domain.attempts.schemas import ItemAnswer
+
+SELECT_SELECTIONS = select(Answer.attempt_id, Answer.item_id, Answer.option_indexes).where(
+    Answer.attempt_id == any_(bindparam("attempt_ids", type_=ARRAY(Uuid))), IS_ANSWERED
+)
 
 
 async def save_answers(
@@ -63,16 +66,12 @@ async def load_answers(db_session: AsyncSession, attempt_id: UUID) -> list[ItemA
 
 
 async def load_selections(
-    db_session: AsyncSession, attempt_ids: Iterable[UUID]
+    db_session: AsyncSession, attempt_ids: Sequence[UUID]
 ) -> dict[UUID, dict[UUID, list[int]]]:
     """Return the option indexes of the answered items, by attempt ID and item ID."""
-    rows = await db_session.execute(
-        select(Answer.attempt_id, Answer.item_id, Answer.option_indexes).where(
-            match_any(Answer.attempt_id, attempt_ids), IS_ANSWERED
-        )
-    )
+    rows = await execute_without_orm(db_session, SELECT_SELECTIONS, {"attempt_ids": attempt_ids})
     selections: dict[UUID, dict[UUID, list[int]]] = defaultdict(dict)
-    for attempt_id, item_id, option_indexes in rows:
+    for attempt_id, item_id, option_indexes in rows.all():
         selections[attempt_id][item_id] = option_indexes
     return selections
 

@@ -39,6 +39,8 @@ async def find_recipients(
 async def _find_user_recipients(
     db_session: AsyncSession, events: list[UserEvent], current_time: datetime
 ) -> Recipients:
+    if not events:
+        return {}
     names_by_user_id = {event.user_id: event.name for event in events}
     login_sessions = await db_session.execute(
         SELECT_LIVE_SESSIONS.where(match_any(LoginSession.user_id, names_by_user_id)),
@@ -53,6 +55,8 @@ async def _find_user_recipients(
 async def _find_member_recipients(
     db_session: AsyncSession, events: list[MemberEvent], current_time: datetime
 ) -> Recipients:
+    if not events:
+        return {}
     names_by_membership_id: dict[UUID, set[str]] = defaultdict(set)
     for event in events:
         for membership_id in event.membership_ids:
@@ -68,6 +72,8 @@ async def _find_member_recipients(
 async def _find_progress_recipients(
     db_session: AsyncSession, events: list[ProgressEvent], current_time: datetime
 ) -> Recipients:
+    if not events:
+        return {}
     is_watcher = Membership.role.in_([Role.ADMIN, Role.GROUP_MANAGER]) & match_any(
         Membership.institution_id, {event.institution_id for event in events}
     )

@@ -1,15 +1,15 @@
 """Records notifications in the transaction of their cause. The delivery job mails them."""
 
 from collections.abc import Sequence
-from dataclasses import asdict, dataclass
+from dataclasses import asdict, dataclass, fields
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, insert, literal, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pathloom.core.database import execute_without_orm
 from pathloom.core.events import MemberEvent, UserEvent, queue_event
-from pathloom.core.queries import match_any
 from pathloom.domain.access.roles import Role
 from pathloom.domain.memberships.models import CURRENT_STATUSES, Membership, MembershipStatus
 from pathloom.domain.notifications.models import (
@@ -41,15 +41,45 @@ class NotificationContent:
     calendar_file: str | None = None
 
 
+# The keys of `build_notification_values`.
+VALUE_NAMES = [
+    *(field.name for field in fields(NotificationContent)),
+    *("status", "deliver_after", "read_at", "created_at"),
+]
+# Every submission runs this, and building it would take longer than running it.
+INSERT_FOR_MEMBERS = (
+    insert(Notification)
+    .from_select(
+        ["id", "institution_id", "membership_id", *VALUE_NAMES],
+        select(
+            func.gen_random_uuid(),
+            Membership.institution_id,
+            Membership.id,
+            *(
+                bindparam(f"new_{name}", type_=Notification.__table__.c[name].type)
+                for name in VALUE_NAMES
+            ),
+        ).where(
+            Membership.id == any_(bindparam("membership_ids", type_=ARRAY(Uuid))),
+            Membership.status.in_(CURRENT_STATUSES),
+        ),
+    )
+    .returning(Notification.__table__.c.membership_id)
+)
+
+
 async def notify_members(
     db_session: AsyncSession,
     membership_ids: Sequence[UUID],
     content: NotificationContent,
     current_time: datetime,
 ) -> None:
-    await _notify_matching_members(
-        db_session, match_any(Membership.id, membership_ids), content, current_time
+    values = build_notification_values(content, current_time)
+    parameters = {f"new_{name}": value for name, value in values.items()}
+    result = await execute_without_orm(
+        db_session, INSERT_FOR_MEMBERS, parameters | {"membership_ids": membership_ids}
     )
+    queue_event(db_session, MemberEvent("notification.created", tuple(result.scalars())))
 
 
 async def notify_admins(
@@ -58,12 +88,14 @@ async def notify_admins(
     content: NotificationContent,
     current_time: datetime,
 ) -> None:
-    is_active_admin = (
-        (Membership.institution_id == institution_id)
-        & (Membership.role == Role.ADMIN)
-        & (Membership.status == MembershipStatus.ACTIVE)
+    admin_ids = await db_session.scalars(
+        select(Membership.id).where(
+            Membership.institution_id == institution_id,
+            Membership.role == Role.ADMIN,
+            Membership.status == MembershipStatus.ACTIVE,
+        )
     )
-    await _notify_matching_members(db_session, is_active_admin, content, current_time)
+    await notify_members(db_session, admin_ids.all(), content, current_time)
 
 
 async def notify_user(
@@ -105,25 +137,3 @@ def build_notification_values(
         "read_at": current_time if content.kind in CODE_KINDS else None,
         "created_at": current_time,
     }
-
-
-async def _notify_matching_members(
-    db_session: AsyncSession,
-    member_filter: ColumnElement[bool],
-    content: NotificationContent,
-    current_time: datetime,
-) -> None:
-    values = build_notification_values(content, current_time)
-    columns = Notification.__table__.c
-    rows = select(
-        func.gen_random_uuid(),
-        Membership.institution_id,
-        Membership.id,
-        *(literal(value, columns[name].type) for name, value in values.items()),
-    ).where(member_filter, Membership.status.in_(CURRENT_STATUSES))
-    membership_ids = await db_session.scalars(
-        insert(Notification)
-        .from_select(["id", "institution_id", "membership_id", *values], rows)
-        .returning(columns.membership_id)
-    )
-    queue_event(db_session, MemberEvent("notification.created", tuple(membership_ids)))
