@@ -22,6 +22,7 @@ AmountMinor = Annotated[int, Field(strict=True, ge=0, le=MAX_AMOUNT_MINOR)]
 CurrencyCode = Annotated[str, AfterValidator(validate_currency)]
 
 
+@lru_cache
 def get_currency_exponent(currency: str) -> int:
     return get_currency_precision(currency)
 

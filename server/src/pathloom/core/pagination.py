@@ -22,6 +22,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.sql.expression import Tuple
 
 from pathloom.core.errors import InvalidInputError
+from pathloom.core.query_plans import force_custom_plans
 from pathloom.core.schemas import MULTILINE_PATTERN, Schema, Timestamp
 
 DEFAULT_PAGE_SIZE = 50
@@ -60,23 +61,37 @@ async def fetch_page(
     build_item: Callable[[AnyRow], ItemT],
 ) -> Page[ItemT]:
     """Return one page of `statement`. `sort_columns` must be non-null and unique together."""
+    await force_custom_plans(db_session)
+    result = await db_session.execute(
+        select_page(statement, page_request, sort_columns=sort_columns, is_descending=is_descending)
+    )
+    rows = result.all()
+    page_rows = rows[: page_request.limit]
+    next_cursor = None
+    if len(rows) > len(page_rows):
+        next_cursor = urlsafe_b64encode(to_json(page_rows[-1][-len(sort_columns) :])).decode()
+    return Page(items=[build_item(row) for row in page_rows], next_cursor=next_cursor)
+
+
+def select_page(
+    statement: AnySelect,
+    page_request: PageRequest,
+    *,
+    sort_columns: Sequence[SQLColumnExpression[Any]],
+    is_descending: bool = False,
+) -> AnySelect:
+    """Limit `statement` to one page and the row after it, and append its sort keys as columns."""
     sort_keys: list[Label[Any]] = [
         column.label(f"sort_key_{index}") for index, column in enumerate(sort_columns)
     ]
     if page_request.cursor:
         row_key, cursor_key = tuple_(*sort_columns), _decode_cursor(page_request.cursor, sort_keys)
         statement = statement.where(row_key < cursor_key if is_descending else row_key > cursor_key)
-    result = await db_session.execute(
+    return (
         statement.add_columns(*sort_keys)
         .order_by(*(key.desc() if is_descending else key.asc() for key in sort_keys))
         .limit(page_request.limit + 1)
     )
-    rows = result.all()
-    page_rows = rows[: page_request.limit]
-    next_cursor = None
-    if len(rows) > len(page_rows):
-        next_cursor = urlsafe_b64encode(to_json(page_rows[-1][-len(sort_keys) :])).decode()
-    return Page(items=[build_item(row) for row in page_rows], next_cursor=next_cursor)
 
 
 def _decode_cursor(cursor: str, sort_keys: Sequence[Label[Any]]) -> Tuple:

@@ -1,6 +1,7 @@
 from collections.abc import Iterable
 from datetime import datetime
 from typing import TypeVar
+from uuid import UUID
 
 from sqlalchemy import (
     ARRAY,
@@ -20,6 +21,7 @@ ValueT = TypeVar("ValueT")
 # A statement that is built once takes the time as a parameter.
 CURRENT_TIME = bindparam("current_time", type_=DateTime(timezone=True))
 TimeValue = datetime | BindParameter[datetime]
+IdValue = UUID | BindParameter[UUID]
 
 
 def match_any(

@@ -2,7 +2,9 @@ import asyncio
 from decimal import Decimal
 
 import pytest
+from sqlalchemy import update
 
+from pathloom.domain.catalog.models import Scale
 from pathloom.domain.scoring.service import load_benchmark
 
 
@@ -28,6 +30,19 @@ async def test_total_is_the_mean_of_the_scales(create_started_driver, create_ass
     await driver.submit_attempt([0], [1], [4])
 
     assert (await driver.fetch_row()).total_score == Decimal("3.25")
+
+
+async def test_scores_follow_the_order_of_the_scales_and_not_of_the_items(
+    create_started_driver, create_assignment, engine
+):
+    assignment = await create_assignment(items=[{"scale_key": "social"}, {"scale_key": "artistic"}])
+    async with engine.begin() as connection:
+        await connection.execute(update(Scale).values(position=1 - Scale.position))
+    driver = await create_started_driver(assignment)
+
+    scales = (await driver.submit_attempt([0], [4])).json()["scales"]
+
+    assert [(scale["key"], scale["score"]) for scale in scales] == [("artistic", 5), ("social", 1)]
 
 
 @pytest.mark.parametrize(("selections", "expected"), [([[2], [2]], True), ([[2], [3]], False)])

@@ -1,6 +1,12 @@
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
+
+from pathloom.domain.attempts.models import Attempt
+from pathloom.domain.candidates.schemas import CandidateStatus
+from pathloom.domain.candidates.status_filter import MAX_PRESELECTED_COUNT
+from pathloom.domain.memberships.models import Membership
 
 
 async def list_candidates(client, **query):
@@ -44,8 +50,12 @@ async def test_search_ignores_case_accents_and_word_order(admin_client, create_c
     assert await list_names(admin_client, search=search) == ["Élodie Mensah"]
 
 
-async def test_search_treats_wildcards_as_text(admin_client, candidate):
-    assert await list_names(admin_client, search="%") == []
+@pytest.mark.parametrize("character", ["%", "_", "\\"])
+async def test_search_treats_wildcards_as_text(admin_client, create_candidate, character):
+    await create_candidate(full_name="Ana")
+    await create_candidate(full_name=f"Bo{character}")
+
+    assert await list_names(admin_client, search=character) == [f"Bo{character}"]
 
 
 async def test_search_with_a_control_character_is_refused(admin_client):
@@ -85,9 +95,8 @@ async def test_group_outside_scope_is_not_found(manager_client, campus, path):
     assert response.status_code == 404
 
 
-@pytest.mark.parametrize(
-    ("attempts", "expected_status"),
-    [
+@pytest.fixture(
+    params=[
         ([], "joined"),
         ([("cancelled", -1, 7)], "joined"),
         ([("invited", 1, 7)], "joined"),
@@ -97,9 +106,9 @@ async def test_group_outside_scope_is_not_found(manager_client, campus, path):
         ([("scored", -9, -5), ("started", -9, -1)], "expired"),
     ],
 )
-async def test_status_follows_the_most_relevant_attempt(
-    admin_client, factory, institution, candidate, clock, attempts, expected_status
-):
+async def expected_status(request, factory, institution, candidate, clock):
+    """Give `candidate` the attempts of one case, and return the status that they imply."""
+    attempts, status = request.param
     subscription = await factory.create_subscription(institution)
     for state, opening_day, closing_day in attempts:
         assignment = await factory.create_assignment(
@@ -108,10 +117,54 @@ async def test_status_follows_the_most_relevant_attempt(
             closes_at=clock.current_time + timedelta(days=closing_day),
         )
         await factory.create_attempt(assignment, candidate, state=state)
+    return status
 
+
+async def test_status_follows_the_most_relevant_attempt(admin_client, expected_status):
     [item] = await list_candidates(admin_client)
 
     assert item["status"] == expected_status
+
+
+async def test_only_the_filter_for_their_status_lists_a_candidate(admin_client, expected_status):
+    statuses = [
+        status for status in CandidateStatus if await list_candidates(admin_client, status=status)
+    ]
+
+    assert statuses == [expected_status]
+
+
+async def test_candidate_is_counted_under_their_status(admin_client, expected_status):
+    counts = (await admin_client.get("/candidate-counts")).json()
+
+    assert counts["statuses"] == [{"status": expected_status, "count": 1}]
+
+
+async def test_status_filter_finds_more_candidates_than_are_preselected(
+    admin_client, factory, institution, clock
+):
+    assignment = await factory.create_assignment(await factory.create_subscription(institution))
+    candidate_ids = [uuid4() for _ in range(MAX_PRESELECTED_COUNT + 2)]
+    user = await factory.create_user()
+    shared_values = {"institution_id": institution.id, "created_at": clock.current_time}
+    member_values = {"user_id": user.id, "role": "candidate", "status": "active", "full_name": "A"}
+    attempt_values = {"assignment_id": assignment.id, "assessment_id": assignment.assessment_id}
+    await factory.save_rows(
+        *(
+            Membership(id=candidate_id, email=candidate_id.hex, **member_values, **shared_values)
+            for candidate_id in candidate_ids
+        )
+    )
+    await factory.save_rows(
+        *(
+            Attempt(candidate_id=candidate_id, state="started", **attempt_values, **shared_values)
+            for candidate_id in candidate_ids
+        )
+    )
+
+    response = await admin_client.get("/candidate-ids", params={"status": "started"})
+
+    assert len(response.json()["candidateIds"]) == len(candidate_ids)
 
 
 async def test_counts_group_candidates_by_status(admin_client, create_candidate):

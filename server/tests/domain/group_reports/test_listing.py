@@ -57,6 +57,33 @@ async def test_people_page_flagged_first_then_by_name(results, create_candidate,
     assert [item["candidateName"] for item in items] == ["Zoé", "Élodie", "Fay"]
 
 
+async def test_people_pages_continue_from_the_last_flagged_to_the_first_unflagged(
+    results, create_candidate, request_report
+):
+    flags = {"Xan": True, "Yaw": True, "Zoé": True, "Ana": False, "Bo": False, "Cy": False}
+    for full_name, is_flagged in flags.items():
+        candidate = await create_candidate(full_name=full_name)
+        await results.create_result(candidate, 3, has_identical_answers=is_flagged)
+
+    pages = [(await request_report("results", limit=1)).json()]
+    while cursor := pages[-1]["nextCursor"]:
+        pages.append((await request_report("results", limit=1, cursor=cursor)).json())
+
+    assert [item["candidateName"] for page in pages for item in page["items"]] == list(flags)
+
+
+async def test_people_list_omits_a_flagged_result_after_a_retake(
+    results, create_candidate, request_report
+):
+    candidate = await create_candidate()
+    await results.create_result(candidate, 3, has_identical_answers=True)
+    retake = await results.create_result(candidate, 4)
+
+    items = (await request_report("results")).json()["items"]
+
+    assert [item["attemptId"] for item in items] == [str(retake.id)]
+
+
 async def test_people_list_holds_only_the_latest_result(results, create_candidate, request_report):
     candidate = await create_candidate()
     await results.create_result(candidate, 1)

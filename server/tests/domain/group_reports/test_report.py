@@ -1,3 +1,4 @@
+from collections import Counter
 from statistics import stdev
 
 import pytest
@@ -29,11 +30,11 @@ async def test_report_has_mean_median_and_standard_deviation(
 @settings(deadline=None)
 @given(st.lists(st.floats(1, 5), min_size=2))
 def test_standard_deviation_equals_the_standard_library(scores):
-    assert calculate_standard_deviation(scores) == pytest.approx(stdev(scores))
+    assert calculate_standard_deviation(Counter(scores)) == pytest.approx(stdev(scores))
 
 
 def test_single_score_has_no_standard_deviation():
-    assert calculate_standard_deviation([3]) is None
+    assert calculate_standard_deviation(Counter([3])) is None
 
 
 async def test_distribution_bins_include_their_lower_boundary(

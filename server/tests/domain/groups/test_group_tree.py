@@ -122,6 +122,18 @@ async def test_candidate_in_two_groups_counts_once(
     assert (await list_groups(admin_client))["Campus A"]["candidateCount"] == 2
 
 
+async def test_candidate_in_sibling_groups_counts_once_in_each_ancestor(
+    admin_client, factory, institution, create_chain
+):
+    _, year, first_class = await create_chain("Campus A", "Year 12", "Class 1")
+    second_class = await factory.create_group(institution, parent=year)
+    await factory.create_member(institution, "candidate", groups=[first_class, second_class])
+
+    groups = await list_groups(admin_client)
+
+    assert [group["candidateCount"] for group in groups.values()] == [1, 1, 1, 1]
+
+
 async def test_list_sorts_numbers_in_names_by_value(admin_client, create_chain):
     await create_chain("Class 10", "Class 2", "Class 1")
 

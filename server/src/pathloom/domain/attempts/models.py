@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index, Numeric, SmallInteger, UniqueConstraint
+from sqlalchemy import BigInteger, ForeignKey, Index, Numeric, SmallInteger, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -32,6 +32,9 @@ class Attempt(IdMixin, TenantMixin, Base):
         Index(None, "assignment_id", "created_at", "id"),
         Index(None, "candidate_id", "assessment_id"),
         Index(None, "state", "institution_id", "submitted_at", "id"),
+        Index(
+            "ix_attempts_flagged", "institution_id", postgresql_where=text("has_identical_answers")
+        ),
     )
 
     assignment_id: Mapped[UUID] = mapped_column(ForeignKey("assignments.id"))

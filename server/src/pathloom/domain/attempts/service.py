@@ -8,7 +8,7 @@ from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.events import ProgressEvent, queue_event
-from pathloom.core.queries import match_any, match_selected
+from pathloom.core.queries import match_any
 from pathloom.domain.access.principal import Principal, require_active_institution
 from pathloom.domain.assignments.models import Assignment
 from pathloom.domain.attempts import errors, rules
@@ -96,7 +96,7 @@ async def expire_attempts_across_tenants(db_session: AsyncSession, current_time:
     )
     rows = await db_session.execute(
         update(Attempt)
-        .where(match_selected(Attempt.id, due_ids))
+        .where(Attempt.id.in_(due_ids))
         .values(state=AttemptState.EXPIRED)
         .returning(Attempt.institution_id, Attempt.assignment_id, Attempt.candidate_id)
         .execution_options(synchronize_session=False)

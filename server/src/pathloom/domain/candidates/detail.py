@@ -9,7 +9,7 @@ from pathloom.domain.access.principal import Principal
 from pathloom.domain.assignments.models import Assignment
 from pathloom.domain.attempts.models import Attempt
 from pathloom.domain.attempts.rules import get_current_state
-from pathloom.domain.candidates.listing import select_list_items
+from pathloom.domain.candidates.listing import SELECT_LIST_ITEMS
 from pathloom.domain.candidates.schemas import (
     CandidateDetail,
     CandidateDetailAttempt,
@@ -32,7 +32,7 @@ async def get_candidate(
     db_session: AsyncSession, principal: Principal, candidate_id: UUID, current_time: datetime
 ) -> CandidateDetail:
     result = await db_session.execute(
-        select_list_items(current_time)
+        SELECT_LIST_ITEMS.params(current_time=current_time)
         .add_columns(Membership.phone, Membership.created_at)
         .where(Membership.id == candidate_id, build_visible_candidate_filter(principal))
     )

@@ -1,10 +1,11 @@
-"""SQL expressions, correlated to Membership, for what a list shows beside a candidate."""
+"""SQL expressions, correlated to Membership, for what a list shows beside a candidate.
 
-from collections.abc import Sequence
-from datetime import datetime
+A status needs the parameter `current_time`.
+"""
 
-from sqlalchemy import ColumnElement, Select, case, false, func, select
+from sqlalchemy import ColumnElement, case, false, func, join, select
 
+from pathloom.core.queries import CURRENT_TIME
 from pathloom.domain.assignments.models import Assignment
 from pathloom.domain.attempts.models import COMPLETED_STATES, OPEN_STATES, Attempt, AttemptState
 from pathloom.domain.candidates.schemas import CandidateStatus
@@ -22,6 +23,14 @@ MEMBERSHIP_STATUSES = {
     CandidateStatus.DEACTIVATED: MembershipStatus.DEACTIVATED,
 }
 
+OPENED_ATTEMPTS = join(
+    Attempt,
+    Assignment,
+    (Assignment.id == Attempt.assignment_id)
+    & (Assignment.opens_at <= CURRENT_TIME)
+    & (Attempt.state != AttemptState.CANCELLED),
+)
+
 # Mail about payments, mentoring and support is private to the candidate.
 IS_STAFF_VISIBLE_MAIL = (Notification.channel == NotificationChannel.EMAIL) & Notification.kind.in_(
     [NotificationKind.INVITE, NotificationKind.REMINDER, NotificationKind.RESULT]
@@ -37,66 +46,41 @@ HAS_FAILED_DELIVERY = func.coalesce(
 )
 
 
-def build_status_expression(current_time: datetime) -> ColumnElement[str]:
-    attempt_status = _select_attempt_status(current_time).where(
-        Attempt.candidate_id == Membership.id
-    )
-    return _combine_statuses(attempt_status.scalar_subquery())
-
-
-def build_status_filter(status: CandidateStatus, current_time: datetime) -> ColumnElement[bool]:
-    if status in MEMBERSHIP_STATUSES:
-        return Membership.status == MEMBERSHIP_STATUSES[status]
-    return build_status_expression(current_time) == status.value
-
-
-def select_status_counts(
-    conditions: Sequence[ColumnElement[bool]], current_time: datetime
-) -> Select[str, int]:
-    """Count the memberships in `conditions` per status, with one pass over their attempts."""
-    attempt_statuses = (
-        _select_attempt_status(current_time)
-        .add_columns(Attempt.candidate_id)
-        .join(Membership, Membership.id == Attempt.candidate_id)
-        .where(*conditions)
-        .group_by(Attempt.candidate_id)
-        .subquery()
-    )
-    status = _combine_statuses(attempt_statuses.c.attempt_status).label("candidate_status")
-    return (
-        select(status, func.count())
-        .outerjoin_from(
-            Membership, attempt_statuses, attempt_statuses.c.candidate_id == Membership.id
-        )
-        .where(*conditions)
-        .group_by(status.name)
-    )
-
-
-def _select_attempt_status(current_time: datetime) -> Select[str]:
-    """Aggregate attempts to the status of a started one, an open one, or the latest to close."""
-    is_open = Attempt.state.in_(OPEN_STATES) & (Assignment.closes_at > current_time)
-    is_started = is_open & (Attempt.state == AttemptState.STARTED)
-    latest_closing = func.max(Assignment.closes_at)
-    latest_completed_closing = latest_closing.filter(Attempt.state.in_(COMPLETED_STATES))
-    status = case(
-        (func.bool_or(is_started), CandidateStatus.STARTED.value),
-        (func.bool_or(is_open), CandidateStatus.NOT_STARTED.value),
-        (latest_completed_closing == latest_closing, CandidateStatus.COMPLETED.value),
-        (latest_closing.is_not(None), CandidateStatus.EXPIRED.value),
-    )
-    return (
-        select(status.label("attempt_status"))
-        .join_from(Attempt, Assignment, Assignment.id == Attempt.assignment_id)
-        .where(Attempt.state != AttemptState.CANCELLED, Assignment.opens_at <= current_time)
-    )
-
-
-def _combine_statuses(attempt_status: ColumnElement[str]) -> ColumnElement[str]:
+def _build_status(attempt_status: ColumnElement[str]) -> ColumnElement[str]:
     return case(
         *(
             (Membership.status == membership_status, status.value)
             for status, membership_status in MEMBERSHIP_STATUSES.items()
         ),
-        else_=func.coalesce(attempt_status, CandidateStatus.JOINED.value),
+        else_=attempt_status,
     )
+
+
+def _build_attempt_status() -> ColumnElement[str]:
+    """Aggregate attempts to the status of a started one, an open one, or the latest to close."""
+    is_open = Attempt.state.in_(OPEN_STATES) & (Assignment.closes_at > CURRENT_TIME)
+    is_started = (Attempt.state == AttemptState.STARTED) & is_open
+    latest_closing = func.max(Assignment.closes_at)
+    latest_completed_closing = latest_closing.filter(Attempt.state.in_(COMPLETED_STATES))
+    return case(
+        (func.bool_or(is_started), CandidateStatus.STARTED.value),
+        (func.bool_or(is_open), CandidateStatus.NOT_STARTED.value),
+        (latest_completed_closing == latest_closing, CandidateStatus.COMPLETED.value),
+        (latest_closing.is_not(None), CandidateStatus.EXPIRED.value),
+        else_=CandidateStatus.JOINED.value,
+    )
+
+
+ATTEMPT_STATUS = _build_attempt_status()
+CANDIDATE_STATUS = _build_status(
+    select(ATTEMPT_STATUS)
+    .select_from(OPENED_ATTEMPTS)
+    .where(Attempt.candidate_id == Membership.id)
+    .scalar_subquery()
+)
+# One pass over the attempts, where counting by CANDIDATE_STATUS would run a subquery for each row.
+SELECT_STATUSES = (
+    select(_build_status(ATTEMPT_STATUS).label("status"))
+    .outerjoin_from(Membership, OPENED_ATTEMPTS, Attempt.candidate_id == Membership.id)
+    .group_by(Membership.id)
+)

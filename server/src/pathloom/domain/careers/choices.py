@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select, delete, func, select
+from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -18,9 +18,25 @@ from pathloom.domain.careers.models import CareerChoice, CareerChoiceKind, Occup
 from pathloom.domain.careers.occupations import require_occupation
 from pathloom.domain.careers.profiles import load_latest_profile
 from pathloom.domain.careers.schemas import CareerSummary, OccupationSummary, PopularCareer
+from pathloom.domain.groups.scope import SELECT_SUBTREE_IDS, select_candidate_ids
 from pathloom.domain.visibility.candidates import get_readable_candidate
 
 MOST_SAVED_COUNT = 5
+SAVE_COUNTS = (
+    select(CareerChoice.occupation_id, func.count().label("save_count"))
+    .where(
+        CareerChoice.candidate_id.in_(select_candidate_ids(SELECT_SUBTREE_IDS)),
+        CareerChoice.kind == CareerChoiceKind.SAVED,
+    )
+    .group_by(CareerChoice.occupation_id)
+    .subquery()
+)
+SELECT_MOST_SAVED = (
+    select(Occupation, SAVE_COUNTS.c.save_count)
+    .join(SAVE_COUNTS, SAVE_COUNTS.c.occupation_id == Occupation.id)
+    .order_by(SAVE_COUNTS.c.save_count.desc(), Occupation.title)
+    .limit(MOST_SAVED_COUNT)
+)
 
 
 async def set_career_choice(
@@ -60,20 +76,9 @@ async def list_saved_careers(
     )
 
 
-async def list_most_saved_careers(
-    db_session: AsyncSession, candidate_ids: Select[UUID]
-) -> list[PopularCareer]:
-    result = await db_session.execute(
-        select(Occupation, func.count())
-        .join(CareerChoice)
-        .where(
-            CareerChoice.candidate_id.in_(candidate_ids),
-            CareerChoice.kind == CareerChoiceKind.SAVED,
-        )
-        .group_by(Occupation.id)
-        .order_by(func.count().desc(), Occupation.title)
-        .limit(MOST_SAVED_COUNT)
-    )
+async def list_most_saved_careers(db_session: AsyncSession, group_id: UUID) -> list[PopularCareer]:
+    """Count the candidates of the group and of its descendants."""
+    result = await db_session.execute(SELECT_MOST_SAVED, {"group_id": group_id})
     return [
         PopularCareer(
             occupation=OccupationSummary.model_validate(occupation), save_count=save_count

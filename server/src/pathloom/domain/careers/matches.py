@@ -134,8 +134,11 @@ def _select_listed_fits(profile: InterestProfile) -> Subquery:
 
 
 def _apply_filter(statement: AnySelect, match_filter: CareerMatchFilter) -> AnySelect:
-    is_dismissed = CareerChoice.kind.is_not_distinct_from(CareerChoiceKind.DISMISSED)
-    statement = statement.where(is_dismissed if match_filter.is_dismissed else ~is_dismissed)
+    # PostgreSQL misjudges IS DISTINCT FROM here, and then joins every occupation with every other.
+    is_dismissed = CareerChoice.kind == CareerChoiceKind.DISMISSED
+    statement = statement.where(
+        is_dismissed if match_filter.is_dismissed else is_dismissed.is_not(True)
+    )
     if match_filter.education_level:
         statement = statement.where(Occupation.education_level == match_filter.education_level)
     return statement.where(match_words(Occupation.title, match_filter.search))

@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.clock import get_local_date
 from pathloom.core.money import Currency
+from pathloom.core.query_plans import force_custom_plans
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.catalog.models import Assessment
 from pathloom.domain.finance.entries import build_period_filter
@@ -19,7 +20,7 @@ from pathloom.domain.finance.schemas import (
 from pathloom.domain.ledger.models import LedgerEntry, LedgerEntryType
 from pathloom.domain.ledger.service import get_balance
 from pathloom.domain.payments.models import Payment, PaymentPurpose
-from pathloom.domain.payments.queries import build_payable_filter
+from pathloom.domain.payments.queries import select_payable
 from pathloom.domain.withdrawals.schemas import WithdrawalView
 from pathloom.domain.withdrawals.service import find_pending_withdrawal, get_minimum_withdrawal
 
@@ -29,16 +30,16 @@ MAX_DAILY_POINT_COUNT = 31
 async def get_finance_summary(
     db_session: AsyncSession, principal: Principal, current_time: datetime
 ) -> FinanceSummary:
+    await force_custom_plans(db_session)
     local_date = get_local_date(current_time, principal.time_zone)
     this_month = LedgerPeriod(from_date=local_date.replace(day=1))
     earned_this_month = await db_session.scalar(
         select(func.sum(LedgerEntry.amount)).where(_build_earnings_filter(principal, this_month))
     )
     pending_payment_amount = await db_session.scalar(
-        select(func.sum(Payment.amount)).where(
+        select_payable(func.sum(Payment.amount), current_time).where(
             Payment.institution_id == principal.institution_id,
             Payment.purpose == PaymentPurpose.ATTEMPT,
-            build_payable_filter(current_time),
         )
     )
     withdrawal = await find_pending_withdrawal(db_session, principal.institution_id)
@@ -56,6 +57,7 @@ async def get_finance_summary(
 async def get_earnings(
     db_session: AsyncSession, principal: Principal, period: LedgerPeriod, current_time: datetime
 ) -> Earnings:
+    await force_custom_plans(db_session)
     is_earning = _build_earnings_filter(principal, period)
     entry_date = cast(func.timezone(principal.time_zone, LedgerEntry.created_at), Date)
     rows = await db_session.execute(

@@ -22,6 +22,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 
 from pathloom.core.money import Currency
 from pathloom.core.pagination import AnySelect
+from pathloom.core.query_plans import force_custom_plans
 from pathloom.domain.finance.schemas import MonthlySummary
 from pathloom.domain.institutions.models import Institution
 from pathloom.domain.ledger.models import LedgerEntry
@@ -34,6 +35,7 @@ async def summarize_month_across_tenants(
 ) -> list[MonthlySummary]:
     """Summarize each currency in one statement, so that all figures share one snapshot."""
     movements = _select_movements().c
+    await force_custom_plans(db_session)
     rows = await db_session.execute(
         select(
             movements.currency,
@@ -110,9 +112,13 @@ def _select_kind(
     # Only a transfer can be in a currency other than its institution's.
     currency = IncomingTransfer.currency if model is IncomingTransfer else Institution.currency
     month = cast(func.date_trunc("month", func.timezone(Institution.time_zone, instant)), Date)
-    return select(
-        literal(kind).label("kind"),
-        currency.label("currency"),
-        amount.label("amount"),
-        month.label("month"),
-    ).join_from(model, Institution)
+    return (
+        select(
+            literal(kind).label("kind"),
+            currency.label("currency"),
+            amount.label("amount"),
+            month.label("month"),
+        )
+        .join_from(model, Institution)
+        .where(instant.is_not(None))
+    )

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ARRAY, BindParameter, Float, Select, Subquery, any_, func, select
+from sqlalchemy import ARRAY, Float, Subquery, any_, func, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.sql.selectable import LateralFromClause
@@ -11,14 +11,13 @@ from sqlalchemy.types import NullType
 
 from pathloom.core.errors import NotFoundError
 from pathloom.core.pagination import AnySelect
+from pathloom.core.queries import IdValue
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.attempts.models import COMPLETED_STATES, Attempt, AttemptState
 from pathloom.domain.catalog.models import Assessment, AssessmentStatus
 from pathloom.domain.groups.models import Group
-from pathloom.domain.groups.scope import get_visible_group, select_candidate_ids, select_subtree_ids
+from pathloom.domain.groups.scope import get_visible_group
 from pathloom.domain.results.listing import find_most_reported_id
-
-AssessmentId = UUID | BindParameter[UUID]
 
 
 @dataclass(frozen=True)
@@ -41,11 +40,7 @@ async def get_report_subject(
     return ReportSubject(group, assessment)
 
 
-def select_member_ids(group: Group) -> Select[UUID]:
-    return select_candidate_ids(select_subtree_ids([group.id]))
-
-
-def select_counted_attempts(assessment_id: AssessmentId) -> AnySelect:
+def select_counted_attempts(assessment_id: IdValue) -> AnySelect:
     """Select one attempt per candidate: the latest scored one, if there is any."""
     is_scored = (Attempt.state == AttemptState.SCORED).label("is_scored")
     is_completed = Attempt.state.in_(COMPLETED_STATES).label("is_completed")
@@ -65,7 +60,7 @@ def select_counted_attempts(assessment_id: AssessmentId) -> AnySelect:
     )
 
 
-def select_attempt_totals(cohorts: Subquery, assessment_id: AssessmentId) -> LateralFromClause:
+def select_attempt_totals(cohorts: Subquery, assessment_id: IdValue) -> LateralFromClause:
     """For each row of `cohorts`, total the counted attempts of its `candidate_ids` array."""
     attempts = (
         select_counted_attempts(assessment_id)

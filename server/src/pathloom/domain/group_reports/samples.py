@@ -11,10 +11,12 @@ from uuid import UUID
 from sqlalchemy import Subquery, bindparam, func, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pathloom.core.database import execute_without_orm
 from pathloom.core.pagination import AnyRow, AnySelect
+from pathloom.core.queries import match_selected
 from pathloom.domain.group_reports.population import ReportSubject, select_attempt_totals
 from pathloom.domain.groups.models import NATURAL_NAME_ORDER, Group, GroupCandidate
-from pathloom.domain.groups.scope import select_subtrees
+from pathloom.domain.groups.scope import GROUP_ID, SELECT_SUBTREE_IDS, select_subtrees
 
 
 @dataclass
@@ -45,14 +47,15 @@ def _select_cohorts() -> Subquery:
 
     A candidate under several roots is in several cohorts, of which exactly one `is_primary`.
     """
-    group_id = bindparam("group_id", type_=Group.id.type)
     roots = union_all(
-        select(select_subtrees(Group.parent_id == group_id)), select(group_id, group_id)
+        select(select_subtrees(Group.parent_id == GROUP_ID)), select(GROUP_ID, GROUP_ID)
     ).subquery()
     is_primary = func.row_number().over(partition_by=GroupCandidate.candidate_id) == 1
     members = (
         select(GroupCandidate.candidate_id, roots.c.root_id, is_primary.label("is_primary"))
         .join(roots, roots.c.group_id == GroupCandidate.group_id)
+        # Implied by the join, and stated so that other groups' rows are not read.
+        .where(match_selected(GroupCandidate.group_id, SELECT_SUBTREE_IDS))
         .group_by(GroupCandidate.candidate_id, roots.c.root_id)
         .subquery()
     )
@@ -90,7 +93,7 @@ async def load_samples(
     group_sample = Sample(subject.group.id, subject.group.name)
     child_samples: dict[UUID, Sample] = {}
     parameters = {"group_id": subject.group.id, "assessment_id": subject.assessment.id}
-    for cohort in await db_session.execute(SELECT_COHORT_RESULTS, parameters):
+    for cohort in await execute_without_orm(db_session, SELECT_COHORT_RESULTS, parameters):
         if cohort.is_primary:
             group_sample.add_cohort(cohort)
         if cohort.root_id != subject.group.id:

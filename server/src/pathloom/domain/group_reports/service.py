@@ -9,7 +9,7 @@ from pathloom.domain.access.principal import Principal
 from pathloom.domain.careers.choices import list_most_saved_careers
 from pathloom.domain.careers.interests import parse_interest_profile
 from pathloom.domain.catalog.models import Scale
-from pathloom.domain.group_reports.population import get_report_subject, select_member_ids
+from pathloom.domain.group_reports.population import get_report_subject
 from pathloom.domain.group_reports.samples import Sample, load_samples
 from pathloom.domain.group_reports.scale_statistics import calculate_scale_statistics
 from pathloom.domain.group_reports.schemas import ChildGroupStatistics, GroupCompletion, GroupReport
@@ -33,9 +33,7 @@ async def get_group_report(
     ]
     means = {scale.key: Decimal(scale.mean).quantize(SCORE_PRECISION) for scale in statistics}
     most_saved_careers = (
-        await list_most_saved_careers(db_session, select_member_ids(subject.group))
-        if parse_interest_profile(means)
-        else []
+        await list_most_saved_careers(db_session, group_id) if parse_interest_profile(means) else []
     )
     return GroupReport(
         **dict(GroupCompletion.model_validate(sample)),

@@ -1,16 +1,16 @@
+from collections.abc import Iterable, Mapping
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pathloom.core.queries import match_any
+from pathloom.core.query_plans import force_custom_plans
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.access.roles import Role
 from pathloom.domain.groups.models import NATURAL_NAME_ORDER, Group, GroupCandidate
 from pathloom.domain.groups.schemas import GroupList, GroupNode
 from pathloom.domain.groups.scope import (
     build_scope_filter,
-    select_subtrees,
     select_visible_group_ids,
 )
 from pathloom.domain.memberships.models import CURRENT_STATUSES, Membership, MembershipStatus
@@ -29,43 +29,51 @@ def build_visible_candidate_filter(principal: Principal) -> ColumnElement[bool]:
 
 
 async def list_groups(db_session: AsyncSession, principal: Principal) -> GroupList:
-    groups = await db_session.scalars(
-        select(Group)
+    await force_custom_plans(db_session)
+    result = await db_session.execute(
+        select(Group.id, Group.parent_id, Group.name, Group.kind, Group.depth)
         .where(Group.id.in_(select_visible_group_ids(principal)))
         .order_by(NATURAL_NAME_ORDER)
     )
-    groups_by_id = {group.id: group for group in groups}
-    counts = await _count_subtree_candidates(db_session, list(groups_by_id))
-    totals = await db_session.execute(
-        select(func.count(Membership.id), func.count().filter(IS_UNGROUPED)).where(
-            build_visible_candidate_filter(principal), Membership.status.in_(CURRENT_STATUSES)
-        )
+    nodes = {row.id: GroupNode(**row._asdict(), candidate_count=0) for row in result.all()}
+    for node in nodes.values():
+        if node.parent_id not in nodes:
+            node.parent_id = None
+    counts = await _count_candidates_by_groups(db_session, principal)
+    for group_ids, candidate_count in counts.items():
+        for enclosing_id in _find_enclosing_ids(nodes, group_ids):
+            nodes[enclosing_id].candidate_count += candidate_count
+    return GroupList(
+        items=list(nodes.values()),
+        candidate_count=sum(counts.values()),
+        ungrouped_count=counts.get((), 0),
     )
-    candidate_count, ungrouped_count = totals.one()
-    items = [
-        GroupNode(
-            id=group.id,
-            parent_id=group.parent_id if group.parent_id in groups_by_id else None,
-            name=group.name,
-            kind=group.kind,
-            depth=group.depth,
-            candidate_count=counts.get(group.id, 0),
-        )
-        for group in groups_by_id.values()
-    ]
-    return GroupList(items=items, candidate_count=candidate_count, ungrouped_count=ungrouped_count)
 
 
-async def _count_subtree_candidates(
-    db_session: AsyncSession, group_ids: list[UUID]
-) -> dict[UUID, int]:
-    subtrees = select_subtrees(match_any(Group.id, group_ids))
-    rows = await db_session.execute(
-        select(subtrees.c.root_id, func.count(Membership.id.distinct()).label("candidate_count"))
-        .select_from(subtrees)
-        .join(GroupCandidate, GroupCandidate.group_id == subtrees.c.group_id)
-        .join(Membership, Membership.id == GroupCandidate.candidate_id)
-        .where(Membership.status.in_(CURRENT_STATUSES))
-        .group_by(subtrees.c.root_id)
+async def _count_candidates_by_groups(
+    db_session: AsyncSession, principal: Principal
+) -> dict[tuple[UUID, ...], int]:
+    """Count each current candidate once, under the IDs of all groups that they are directly in."""
+    is_grouped = GroupCandidate.group_id.is_not(None)
+    candidates = (
+        select(func.array_agg(GroupCandidate.group_id).filter(is_grouped).label("group_ids"))
+        .outerjoin_from(Membership, GroupCandidate)
+        .where(build_visible_candidate_filter(principal), Membership.status.in_(CURRENT_STATUSES))
+        .group_by(Membership.id)
+        .subquery()
     )
-    return {row.root_id: row.candidate_count for row in rows}
+    result = await db_session.execute(
+        select(candidates.c.group_ids, func.count()).group_by(candidates.c.group_ids)
+    )
+    return {tuple(group_ids or ()): candidate_count for group_ids, candidate_count in result.all()}
+
+
+def _find_enclosing_ids(nodes: Mapping[UUID, GroupNode], group_ids: Iterable[UUID]) -> set[UUID]:
+    """Return those of `group_ids` and of their ancestors that are in `nodes`."""
+    enclosing_ids = set()
+    for group_id in group_ids:
+        node = nodes.get(group_id)
+        while node:
+            enclosing_ids.add(node.id)
+            node = nodes[node.parent_id] if node.parent_id else None
+    return enclosing_ids

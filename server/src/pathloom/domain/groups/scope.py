@@ -4,17 +4,21 @@ from collections import defaultdict
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import CTE, ColumnElement, Select, select, true
+from sqlalchemy import CTE, ColumnElement, Select, bindparam, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
+from pathloom.core.database import execute_without_orm
 from pathloom.core.errors import NotFoundError
-from pathloom.core.queries import match_any, match_selected
+from pathloom.core.queries import IdValue, match_any, match_selected
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.access.roles import Role
 from pathloom.domain.groups.models import Group, GroupCandidate, GroupManager
+from pathloom.domain.memberships.models import Membership
 
-GroupIds = Collection[UUID] | Select[UUID]
+GroupIds = Collection[IdValue] | Select[UUID]
+
+GROUP_ID = bindparam("group_id", type_=Group.id.type)
 
 
 def select_subtree_ids(root_ids: GroupIds) -> Select[UUID]:
@@ -36,12 +40,12 @@ def select_subtrees(root_filter: ColumnElement[bool]) -> CTE:
     )
 
 
-def select_candidate_ids(group_ids: GroupIds) -> Select[UUID]:
+def select_candidate_ids(group_ids: Collection[UUID] | Select[UUID]) -> Select[UUID]:
     """Select the candidates directly in `group_ids`, for use with `IN`. IDs may repeat."""
     is_in_groups = (
         match_selected(GroupCandidate.group_id, group_ids)
         if isinstance(group_ids, Select)
-        else GroupCandidate.group_id.in_(group_ids)
+        else match_any(GroupCandidate.group_id, group_ids)
     )
     return select(GroupCandidate.candidate_id).where(is_in_groups).correlate(None)
 
@@ -61,13 +65,29 @@ def select_containing_group_ids(candidate_id: UUID) -> Select[UUID]:
 
 
 def select_visible_group_ids(principal: Principal) -> Select[UUID]:
-    if principal.role is Role.ADMIN:
-        return (
-            select(Group.id).where(Group.institution_id == principal.institution_id).correlate(None)
-        )
+    return _select_visible_ids(principal.role, principal.institution_id, principal.membership_id)
+
+
+def _select_visible_ids(
+    role: Role, institution_id: IdValue, membership_id: IdValue
+) -> Select[UUID]:
+    if role is Role.ADMIN:
+        return select(Group.id).where(Group.institution_id == institution_id).correlate(None)
     return select_subtree_ids(
-        select(GroupManager.group_id).where(GroupManager.manager_id == principal.membership_id)
+        select(GroupManager.group_id).where(GroupManager.manager_id == membership_id)
     )
+
+
+SELECT_SUBTREE_IDS = select_subtree_ids([GROUP_ID])
+SELECT_VISIBLE_GROUP_BY_ROLE = {
+    role: select(Group).where(
+        Group.id == GROUP_ID,
+        Group.id.in_(
+            _select_visible_ids(role, bindparam("institution_id"), bindparam("membership_id"))
+        ),
+    )
+    for role in Role
+}
 
 
 def build_scope_filter(
@@ -100,12 +120,24 @@ async def load_managed_candidate_ids(
 async def get_visible_group(
     db_session: AsyncSession, principal: Principal, group_id: UUID
 ) -> Group:
-    group = await db_session.scalar(
-        select(Group).where(Group.id == group_id, Group.id.in_(select_visible_group_ids(principal)))
-    )
+    parameters = {
+        "group_id": group_id,
+        "institution_id": principal.institution_id,
+        "membership_id": principal.membership_id,
+    }
+    group = await db_session.scalar(SELECT_VISIBLE_GROUP_BY_ROLE[principal.role], parameters)
     if group is None:
         raise NotFoundError(f"group {group_id} does not exist")
     return group
+
+
+async def build_subtree_filter(db_session: AsyncSession, group: Group) -> ColumnElement[bool]:
+    """Limit `Membership` to the candidates of `group` and of its descendants.
+
+    The filter holds the group IDs, so PostgreSQL plans one class and a whole campus differently.
+    """
+    result = await execute_without_orm(db_session, SELECT_SUBTREE_IDS, {"group_id": group.id})
+    return Membership.id.in_(select_candidate_ids(result.scalars().all()))
 
 
 async def require_visible_groups(

@@ -2,10 +2,11 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, column
 from sqlalchemy.orm import Mapped, mapped_column
 
 from pathloom.core.models import SORTABLE_TEXT, Base, IdMixin, TenantMixin
+from pathloom.core.text_search import create_folded_column
 from pathloom.domain.access.roles import Role
 
 
@@ -38,3 +39,5 @@ class Membership(IdMixin, TenantMixin, Base):
     email: Mapped[str] = mapped_column(index=True)
     phone: Mapped[str | None]
     created_at: Mapped[datetime]
+    folded_name: Mapped[str] = create_folded_column(column("full_name"))
+    folded_email: Mapped[str] = create_folded_column(column("email"))

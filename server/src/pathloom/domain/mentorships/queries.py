@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.errors import NotFoundError
 from pathloom.core.pagination import AnySelect, Page, PageRequest, fetch_page
-from pathloom.core.text_search import match_words
+from pathloom.core.text_search import match_folded_words
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.access.roles import Role
 from pathloom.domain.connections.models import Connection, ConnectionStatus
@@ -24,7 +24,7 @@ async def list_active_connections(
     current_time: datetime,
 ) -> Page[ActiveConnection]:
     statement = _select_active_connections(principal, current_time).where(
-        match_words(CandidateMembership.full_name, filters.search),
+        match_folded_words(CandidateMembership.folded_name, filters.search),
         # Implied by the join, and stated so that the index on names provides the order.
         CandidateMembership.institution_id == principal.institution_id,
         CandidateMembership.role == Role.CANDIDATE,

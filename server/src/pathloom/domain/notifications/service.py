@@ -1,7 +1,7 @@
 """Records notifications in the transaction of their cause. The delivery job mails them."""
 
 from collections.abc import Sequence
-from dataclasses import asdict, dataclass, fields
+from dataclasses import dataclass, fields
 from datetime import datetime
 from uuid import UUID
 
@@ -131,7 +131,7 @@ def build_notification_values(
     content: NotificationContent, current_time: datetime
 ) -> dict[str, object]:
     is_mailed = content.channel is NotificationChannel.EMAIL
-    return asdict(content) | {
+    return vars(content) | {
         "status": DeliveryStatus.PENDING if is_mailed else DeliveryStatus.SENT,
         "deliver_after": current_time,
         "read_at": current_time if content.kind in CODE_KINDS else None,

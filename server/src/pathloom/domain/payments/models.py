@@ -2,10 +2,21 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, String, text
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    ForeignKey,
+    Index,
+    String,
+    Text,
+    column,
+    func,
+    text,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from pathloom.core.models import Base, IdMixin, TenantMixin
+from pathloom.core.text_search import create_folded_column
 
 
 class PaymentPurpose(StrEnum):
@@ -79,6 +90,9 @@ class Payment(IdMixin, TenantMixin, Base):
     created_at: Mapped[datetime]
     paid_at: Mapped[datetime | None] = mapped_column(index=True)
     refunded_at: Mapped[datetime | None]
+    folded_references: Mapped[str] = create_folded_column(
+        column("reference", Text) + " " + func.coalesce(column("external_ref", Text), "")
+    )
 
     @property
     def institution_share(self) -> int:

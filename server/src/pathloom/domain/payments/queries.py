@@ -1,12 +1,12 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select, true
+from sqlalchemy import ColumnElement, Select, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.errors import NotFoundError
 from pathloom.core.pagination import AnyRow, AnySelect, Page, PageRequest, fetch_page
-from pathloom.core.text_search import match_words
+from pathloom.core.text_search import build_word_patterns, fold_text
 from pathloom.domain.access.principal import Principal, UserPrincipal
 from pathloom.domain.access.roles import Role
 from pathloom.domain.assignments.models import Assignment
@@ -29,13 +29,31 @@ def build_visibility_filter(principal: UserPrincipal) -> ColumnElement[bool]:
 
 
 def build_payable_filter(current_time: datetime) -> ColumnElement[bool]:
+    """Check payments one by one, as a page does. A total is faster with `select_payable`."""
     # With EXISTS, PostgreSQL reads every unpaid attempt of the platform to check one page.
     has_unpaid_attempt = (
-        select((Attempt.state == AttemptState.INVITED) & (Assignment.closes_at > current_time))
+        select(_build_unpaid_filter(current_time))
         .where(Attempt.id == Payment.attempt_id, Assignment.id == Attempt.assignment_id)
         .scalar_subquery()
-        .is_(True)
     )
+    return _combine_payable_filter(has_unpaid_attempt.is_(True))
+
+
+def select_payable(total: ColumnElement[int], current_time: datetime) -> Select[int]:
+    """Select the aggregate `total` over the payments that can still be paid."""
+    return (
+        select(total)
+        .outerjoin_from(Payment, Attempt, Attempt.id == Payment.attempt_id)
+        .outerjoin(Assignment, Assignment.id == Attempt.assignment_id)
+        .where(_combine_payable_filter(_build_unpaid_filter(current_time)))
+    )
+
+
+def _build_unpaid_filter(current_time: datetime) -> ColumnElement[bool]:
+    return (Attempt.state == AttemptState.INVITED) & (Assignment.closes_at > current_time)
+
+
+def _combine_payable_filter(has_unpaid_attempt: ColumnElement[bool]) -> ColumnElement[bool]:
     return (Payment.status == PaymentStatus.PENDING) & (
         (Payment.purpose != PaymentPurpose.ATTEMPT) | has_unpaid_attempt
     )
@@ -81,10 +99,8 @@ async def list_payments(
     if payment_filter.payer:
         is_sale = Payment.purpose == PaymentPurpose.ATTEMPT
         statement = statement.where(is_sale if payment_filter.payer == "candidate" else ~is_sale)
-    if payment_filter.search:
-        columns = (Payment.reference, Payment.external_ref, Membership.full_name, Institution.name)
-        searched_text = func.concat_ws(" ", *columns)
-        statement = statement.where(match_words(searched_text, payment_filter.search))
+    for pattern in build_word_patterns(payment_filter.search):
+        statement = statement.where(_build_word_filter(principal, pattern))
     return await fetch_page(
         db_session,
         statement,
@@ -92,6 +108,22 @@ async def list_payments(
         sort_columns=[Payment.created_at, Payment.id],
         is_descending=True,
         build_item=_build_payment_view,
+    )
+
+
+def _build_word_filter(
+    principal: UserPrincipal, pattern: ColumnElement[str]
+) -> ColumnElement[bool]:
+    """Match a reference, the payer or the institution, without joining them to every payment."""
+    payer_ids = select(Membership.id).where(Membership.folded_name.like(pattern))
+    institution_ids = select(Institution.id).where(fold_text(Institution.name).like(pattern))
+    if isinstance(principal, Principal):
+        payer_ids = payer_ids.where(Membership.institution_id == principal.institution_id)
+        institution_ids = institution_ids.where(Institution.id == principal.institution_id)
+    return or_(
+        Payment.folded_references.like(pattern),
+        Payment.payer_id.in_(payer_ids.correlate(None)),
+        Payment.institution_id.in_(institution_ids.correlate(None)),
     )
 
 

@@ -1,8 +1,9 @@
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pathloom.core.database import execute_without_orm
 from pathloom.core.errors import NotFoundError
 from pathloom.core.pagination import Page
 from pathloom.domain.access.principal import Principal
@@ -16,6 +17,10 @@ from pathloom.domain.report_templates.schemas import ReportTemplateDetail, Repor
 
 MAX_TEMPLATE_COUNT = 20
 STANDARD_TEMPLATE_NAME = "Standard report"
+
+SELECT_DEFAULT_SECTIONS = select(ReportTemplate.sections).where(
+    ReportTemplate.institution_id == bindparam("institution_id"), ReportTemplate.is_default
+)
 
 
 async def list_templates(
@@ -36,12 +41,9 @@ async def list_templates(
 async def get_default_sections(
     db_session: AsyncSession, principal: Principal
 ) -> list[ReportSection]:
-    sections = await db_session.scalar(
-        select(ReportTemplate.sections).where(
-            ReportTemplate.institution_id == principal.institution_id, ReportTemplate.is_default
-        )
-    )
-    return sections or list(ReportSection)
+    parameters = {"institution_id": principal.institution_id}
+    result = await execute_without_orm(db_session, SELECT_DEFAULT_SECTIONS, parameters)
+    return result.scalar() or list(ReportSection)
 
 
 async def create_template(

@@ -7,7 +7,7 @@ from sqlalchemy import Select, SQLColumnExpression, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.pagination import AnyRow, Page, PageRequest, fetch_page
-from pathloom.core.text_search import match_words
+from pathloom.core.text_search import match_folded_words
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.attempts.models import Attempt, AttemptState
 from pathloom.domain.careers.interests import is_flat_profile, parse_interest_profile
@@ -46,7 +46,7 @@ async def list_results(
     page_request: PageRequest,
 ) -> Page[ResultSummary]:
     statement = select_results(principal).where(
-        match_words(Membership.full_name, result_filter.search)
+        match_folded_words(Membership.folded_name, result_filter.search)
     )
     if result_filter.candidate_id:
         await get_readable_candidate(db_session, principal, result_filter.candidate_id)

@@ -5,24 +5,27 @@ from collections.abc import Iterable, Mapping, Sequence
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pathloom.core.queries import match_any
 from pathloom.domain.attempts.models import Attempt
 from pathloom.domain.catalog.models import Scale
 from pathloom.domain.interpretation.rules import classify_band, find_top_ranks, normalize_score
 from pathloom.domain.results.schemas import BenchmarkStatus, ReportedScale
 from pathloom.domain.scoring.benchmark import MIN_BENCHMARK_SIZE, MIN_ESTABLISHED_SIZE, Benchmark
 
+SELECT_SCALES = (
+    select(Scale)
+    .where(Scale.assessment_id == any_(bindparam("assessment_ids", type_=ARRAY(Uuid))))
+    .order_by(Scale.position)
+)
+
 
 async def load_scales_by_assessment(
     db_session: AsyncSession, assessment_ids: Iterable[UUID]
 ) -> dict[UUID, list[Scale]]:
     scales: dict[UUID, list[Scale]] = defaultdict(list)
-    for scale in await db_session.scalars(
-        select(Scale).where(match_any(Scale.assessment_id, assessment_ids)).order_by(Scale.position)
-    ):
+    for scale in await db_session.scalars(SELECT_SCALES, {"assessment_ids": list(assessment_ids)}):
         scales[scale.assessment_id].append(scale)
     return scales
 

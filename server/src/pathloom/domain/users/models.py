@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from sqlalchemy import ARRAY, BigInteger
+from sqlalchemy import ARRAY, BigInteger, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from pathloom.core.models import Base, IdMixin
@@ -8,6 +8,13 @@ from pathloom.core.models import Base, IdMixin
 
 class User(IdMixin, Base):
     __tablename__ = "users"
+    __table_args__ = (
+        Index(
+            "ix_users_pending_deletion",
+            "deletion_requested_at",
+            postgresql_where=text("deletion_requested_at IS NOT NULL AND anonymized_at IS NULL"),
+        ),
+    )
 
     email: Mapped[str] = mapped_column(unique=True)
     full_name: Mapped[str]
