@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-worklets/jest/resolver',
@@ -16,5 +18,7 @@ module.exports = {
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@react-navigation|@gorhom|@shopify|@notifee|standard-navigation|otpauth))',
   ],
-  testTimeout: 120_000,
+  // More workers could use up PostgreSQL's default of 100 connections.
+  maxWorkers: Math.min(availableParallelism(), 6),
+  testTimeout: 300_000,
 };

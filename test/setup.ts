@@ -24,7 +24,8 @@ jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNode
 // The preset reports version 1000, which makes the drawer use an API that 0.86 has deprecated.
 Object.assign(Platform.constants.reactNativeVersion, { major: 0, minor: 86 });
 
-configure({ asyncUtilTimeout: 15_000 });
+// React Native loads its components on first use, and on a cold cache Jest then compiles them.
+configure({ asyncUtilTimeout: 90_000 });
 
 // The app talks to a real server, so its updates arrive outside act(). Tests await them with
 // findBy and waitFor.

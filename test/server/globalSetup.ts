@@ -1,1 +1,1 @@
-export { createTemplateDatabase as default } from './templateDatabase';
+export { startHarness as default } from './harnessProcess';

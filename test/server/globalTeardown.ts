@@ -1,1 +1,1 @@
-export { dropTemplateDatabase as default } from './templateDatabase';
+export { stopHarness as default } from './harnessProcess';

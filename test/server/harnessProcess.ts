@@ -1,28 +1,36 @@
-import { spawn } from 'node:child_process';
+import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { connect, type Socket } from 'node:net';
 import { createInterface } from 'node:readline';
+import type { Readable } from 'node:stream';
 
-export interface HarnessProcess {
-  /** The first line that the process printed. */
-  announcement: string;
-  stop(): Promise<void>;
-}
+let harnessProcess: ChildProcess;
 
-/** Starts a module of `server/tests/harness`. It cleans up and exits when its input closes. */
-export async function startHarnessProcess(moduleName: string, ...moduleArguments: string[]): Promise<HarnessProcess> {
-  const child = spawn('poetry', ['-C', 'server', 'run', 'python', '-m', `tests.harness.${moduleName}`, ...moduleArguments], {
+/** Starts `server/tests/harness` once per run. It seeds the demo data that every server copies. */
+export async function startHarness(): Promise<void> {
+  const child = spawn('poetry', ['-C', 'server', 'run', 'python', '-m', 'tests.harness'], {
     stdio: ['pipe', 'pipe', 'inherit'],
   });
-  const exit = once(child, 'exit');
-  const [announcement] = await Promise.race([once(createInterface(child.stdout), 'line'), exit]);
-  if (typeof announcement !== 'string') {
-    throw new Error(`tests.harness.${moduleName} exited with code ${announcement}`);
+  harnessProcess = child;
+  process.env.HARNESS_PORT = await readFirstLine(child.stdout);
+}
+
+export async function stopHarness(): Promise<void> {
+  harnessProcess.stdin?.end();
+  await once(harnessProcess, 'exit');
+}
+
+/** Starts a server, which runs until `connection` ends. */
+export async function requestServer(): Promise<{ url: string; connection: Socket }> {
+  const connection = connect(Number(process.env.HARNESS_PORT), '127.0.0.1');
+  return { url: await readFirstLine(connection), connection };
+}
+
+async function readFirstLine(input: Readable): Promise<string> {
+  const lines = createInterface(input);
+  const [line] = await Promise.race([once(lines, 'line'), once(lines, 'close')]);
+  if (line === undefined) {
+    throw new Error('tests.harness failed; its traceback is on standard error');
   }
-  return {
-    announcement,
-    async stop() {
-      child.stdin.end();
-      await exit;
-    },
-  };
+  return line;
 }

@@ -1,9 +1,12 @@
+import { once } from 'node:events';
+import type { Socket } from 'node:net';
+
 import { type ApiClient, createApiClient } from '@/api/client';
 import type { Schemas } from '@/api/types';
 import { createTokenManager } from '@/services/session/tokenManager';
 import { generateTotpCode, logInAs, type TestAccount, TOTP_PERIOD_MS } from '@dev/testAccounts';
 
-import { startHarnessProcess } from './harnessProcess';
+import { requestServer } from './harnessProcess';
 
 export interface Mail {
   subject: string;
@@ -15,17 +18,16 @@ export class TestServer {
   url = '';
   /** How far the server's clock is ahead of the real one. */
   clockOffsetMs = 0;
-  private stopProcess = async () => {};
+  private connection!: Socket;
 
   async start(): Promise<void> {
-    const harness = await startHarnessProcess('server', String(process.env.TEMPLATE_DATABASE));
-    this.url = harness.announcement;
-    this.clockOffsetMs = 0;
-    this.stopProcess = harness.stop;
+    const { url, connection } = await requestServer();
+    this.url = url;
+    this.connection = connection;
   }
 
-  stop(): Promise<void> {
-    return this.stopProcess();
+  async stop(): Promise<void> {
+    await once(this.connection.end(), 'close');
   }
 
   getCurrentTime(): number {

@@ -1,4 +1,4 @@
-"""Serves the real API on a copy of a template database, for Jest and Playwright. Prints its URL.
+"""The real API on a copy of a template database.
 
 Routes under /harness let a test read mail, move the clock and run a job.
 """
@@ -6,6 +6,7 @@ Routes under /harness let a test read mail, move the clock and run a job.
 import asyncio
 import socket
 import sys
+from contextlib import asynccontextmanager
 from datetime import UTC, datetime, timedelta
 
 import uvicorn
@@ -52,23 +53,31 @@ def create_harness_app(settings):
         await run_job(load_schedule()[job_name], settings, adapters)
 
     harness.mount("/", api)
-    return harness
+    return harness, adapters
 
 
-async def serve_harness(template_name):
+@asynccontextmanager
+async def run_test_server(template_name):
     async with create_scratch_database(template_name) as database_url:
         listener = socket.create_server(("127.0.0.1", 0))
         listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
         port = listener.getsockname()[1]
-        app = create_harness_app(create_dev_settings(database_url, port))
+        app, adapters = create_harness_app(create_dev_settings(database_url, port))
         config = uvicorn.Config(
             app, log_level="warning", timeout_keep_alive=600, timeout_graceful_shutdown=2
         )
         server = uvicorn.Server(config)
         server_task = asyncio.create_task(server.serve([listener]))
-        await announce_and_wait(f"http://127.0.0.1:{port}")
+        yield f"http://127.0.0.1:{port}"
         server.should_exit = True
         await server_task
+        await adapters.event_publisher.wait_until_drained()
+        await adapters.engine.dispose()
+
+
+async def serve_harness(template_name):
+    async with run_test_server(template_name) as url:
+        await announce_and_wait(url)
 
 
 if __name__ == "__main__":
