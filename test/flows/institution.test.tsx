@@ -81,3 +81,17 @@ test('the operator approves an institution from Home', async () => {
 
   expect(await screen.findByText('Active')).toBeOnTheScreen();
 });
+
+test('the operator is asked to publish while the catalog has nothing on sale', async () => {
+  const operator = await server.createClient(ACCOUNTS.operator);
+  const { items } = await operator.get('/operator/assessments', { query: { status: 'active' } });
+  for (const { id } of items) {
+    await operator.post('/operator/assessments/{assessment_id}/deactivate', {
+      path: { assessment_id: id },
+    });
+  }
+
+  await launchApp(server, ACCOUNTS.operator);
+
+  expect(await screen.findByText('Publish an assessment')).toBeOnTheScreen();
+});

@@ -5,8 +5,8 @@ import { type PagedQuery, useApiPages } from './useApiQuery';
 
 export type ReportTemplate = Schemas['ReportTemplateDetail'];
 
-export function useReportTemplates(): PagedQuery<ReportTemplate> {
-  return useApiPages('/report-templates');
+export function useReportTemplates(isEnabled = true): PagedQuery<ReportTemplate> {
+  return useApiPages('/report-templates', { isEnabled });
 }
 
 /** Creates a template when `templateId` is null. */

@@ -12,8 +12,8 @@ export interface TemplateButtonProps {
 }
 
 export function TemplateButton({ template, onChangeTemplate }: TemplateButtonProps): ReactElement {
-  const query = useReportTemplates();
   const [isOpen, setIsOpen] = useState(false);
+  const query = useReportTemplates(isOpen);
 
   function renderSheet(): ReactElement {
     const templates = query.data;
