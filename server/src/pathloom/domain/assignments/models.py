@@ -23,6 +23,7 @@ class Assignment(IdMixin, TenantMixin, Base):
     __tablename__ = "assignments"
     __table_args__ = (
         UniqueConstraint("institution_id", "idempotency_key"),
+        UniqueConstraint("id", "institution_id", "assessment_id"),
         CheckConstraint("opens_at < closes_at", name="opens_before_closing"),
     )
 

@@ -35,7 +35,7 @@ def _build_statement(*attempt_conditions: ColumnElement[bool]) -> Select[UUID, i
     """
     attempt = (
         select(Attempt.id, Attempt.institution_id, Attempt.assignment_id, Attempt.assessment_id)
-        .join(Assignment)
+        .join(Assignment, Assignment.id == Attempt.assignment_id)
         .where(
             Attempt.id == bindparam("own_attempt_id"),
             Attempt.candidate_id == bindparam("owner_id"),

@@ -3,7 +3,16 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index, Numeric, SmallInteger, UniqueConstraint, text
+from sqlalchemy import (
+    BigInteger,
+    ForeignKey,
+    ForeignKeyConstraint,
+    Index,
+    Numeric,
+    SmallInteger,
+    UniqueConstraint,
+    text,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -28,6 +37,11 @@ COMPLETED_STATES = (AttemptState.SUBMITTED, AttemptState.SCORED)
 class Attempt(IdMixin, TenantMixin, Base):
     __tablename__ = "attempts"
     __table_args__ = (
+        # One key for the three columns keeps them consistent, and a bulk insert checks it once.
+        ForeignKeyConstraint(
+            ["assignment_id", "institution_id", "assessment_id"],
+            ["assignments.id", "assignments.institution_id", "assignments.assessment_id"],
+        ),
         UniqueConstraint("assignment_id", "candidate_id"),
         Index(None, "assignment_id", "created_at", "id"),
         Index(None, "candidate_id", "assessment_id"),
@@ -37,8 +51,9 @@ class Attempt(IdMixin, TenantMixin, Base):
         ),
     )
 
-    assignment_id: Mapped[UUID] = mapped_column(ForeignKey("assignments.id"))
-    assessment_id: Mapped[UUID] = mapped_column(ForeignKey("assessments.id"))
+    institution_id: Mapped[UUID] = mapped_column(sort_order=-1)
+    assignment_id: Mapped[UUID]
+    assessment_id: Mapped[UUID]
     candidate_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id"))
     state: Mapped[AttemptState]
     retail_price: Mapped[int | None] = mapped_column(BigInteger)

@@ -90,7 +90,7 @@ async def expire_attempts_across_tenants(db_session: AsyncSession, current_time:
     # Locking the assignments too skips one whose `closes_at` is being extended.
     due_ids = (
         select(Attempt.id)
-        .join(Assignment)
+        .join(Assignment, Assignment.id == Attempt.assignment_id)
         .where(Attempt.state.in_(OPEN_STATES), Assignment.closes_at <= current_time)
         .with_for_update(key_share=True, skip_locked=True)
     )

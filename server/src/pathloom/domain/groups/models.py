@@ -1,7 +1,14 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, type_coerce
+from sqlalchemy import (
+    CheckConstraint,
+    ForeignKey,
+    ForeignKeyConstraint,
+    Text,
+    UniqueConstraint,
+    type_coerce,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from pathloom.core.models import SORTABLE_TEXT, Base, IdMixin, TenantMixin
@@ -21,7 +28,7 @@ class Group(IdMixin, TenantMixin, Base):
     __table_args__ = (
         CheckConstraint(f"depth BETWEEN 1 AND {MAX_GROUP_DEPTH}", name="depth_in_range"),
         CheckConstraint("(parent_id IS NULL) = (depth = 1)", name="root_has_depth_one"),
-        Index(None, "institution_id"),
+        UniqueConstraint("institution_id", "id"),
     )
 
     parent_id: Mapped[UUID | None] = mapped_column(ForeignKey("groups.id"), index=True)
@@ -41,8 +48,15 @@ NATURAL_NAME_ORDER = type_coerce(
 
 class GroupCandidate(TenantMixin, Base):
     __tablename__ = "group_candidates"
+    __table_args__ = (
+        # One key for both columns keeps them consistent, and a bulk insert checks it once.
+        ForeignKeyConstraint(
+            ["group_id", "institution_id"], ["groups.id", "groups.institution_id"]
+        ),
+    )
 
-    group_id: Mapped[UUID] = mapped_column(ForeignKey("groups.id"), primary_key=True)
+    institution_id: Mapped[UUID] = mapped_column(sort_order=-1)
+    group_id: Mapped[UUID] = mapped_column(primary_key=True)
     candidate_id: Mapped[UUID] = mapped_column(
         ForeignKey("memberships.id", ondelete="CASCADE"), primary_key=True, index=True
     )

@@ -96,7 +96,7 @@ def _select_assessment_sections(own_ids: Select[UUID]) -> dict[str, AnySelect]:
             Attempt.started_at,
             Attempt.submitted_at,
         )
-        .join(Assessment)
+        .join(Assessment, Assessment.id == Attempt.assessment_id)
         .where(is_own_attempt),
         "scores": select(
             Attempt.id.label("attempt_id"),
