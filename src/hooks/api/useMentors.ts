@@ -27,10 +27,7 @@ export function useMentorSuggestions(): Query<MentorListing[]> {
 
 /** Loads every page, because the day strip marks each day that has a slot. */
 export function useMentorSlots(mentorId: string): PagedQuery<Schemas['MentorSlot']> {
-  const query = useApiPages('/mentors/{mentor_id}/slots', {
-    path: { mentor_id: mentorId },
-    query: { limit: 100 },
-  });
+  const query = useApiPages('/mentors/{mentor_id}/slots', { path: { mentor_id: mentorId } });
   const { data, hasNextPage, fetchStatus, isError, fetchNextPage } = query;
   useEffect(() => {
     if (hasNextPage && fetchStatus === 'idle' && !isError) {
