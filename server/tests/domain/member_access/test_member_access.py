@@ -175,3 +175,9 @@ async def test_role_change_ends_mentoring(admin_client, connected_mentor, fetch_
     await admin_client.put(f"/staff/{connected_mentor.id}/access", json={"role": "group_manager"})
 
     assert await fetch_all(select(Connection.status)) == ["inactive"]
+
+
+async def test_deactivated_member_is_told_by_mail(admin_client, candidate, deliver_mails):
+    await post_action(admin_client, candidate, "deactivate")
+
+    assert [mail["Subject"] for mail in await deliver_mails()] == ["Your access has ended"]

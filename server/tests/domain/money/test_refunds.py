@@ -90,3 +90,11 @@ async def test_year_with_a_restored_attempt_cannot_be_refunded(create_seller, fa
     response.raise_for_status()
 
     assert get_error_code(await payment.request_refund()) == "purchase_already_used"
+
+
+async def test_refund_of_a_sale_is_mailed_to_the_admin(seller, deliver_mails):
+    payment = await seller.complete_sale()
+
+    await payment.request_refund()
+
+    assert "A sale was refunded" in [mail["Subject"] for mail in await deliver_mails()]

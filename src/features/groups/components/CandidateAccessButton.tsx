@@ -14,7 +14,7 @@ export function CandidateAccessButton({ candidate }: { candidate: Candidate }): 
     const isConfirmed = await confirm({
       title: `Deactivate ${candidate.fullName}?`,
       message:
-        'They lose access at once. Their results are kept, and you can reactivate them later.',
+        'They lose access at once, and are told by email. Their results are kept, and you can reactivate them later.',
       confirmLabel: 'Deactivate',
       isDestructive: true,
     });

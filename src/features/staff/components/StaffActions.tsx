@@ -59,7 +59,8 @@ function describeRemoval({ status, fullName, email }: StaffMember): Confirmation
       }
     : {
         title: `Deactivate ${fullName}?`,
-        message: 'They are signed out at once. An administrator can reactivate them later.',
+        message:
+          'They are signed out at once, and told by email. An administrator can reactivate them later.',
         confirmLabel: 'Remove access',
       };
 }

@@ -8,10 +8,13 @@ from pathloom.domain.audit.models import AuditAction
 from pathloom.domain.audit.service import record_member_action
 from pathloom.domain.auth.revocation import end_login_sessions
 from pathloom.domain.codes.service import revoke_invitation_codes
+from pathloom.domain.institutions.models import Institution
 from pathloom.domain.member_access.guards import lock_managed_membership, refuse_last_admin_removal
-from pathloom.domain.member_access.invitations import send_invitations
+from pathloom.domain.member_access.invitations import ROLE_PHRASES, send_invitations
 from pathloom.domain.memberships.models import Membership, MembershipStatus
 from pathloom.domain.mentorships.termination import end_member_connections
+from pathloom.domain.notifications.models import NotificationKind
+from pathloom.domain.notifications.service import NotificationContent, notify_user
 
 
 async def deactivate_membership(
@@ -30,6 +33,7 @@ async def deactivate_membership(
     await end_login_sessions(db_session, membership_ids=[membership_id])
     action = AuditAction.INVITATION_REVOKED if is_invited else AuditAction.MEMBER_DEACTIVATED
     record_member_action(db_session, principal, action, current_time, subject_id=membership_id)
+    await _notify_of_deactivation(db_session, membership, current_time)
 
 
 async def reactivate_membership(
@@ -52,3 +56,21 @@ async def reactivate_membership(
 
 def restore_membership_status(membership: Membership) -> None:
     membership.status = MembershipStatus.ACTIVE if membership.user_id else MembershipStatus.INVITED
+
+
+async def _notify_of_deactivation(
+    db_session: AsyncSession, membership: Membership, current_time: datetime
+) -> None:
+    """Address the user, because mail to a deactivated membership is dropped."""
+    if membership.user_id is None:
+        return
+    institution = await db_session.get_one(Institution, membership.institution_id)
+    content = NotificationContent(
+        NotificationKind.ACCOUNT,
+        title="Your access has ended",
+        body=f"You are no longer {ROLE_PHRASES[membership.role]} at {institution.name}. "
+        "If this is a mistake, ask its staff to reactivate you.",
+    )
+    await notify_user(
+        db_session, membership.user_id, content, current_time, brand_institution_id=institution.id
+    )

@@ -1,4 +1,4 @@
-"""What the payer is told."""
+"""What the payer and the selling institution are told."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -42,6 +42,16 @@ WRONG_AMOUNT_NOTICE = PayerNotice(
     "The amount did not match",
     "is still due. A different amount arrived, and it will be returned to you",
 )
+
+
+def build_reversal_notice(payment: Payment) -> NotificationContent:
+    amount = format_amount(payment.amount, payment.currency)
+    return NotificationContent(
+        kind=NotificationKind.PAYMENT,
+        title="A sale was refunded",
+        body=f"A sale of {amount} was refunded, and your balance no longer includes it.",
+        link_path=f"payments/{payment.id}",
+    )
 
 
 async def notify_payers(

@@ -11,11 +11,12 @@ from pathloom.domain.audit.models import AuditAction
 from pathloom.domain.audit.service import record_audit_entry
 from pathloom.domain.ledger.models import LedgerEntryType
 from pathloom.domain.ledger.service import Posting, post_entries
+from pathloom.domain.notifications.service import notify_admins
 from pathloom.domain.payments.entitlements import revoke_entitlement
 from pathloom.domain.payments.errors import PaymentNotRefundableError
 from pathloom.domain.payments.matching import Transfer, TransferMatch
 from pathloom.domain.payments.models import Payment, PaymentPurpose, PaymentStatus
-from pathloom.domain.payments.notices import REFUNDED_NOTICE, notify_payers
+from pathloom.domain.payments.notices import REFUNDED_NOTICE, build_reversal_notice, notify_payers
 from pathloom.domain.payments.queries import lock_payment
 from pathloom.domain.payments.schemas import TransferInput, TransferOutcome
 from pathloom.domain.payments.transfers import record_transfer, record_transfers
@@ -78,6 +79,9 @@ async def refund_payment(
             payment_id=payment.id,
         )
         await post_entries(db_session, [reversal], current_time)
+        await notify_admins(
+            db_session, payment.institution_id, build_reversal_notice(payment), current_time
+        )
     _audit_payment(db_session, operator, AuditAction.PAYMENT_REFUNDED, payment, current_time)
     await notify_payers(db_session, [payment], REFUNDED_NOTICE, current_time)
 
