@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.pagination import PageRequest
 from pathloom.core.queries import match_any
+from pathloom.core.query_plans import force_custom_plans
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.access.roles import Role
 from pathloom.domain.assignments.models import Assignment
@@ -31,6 +32,7 @@ LISTED_ASSIGNMENTS = PageRequest(limit=5)
 async def get_dashboard(
     db_session: AsyncSession, principal: Principal, current_time: datetime
 ) -> Dashboard:
+    await force_custom_plans(db_session)
     active_ids = await _list_active_assignment_ids(db_session, principal, current_time)
     is_visible = build_visible_attempt_filter(principal)
     is_active = match_any(Attempt.assignment_id, active_ids)

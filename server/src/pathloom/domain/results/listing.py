@@ -12,7 +12,10 @@ from pathloom.domain.access.principal import Principal
 from pathloom.domain.attempts.models import Attempt, AttemptState
 from pathloom.domain.careers.interests import is_flat_profile, parse_interest_profile
 from pathloom.domain.catalog.models import Assessment, Scale
-from pathloom.domain.groups.scope import get_visible_group, select_candidate_ids, select_subtree_ids
+from pathloom.domain.groups.scope import (
+    build_subtree_filter,
+    get_visible_group,
+)
 from pathloom.domain.memberships.models import Membership
 from pathloom.domain.results.scales import (
     find_top_scale_names,
@@ -69,10 +72,8 @@ async def list_reported_assessments(
     """List the assessments that have a readable result, those with the most results first."""
     results = select_results(principal)
     if group_id:
-        await get_visible_group(db_session, principal, group_id)
-        results = results.where(
-            Membership.id.in_(select_candidate_ids(select_subtree_ids([group_id])))
-        )
+        group = await get_visible_group(db_session, principal, group_id)
+        results = results.where(await build_subtree_filter(db_session, group))
     counts = (
         results.with_only_columns(Attempt.assessment_id, func.count().label("result_count"))
         .group_by(Attempt.assessment_id)
