@@ -1,4 +1,4 @@
-import { formatList, formatPercent, getInitials, matchesSearch } from './text';
+import { addEmailBreakpoints, formatList, formatPercent, getInitials, matchesSearch } from './text';
 
 test('an unfinished ratio never reads as 100%', () => {
   expect(formatPercent(0.998)).toBe('99%');
@@ -18,4 +18,10 @@ test.each([
 
 test('search ignores case and accents', () => {
   expect(matchesSearch('Côte d’Ivoire', ' cote')).toBe(true);
+});
+
+test('only an email address gets breakpoints', () => {
+  expect(addEmailBreakpoints('See example.org or ask a.b@example.org.')).toBe(
+    'See example.org or ask a\u200B.b\u200B@example\u200B.org.',
+  );
 });

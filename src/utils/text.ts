@@ -1,5 +1,8 @@
 export const UNKNOWN_VALUE = '–';
 
+const MAX_SHORT_NAME_LENGTH = 32;
+const ZERO_WIDTH_SPACE = '\u200B';
+
 const numberFormat = new Intl.NumberFormat();
 
 export function formatNumber(value: number): string {
@@ -28,6 +31,17 @@ export function formatPercent(ratio: number): string {
 /** "A, B and C" */
 export function formatList(items: readonly string[]): string {
   return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
+}
+
+export function isLongName(name: string): boolean {
+  return name.length > MAX_SHORT_NAME_LENGTH;
+}
+
+/** Lets each email address in `text` wrap before its "@" and its dots, instead of inside a word. */
+export function addEmailBreakpoints(text: string): string {
+  return text.includes('@')
+    ? text.replace(/\S+@\S+/g, email => email.replace(/[@.]\w/g, `${ZERO_WIDTH_SPACE}$&`))
+    : text;
 }
 
 export function getFirstName(fullName: string): string {

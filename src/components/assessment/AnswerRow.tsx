@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
-import { radius, spacing } from '@/theme/tokens';
+import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens';
 
 import { Icon, type IconName } from '../common/Icon';
 import { Text } from '../common/Text';
@@ -19,6 +19,7 @@ interface AnswerRowProps {
   isChecked: boolean;
   /** For an `icon` that does not itself show the selection. */
   hasCheckMark: boolean;
+  isCompact: boolean;
   onPress(): void;
 }
 
@@ -28,6 +29,7 @@ export function AnswerRow({
   role,
   isChecked,
   hasCheckMark,
+  isCompact,
   onPress,
 }: AnswerRowProps): ReactElement {
   const { colors } = useTheme();
@@ -37,7 +39,7 @@ export function AnswerRow({
       aria-label={label}
       aria-checked={isChecked}
       onPress={onPress}
-      style={[styles.row, getChoiceColors(colors, isChecked)]}
+      style={[styles.row, isCompact && styles.compactRow, getChoiceColors(colors, isChecked)]}
     >
       <Icon name={icon} size={ICON_SIZE} color={isChecked ? 'brand' : 'muted'} />
       <Text weight={isChecked ? 'semibold' : 'medium'} style={layout.fill}>
@@ -63,5 +65,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
   },
+  compactRow: { minHeight: MIN_TOUCH_SIZE },
   checkMark: { width: ICON_SIZE },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import type { Schemas } from '@/api/types';
+import { useIsShortScreen } from '@/hooks/useScreenLayout';
 import { toggleId } from '@/utils/selection';
 
 import { AnswerRow } from './AnswerRow';
@@ -30,7 +30,8 @@ interface ItemViewProps {
 
 /** One item with its answer rows, as a candidate sees it. */
 export function ItemView({ item, prompt, optionIndexes, onChange }: ItemViewProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const isCompact = useIsShortScreen();
+  const hasSmallHeading = isCompact || item.text.length > MAX_HEADING_LENGTH;
   const isMulti = item.type === 'multi';
   const instruction = isMulti ? 'Choose all that apply.' : prompt || 'Choose one answer.';
 
@@ -41,13 +42,15 @@ export function ItemView({ item, prompt, optionIndexes, onChange }: ItemViewProp
   return (
     <Column gap="md" style={{ flexGrow: 1 }}>
       {/* The question takes the spare height, so its length does not move the answer rows. */}
-      <Column gap="xs" style={{ flexGrow: 1, minHeight: MIN_QUESTION_HEIGHT * fontScale }}>
-        <Text color="muted">{instruction}</Text>
-        <Text role="heading" variant={item.text.length > MAX_HEADING_LENGTH ? 'title' : 'heading'}>
+      <Column gap="xs" style={{ flexGrow: 1, minHeight: isCompact ? 0 : MIN_QUESTION_HEIGHT }}>
+        <Text variant={isCompact ? 'caption' : 'body'} color="muted">
+          {instruction}
+        </Text>
+        <Text role="heading" variant={hasSmallHeading ? 'title' : 'heading'}>
           {item.text}
         </Text>
       </Column>
-      <Column gap="sm" role={isMulti ? 'group' : 'radiogroup'}>
+      <Column gap={isCompact ? 'xs' : 'sm'} role={isMulti ? 'group' : 'radiogroup'}>
         {item.options.map(({ label }, index) => (
           <AnswerRow
             key={index}
@@ -56,6 +59,7 @@ export function ItemView({ item, prompt, optionIndexes, onChange }: ItemViewProp
             role={isMulti ? 'checkbox' : 'radio'}
             isChecked={optionIndexes.includes(index)}
             hasCheckMark={item.type === 'likert5'}
+            isCompact={isCompact}
             onPress={() => selectOption(index)}
           />
         ))}

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/useScreenLayout';
+
 import { Chart } from './Chart';
 import { type BarData, layOutBar } from './barGeometry';
 import { Text } from '../common/Text';
@@ -60,8 +62,8 @@ function InlineBar({ row }: { row: BarRow }): ReactElement {
 function StackedLabelBar({ row }: { row: BarRow }): ReactElement {
   return (
     <>
-      <Row gap="sm">
-        <Text variant="label" weight="medium" style={layout.fill}>
+      <Row gap="sm" justify="space-between" isWrapping={useHasLargeText()}>
+        <Text variant="label" weight="medium" style={layout.shrink}>
           {row.label}
         </Text>
         <Text variant="label" isTabular>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useHasLargeText } from '@/hooks/useScreenLayout';
 import { useTheme } from '@/hooks/useTheme';
 import { createTint } from '@/theme/colors';
 import type { Tone } from '@/theme/createTheme';
@@ -9,8 +10,7 @@ import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
-import { Row } from '../layout/Flex';
-import { layout } from '../layout/styles';
+import { Column, Row } from '../layout/Flex';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
   brand: 'information-outline',
@@ -30,6 +30,7 @@ interface BannerProps {
 
 export function Banner({ message, tone = 'brand', icon, action }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  const Content = useHasLargeText() ? Column : Row;
   return (
     <Row
       gap="sm"
@@ -40,10 +41,18 @@ export function Banner({ message, tone = 'brand', icon, action }: BannerProps): 
       }}
     >
       <Icon name={icon ?? DEFAULT_ICONS[tone]} size={18} color={tone} />
-      <Text aria-live="polite" variant="label" weight="medium" color={tone} style={layout.fill}>
-        {message}
-      </Text>
-      {action && <TextLink {...action} color={tone} />}
+      <Content gap="sm" isFilling>
+        <Text
+          aria-live="polite"
+          variant="label"
+          weight="medium"
+          color={tone}
+          style={{ flexGrow: 1, flexShrink: 1 }}
+        >
+          {message}
+        </Text>
+        {action && <TextLink {...action} color={tone} />}
+      </Content>
     </Row>
   );
 }

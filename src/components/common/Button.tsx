@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { useIsNarrowScreen } from '@/hooks/useScreenLayout';
+import { useHasLargeText, useIsNarrowScreen } from '@/hooks/useScreenLayout';
 import { useTheme } from '@/hooks/useTheme';
 import type { ThemeColors } from '@/theme/createTheme';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens';
@@ -45,6 +45,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const isNarrow = useIsNarrowScreen();
+  const hasLargeText = useHasLargeText();
   const { fill, outline, content } = VARIANTS[variant];
   return (
     <Touchable
@@ -55,7 +56,7 @@ export function Button({
       style={[
         styles.button,
         { backgroundColor: colors[fill], borderColor: colors[outline] },
-        isNarrow && !isCompact && styles.narrow,
+        isNarrow && !hasLargeText && !isCompact && styles.narrow,
         isCompact && styles.compact,
         isDisabled && styles.disabled,
       ]}
@@ -83,7 +84,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: 50,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
   },
   narrow: { paddingHorizontal: spacing.sm },
   compact: { borderRadius: radius.round, minHeight: MIN_TOUCH_SIZE },

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useServices } from '@/hooks/useRuntime';
 import { useTheme } from '@/hooks/useTheme';
@@ -10,6 +10,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { Row } from '../layout/Flex';
+import { layout } from '../layout/styles';
 
 export function Chip({
   label,
@@ -19,12 +20,14 @@ export function Chip({
 }: Action & { isSelected?: boolean }): ReactElement {
   const { colors } = useTheme();
   const { haptics } = useServices();
+  // Leaves room for the edge of the next chip.
+  const maxWidth = useWindowDimensions().width - 2 * spacing.xxl;
   const contentColor = isSelected ? 'onPrimary' : 'muted';
   return (
     <Touchable
       aria-label={label}
       aria-selected={isSelected}
-      style={styles.touchTarget}
+      style={[styles.touchTarget, { maxWidth }]}
       onPress={() => {
         haptics.playFeedback('selection');
         onPress();
@@ -39,8 +42,8 @@ export function Chip({
             : { backgroundColor: colors.surface, borderColor: colors.border },
         ]}
       >
-        {icon && <Icon name={icon} size={16} color={contentColor} />}
-        <Text variant="label" color={contentColor}>
+        {icon && <Icon name={icon} size={16} color={contentColor} isScaled />}
+        <Text variant="label" color={contentColor} numberOfLines={1} style={layout.shrink}>
           {label}
         </Text>
       </Row>
@@ -82,7 +85,13 @@ export function FilterChips<Value>({
 
 const styles = StyleSheet.create({
   touchTarget: { paddingVertical: spacing.xs },
-  chip: { borderRadius: radius.round, borderWidth: 1, minHeight: 36, paddingHorizontal: 14 },
+  chip: {
+    borderRadius: radius.round,
+    borderWidth: 1,
+    minHeight: 36,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
+  },
   scroller: {
     flexGrow: 0,
     flexShrink: 0,

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/useScreenLayout';
 import type { TextColor } from '@/theme/createTheme';
 import { spacing } from '@/theme/tokens';
 
@@ -15,12 +16,14 @@ interface DetailRowProps {
 
 /** A label and its value, inside a Card. A value that does not fit moves below its label. */
 export function DetailRow({ label, value, valueColor }: DetailRowProps): ReactElement {
+  // The tabular font feature also widens hyphens, as in a name.
+  const hasDigits = /\d/.test(value);
   return (
-    <View accessible style={styles.row}>
+    <View accessible style={!useHasLargeText() && styles.row}>
       <Text color="muted" style={layout.shrink}>
         {label}
       </Text>
-      <Text weight="semibold" color={valueColor} isTabular style={layout.shrink}>
+      <Text weight="semibold" color={valueColor} isTabular={hasDigits} style={layout.shrink}>
         {value}
       </Text>
     </View>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
@@ -7,10 +7,12 @@ import { radius, spacing } from '@/theme/tokens';
 import type { Action } from './Button';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+import { ContentInsetContext } from '../layout/Screen';
 import { layout } from '../layout/styles';
 
 export function FloatingButton({ label, icon = 'plus', onPress }: Action): ReactElement {
   const { colors } = useTheme();
+  const bottom = useContext(ContentInsetContext) + spacing.xl;
   return (
     <Touchable
       aria-label={label}
@@ -18,7 +20,7 @@ export function FloatingButton({ label, icon = 'plus', onPress }: Action): React
       style={[
         layout.center,
         styles.button,
-        { backgroundColor: colors.primary, borderColor: colors.primaryOutline },
+        { backgroundColor: colors.primary, borderColor: colors.primaryOutline, bottom },
       ]}
     >
       <Icon name={icon} size={28} color="onPrimary" />
@@ -30,7 +32,6 @@ const styles = StyleSheet.create({
   button: {
     borderRadius: radius.round,
     borderWidth: 1,
-    bottom: spacing.xl,
     boxShadow: '0 3px 8px rgba(0, 0, 0, 0.25)',
     height: 56,
     position: 'absolute',

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 
 import { useTheme } from '@/hooks/useTheme';
 import type { ThemeColors } from '@/theme/createTheme';
+import { MAX_FONT_SCALE } from '@/theme/tokens';
 
 export type IconName = MaterialDesignIconsIconName;
 
@@ -13,10 +14,26 @@ interface IconProps {
   name: IconName;
   size?: number;
   color?: keyof ThemeColors;
+  /** Grows with the phone's text size, for a small icon inside a line of text. */
+  isScaled?: boolean;
 }
 
 /** Decorative: the control or text beside it carries the meaning. */
-export function Icon({ name, size = 22, color = 'text' }: IconProps): ReactElement {
+export function Icon({
+  name,
+  size = 22,
+  color = 'text',
+  isScaled = false,
+}: IconProps): ReactElement {
   const { colors } = useTheme();
-  return <MaterialDesignIcons aria-hidden name={name} size={size} color={colors[color]} />;
+  return (
+    <MaterialDesignIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={colors[color]}
+      allowFontScaling={isScaled}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+    />
+  );
 }

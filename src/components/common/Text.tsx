@@ -1,10 +1,11 @@
-import { type ReactElement, useContext } from 'react';
+import { Children, type ReactElement, useContext } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { MaxFontScaleContext } from '@/hooks/useScreenLayout';
 import { useTheme } from '@/hooks/useTheme';
 import type { TextColor } from '@/theme/createTheme';
 import { fonts, typography } from '@/theme/tokens';
+import { addEmailBreakpoints } from '@/utils/text';
 
 // Headings grow less than body text, as in the system's own apps, so that a word fits one line.
 const MAX_SCALED_FONT_SIZE = 36;
@@ -25,6 +26,7 @@ export function Text({
   align = 'left',
   isTabular,
   style,
+  children,
   ...textProps
 }: TextProps): ReactElement {
   const { colors } = useTheme();
@@ -43,6 +45,13 @@ export function Text({
         style,
       ]}
       {...textProps}
-    />
+    >
+      {/* Selectable text is copied as it is rendered, so it gets no invisible characters. */}
+      {textProps.selectable
+        ? children
+        : Children.map(children, child =>
+            typeof child === 'string' ? addEmailBreakpoints(child) : child,
+          )}
+    </NativeText>
   );
 }

@@ -31,11 +31,13 @@ const styles = StyleSheet.create({
   link: {
     alignItems: 'center',
     flexDirection: 'row',
+    flexShrink: 1,
     gap: spacing.xs,
     marginHorizontal: -spacing.sm,
     marginVertical: -spacing.md,
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
     paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.md,
   },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 
 import { useServices } from '@/hooks/useRuntime';
+import { useHasLargeText } from '@/hooks/useScreenLayout';
 import { useTheme } from '@/hooks/useTheme';
 import { createTint } from '@/theme/colors';
 import type { ThemeColors } from '@/theme/createTheme';
@@ -35,6 +36,7 @@ export function ChoiceTiles<Value>({
 }: ChoiceTilesProps<Value>): ReactElement {
   const { colors } = useTheme();
   const { haptics } = useServices();
+  const hasTwoColumns = useHasLargeText() || options.length === 4;
   return (
     <Field {...fieldProps}>
       <Row role="radiogroup" aria-label={fieldProps.label} gap="sm" align="stretch" isWrapping>
@@ -48,7 +50,7 @@ export function ChoiceTiles<Value>({
               aria-checked={isSelected}
               style={[
                 styles.tile,
-                options.length === 4 && styles.halfTile,
+                hasTwoColumns && styles.halfTile,
                 getChoiceColors(colors, isSelected),
               ]}
               onPress={() => {

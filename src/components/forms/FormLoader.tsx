@@ -6,6 +6,7 @@ import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { EmptyState } from '../states/EmptyState';
 import { QueryBody } from '../states/QueryView';
+import { FormSkeleton } from '../states/Skeleton';
 
 interface FormLoaderProps<Data, Draft> {
   title: string;
@@ -31,7 +32,7 @@ export function FormLoader<Data, Draft>({
   }
   return (
     <Screen header={<ScreenHeader title={title} backKind="close" />}>
-      <QueryBody query={query}>
+      <QueryBody query={query} skeleton={<FormSkeleton />}>
         {() => (
           <EmptyState
             icon="file-search-outline"

@@ -3,6 +3,7 @@ import { Switch } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
 import { WHITE } from '@/theme/colors';
+import { spacing } from '@/theme/tokens';
 
 import { ListRow } from '../lists/ListRow';
 
@@ -25,13 +26,14 @@ export function SwitchRow({
   return (
     <ListRow
       {...rowProps}
-      trailing={
+      accessory={
         <Switch
           aria-label={rowProps.title}
           value={value}
           disabled={isDisabled}
           onValueChange={onChange}
           thumbColor={WHITE}
+          style={{ alignSelf: 'center', marginHorizontal: spacing.md }}
           trackColor={{ false: colors.fieldBorder, true: colors.brand }}
         />
       }

@@ -19,6 +19,9 @@ interface ScreenProps {
 
 export const FooterHeightContext = createContext(0);
 
+/** The height of the system bar that a Screen's content scrolls under. */
+export const ContentInsetContext = createContext(0);
+
 export function Screen({ header, footer, children }: ScreenProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -29,8 +32,10 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
   return (
     <View style={[layout.fill, { backgroundColor: colors.background }]}>
       {header}
-      <View style={[layout.fill, !footer && { marginBottom: bottomInset }]}>
-        <FooterHeightContext value={footer ? footerHeight : 0}>{children}</FooterHeightContext>
+      <View style={layout.fill}>
+        <ContentInsetContext value={footer ? 0 : bottomInset}>
+          <FooterHeightContext value={footer ? footerHeight : 0}>{children}</FooterHeightContext>
+        </ContentInsetContext>
       </View>
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottomInset }}>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '@/hooks/useTheme';
 import { MAX_FIXED_BAR_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
+import { isLongName } from '@/utils/text';
 
 import { ScreenStatusBar } from './ScreenStatusBar';
 import { layout } from './styles';
@@ -45,7 +46,7 @@ export function TitleBar({
       </View>
       <Text
         role="heading"
-        variant="title"
+        variant={isLongName(title) ? 'subtitle' : 'title'}
         color={color}
         align="center"
         numberOfLines={2}

@@ -1,5 +1,4 @@
 import { type ReactElement, type ReactNode, useContext, useRef } from 'react';
-import { StyleSheet } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -8,6 +7,7 @@ import {
 import { spacing } from '@/theme/tokens';
 
 import { FooterHeightContext } from './Screen';
+import { useContentStyle } from './useContentStyle';
 import { useRefreshControl } from './useRefreshControl';
 
 interface ScrollBodyProps {
@@ -19,8 +19,6 @@ interface ScrollBodyProps {
   scrollsToEnd?: boolean;
   children: ReactNode;
 }
-
-export const FLOATING_BUTTON_CLEARANCE = 96;
 
 /** The padded, scrolling content of a Screen. It keeps the focused field above the keyboard. */
 export function ScrollBody({
@@ -37,14 +35,9 @@ export function ScrollBody({
       bottomOffset={useContext(FooterHeightContext) + spacing.xxl}
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(onRefresh)}
-      contentContainerStyle={[styles.content, hasFloatingButton && styles.floatingButtonClearance]}
+      contentContainerStyle={[useContentStyle(hasFloatingButton), { gap: spacing.lg }]}
     >
       {children}
     </KeyboardAwareScrollView>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
-  floatingButtonClearance: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
-});

@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { useHasLargeText } from '@/hooks/useScreenLayout';
+
 import { Column, Row } from './Flex';
 import { layout } from './styles';
 import type { Action } from '../common/Button';
@@ -16,8 +18,8 @@ interface SectionProps {
 export function Section({ title, action, children }: SectionProps): ReactElement {
   return (
     <Column gap="md">
-      <Row>
-        <Text role="heading" variant="subtitle" weight="bold" style={layout.fill}>
+      <Row justify="space-between" isWrapping={useHasLargeText()}>
+        <Text role="heading" variant="subtitle" weight="bold" style={layout.shrink}>
           {title}
         </Text>
         {action && <TextLink label={action.label} onPress={action.onPress} />}

@@ -1,12 +1,14 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, type FlatListProps, StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
 import { radius, spacing } from '@/theme/tokens';
 
 import { Text } from '../common/Text';
-import { FLOATING_BUTTON_CLEARANCE } from '../layout/ScrollBody';
+import { useContentStyle } from '../layout/useContentStyle';
+
+const INITIAL_ROW_COUNT = 15;
+const MOUNTED_VIEWPORT_COUNT = 5;
 
 export interface CardRowsProps<Item> {
   getKey(item: Item): string;
@@ -17,7 +19,7 @@ export interface CardRowsProps<Item> {
 }
 
 type CardListProps<Item> = CardRowsProps<Item> &
-  Omit<FlashListProps<Item>, 'data' | 'renderItem'> & { items: readonly Item[] };
+  Omit<FlatListProps<Item>, 'data' | 'renderItem'> & { items: readonly Item[] };
 
 /** A virtualized card of rows that fills a Screen. For the rows of a query, use PagedList. */
 export function CardList<Item>({
@@ -62,17 +64,17 @@ export function CardList<Item>({
   }
 
   return (
-    <FlashList
+    <FlatList
       data={items}
       keyExtractor={getKey}
       renderItem={renderItem}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{
-        padding: spacing.lg,
-        paddingBottom: hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : spacing.lg,
-      }}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={MOUNTED_VIEWPORT_COUNT}
+      // On Android, clipping can take the focus from a search field in the header.
+      removeClippedSubviews={false}
+      contentContainerStyle={useContentStyle(hasFloatingButton)}
       {...listProps}
     />
   );

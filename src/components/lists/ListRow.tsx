@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useHasLargeText, useIsNarrowScreen } from '@/hooks/useScreenLayout';
 import type { TextColor } from '@/theme/createTheme';
 import { spacing } from '@/theme/tokens';
+import { isLongName } from '@/utils/text';
 
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
@@ -15,6 +16,8 @@ interface ListRowProps {
   title: string;
   titleColor?: TextColor;
   subtitle?: string | null;
+  /** Cuts a subtitle off instead of wrapping it. */
+  isSubtitleTruncated?: boolean;
   leading?: ReactNode;
   /** Defaults to a chevron on a pressable row. Pass null for nothing. */
   trailing?: ReactNode;
@@ -27,6 +30,9 @@ interface ListRowProps {
   /** Shown below the subtitle, such as a ProgressBar. */
   children?: ReactNode;
 }
+
+/** True where a row's `trailing` moves below its texts. */
+export const WrappingRowContext = createContext(false);
 
 export function ListRow(props: ListRowProps): ReactElement {
   const {
@@ -43,24 +49,30 @@ export function ListRow(props: ListRowProps): ReactElement {
   const {
     trailing = onPress && !selection && !accessory && <Icon name="chevron-right" color="muted" />,
   } = props;
-  const gap = useIsNarrowScreen() ? 'sm' : 'md';
-  const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrowScreen();
+  const gap = isNarrow ? 'sm' : 'md';
+  const lines = [title, ...(subtitle?.split('\n') ?? [])];
+  const isWrapping = useHasLargeText() || (isNarrow && lines.some(isLongName));
   const content = (
     <>
       {leading}
-      <Row isFilling gap={gap} isWrapping={hasLargeText}>
-        <Column style={hasLargeText ? styles.largeTexts : layout.fill}>
+      <Row isFilling gap={gap} isWrapping={isWrapping}>
+        <Column style={isWrapping ? styles.wideTexts : layout.fill}>
           <Text variant="subtitle" color={titleColor}>
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" color="muted">
+            <Text
+              variant="caption"
+              color="muted"
+              numberOfLines={props.isSubtitleTruncated ? 1 : undefined}
+            >
               {subtitle}
             </Text>
           ) : null}
           {children ? <View style={styles.details}>{children}</View> : null}
         </Column>
-        {trailing}
+        <WrappingRowContext value={isWrapping}>{trailing}</WrappingRowContext>
       </Row>
     </>
   );
@@ -100,7 +112,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   contentBeforeAccessory: { paddingRight: 0 },
-  // Leaves room beside the texts for a chevron or a switch. Anything wider wraps below them.
-  largeTexts: { flexBasis: '70%', flexGrow: 1, minWidth: 0 },
+  // Leaves room beside the texts for a chevron. Anything wider wraps below them.
+  wideTexts: { flexBasis: '80%', flexGrow: 1, minWidth: 0 },
   details: { marginTop: spacing.sm },
 });

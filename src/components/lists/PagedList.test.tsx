@@ -5,7 +5,6 @@ import { renderQuery } from '@test/renderQuery';
 import { PagedList } from './PagedList';
 import { Text } from '../common/Text';
 
-// test/setup.ts lays out 14 rows in the viewport. FlashList mounts a few more beyond its edge.
 const MAX_MOUNTED_ROW_COUNT = 30;
 
 test('a list of 2,000 rows mounts only those near the viewport', async () => {

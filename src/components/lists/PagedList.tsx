@@ -61,6 +61,6 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md, marginBottom: spacing.md },
+  header: { gap: spacing.md, marginBottom: spacing.lg },
   spinner: { marginTop: spacing.lg },
 });

@@ -51,7 +51,11 @@ function ConversationRow({ conversation }: { conversation: Conversation }): Reac
               {partner.fullName}
             </Text>
             {lastMessage && (
-              <Text variant="small" color={isUnread ? 'brand' : 'muted'}>
+              <Text
+                variant="small"
+                maxFontSizeMultiplier={1.4}
+                color={isUnread ? 'brand' : 'muted'}
+              >
                 {isSameDay(lastMessage.sentAt, clock.getCurrentTime())
                   ? formatTime(lastMessage.sentAt)
                   : formatDay(lastMessage.sentAt)}

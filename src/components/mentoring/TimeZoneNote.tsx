@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { IconCaption } from './IconCaption';
 import { describeViewerTimeZone } from './sessionText';
+import { IconCaption } from '../common/IconCaption';
 
 export function TimeZoneNote(): ReactElement {
   return <IconCaption icon="earth" text={describeViewerTimeZone()} />;

@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 
-import { useHasLargeText } from '@/hooks/useScreenLayout';
 import { type Currency, formatMoney } from '@/utils/money';
 
 import { Badge, type BadgeProps } from '../common/Badge';
 import { Text } from '../common/Text';
-import { Column } from '../layout/Flex';
+import { Column, Row } from '../layout/Flex';
+import { WrappingRowContext } from '../lists/ListRow';
 
 interface AmountWithBadgeProps {
   money: { amount: number; currency: Currency };
@@ -14,12 +14,14 @@ interface AmountWithBadgeProps {
 
 /** The end of a row about a payment, a withdrawal or a return. */
 export function AmountWithBadge({ money, badge }: AmountWithBadgeProps): ReactElement {
+  const isInline = useContext(WrappingRowContext);
+  const Container = isInline ? Row : Column;
   return (
-    <Column gap="xs" align={useHasLargeText() ? 'flex-start' : 'flex-end'}>
+    <Container gap={isInline ? 'sm' : 'xs'} align={isInline ? 'center' : 'flex-end'}>
       <Text variant="subtitle" isTabular maxFontSizeMultiplier={1.4}>
         {formatMoney(money.amount, money.currency)}
       </Text>
       <Badge {...badge} />
-    </Column>
+    </Container>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { AssessmentIcon } from '../common/AssessmentIcon';
+import { NameHeading } from '../common/NameHeading';
 import { Text } from '../common/Text';
 import { Column, Row } from '../layout/Flex';
 
@@ -16,7 +17,7 @@ export function ProductHeading({ title, category, facts }: ProductHeadingProps):
     <Row>
       <AssessmentIcon category={category} size={56} />
       <Column isFilling>
-        <Text variant="heading">{title}</Text>
+        <NameHeading>{title}</NameHeading>
         <Text variant="caption" color="muted">
           {facts.join(' · ')}
         </Text>

@@ -15,7 +15,6 @@ import { radius, spacing } from '@/theme/tokens';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
 import { Row } from '../layout/Flex';
-import { layout } from '../layout/styles';
 
 interface SheetProps {
   title: string;
@@ -58,7 +57,7 @@ export function Sheet({ title, isTall, onClose, children }: SheetProps): ReactEl
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
               <Row style={styles.titleRow}>
-                <Text role="heading" variant="title" style={layout.fill}>
+                <Text role="heading" variant="title" style={styles.title}>
                   {title}
                 </Text>
                 <IconButton icon="close" label="Close sheet" color="muted" onPress={onClose} />
@@ -92,5 +91,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
   },
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg },
+  title: { flex: 1, paddingVertical: spacing.xs },
   titleRow: { marginBottom: -spacing.sm, marginRight: -spacing.md },
 });

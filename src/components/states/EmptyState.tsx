@@ -10,7 +10,7 @@ import { IconCircle } from '../common/IconCircle';
 import { Text } from '../common/Text';
 import { Column } from '../layout/Flex';
 
-interface EmptyStateProps {
+export interface EmptyStateProps {
   icon: IconName;
   tone?: Tone;
   title: string;

@@ -13,7 +13,7 @@ interface QueryViewProps<Data> {
   skeleton?: ReactElement;
   /** Shown instead of the content when the data is an empty array. */
   empty?: ReactElement;
-  /** Set on every query but the main one of a screen, so the offline banner shows once. */
+  /** For a query that fills part of a screen: no stale data banner, and an inline failure. */
   isSecondary?: boolean;
   children(data: Data): ReactNode;
 }
@@ -28,7 +28,7 @@ export function QueryView<Data>({
 }: QueryViewProps<Data>): ReactElement {
   const data = getAccessibleData(query);
   if (data === undefined) {
-    return <QueryFallback query={query} skeleton={skeleton} />;
+    return <QueryFallback query={query} skeleton={skeleton} isInline={isSecondary} />;
   }
   return (
     <>

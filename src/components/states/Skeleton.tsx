@@ -71,6 +71,31 @@ export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }): ReactElem
   );
 }
 
+export function FormSkeleton({ fieldCount = 4 }: { fieldCount?: number }): ReactElement {
+  return (
+    <Skeleton>
+      {Array.from({ length: fieldCount }, (_, index) => (
+        <Column key={index} gap="sm">
+          <SkeletonBlock width="30%" />
+          <SkeletonBlock height={48} />
+        </Column>
+      ))}
+    </Skeleton>
+  );
+}
+
+export function ConversationSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      {[64, 44, 88, 44].map((height, index) => (
+        <Column key={index} align={index % 2 === 0 ? 'flex-start' : 'flex-end'}>
+          <SkeletonBlock width="70%" height={height} />
+        </Column>
+      ))}
+    </Skeleton>
+  );
+}
+
 /** A summary card above a short list. */
 export function DetailSkeleton(): ReactElement {
   return (

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Column, Row, Text } from '@/components';
+import { Column, NameHeading, Row, Text } from '@/components';
 
 interface AssessmentHeadingProps {
   title: string;
@@ -19,9 +19,7 @@ export function AssessmentHeading({
     <Row>
       {leading}
       <Column isFilling>
-        <Text role="heading" variant="heading">
-          {title}
-        </Text>
+        <NameHeading>{title}</NameHeading>
         <Text variant="caption" color="muted">
           {subtitle}
         </Text>

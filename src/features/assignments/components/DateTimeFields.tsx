@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Column, DateField, Field, type FieldProps, Row } from '@/components';
 import { useServices } from '@/hooks/useRuntime';
+import { useHasLargeText } from '@/hooks/useScreenLayout';
 import { useInstitution } from '@/hooks/useSession';
 
 interface DateTimeFieldsProps extends FieldProps {
@@ -17,11 +18,12 @@ export function DateTimeFields({
 }: DateTimeFieldsProps): ReactElement {
   const { timeZone } = useInstitution();
   const minimumDate = new Date(useServices().clock.getCurrentTime());
+  const flexBasis = useHasLargeText() ? '100%' : 0;
   const sharedProps = { value, onChange, timeZone, isLabelHidden: true };
   return (
     <Field {...fieldProps}>
-      <Row gap="sm" align="stretch">
-        <Column style={{ flex: 5 }}>
+      <Row gap="sm" align="stretch" isWrapping>
+        <Column style={{ flexBasis, flexGrow: 5 }}>
           <DateField
             {...sharedProps}
             label={`${fieldProps.label} on`}
@@ -29,7 +31,7 @@ export function DateTimeFields({
             minimumDate={minimumDate}
           />
         </Column>
-        <Column style={{ flex: 4 }}>
+        <Column style={{ flexBasis, flexGrow: 4 }}>
           <DateField {...sharedProps} label={`${fieldProps.label} at`} mode="time" />
         </Column>
       </Row>

@@ -1,7 +1,17 @@
 import type { ReactElement } from 'react';
 
 import type { Schemas } from '@/api/types';
-import { Banner, Card, Column, DetailRow, HeroCard, Logo, Row, Text } from '@/components';
+import {
+  Banner,
+  Card,
+  Column,
+  DetailRow,
+  HeroCard,
+  Logo,
+  NameHeading,
+  Row,
+  Text,
+} from '@/components';
 import { ResultsVisibilityNotice } from '@/components/joining/ResultsVisibilityNotice';
 import { useLogoUri } from '@/hooks/useLogoUri';
 import { formatDateTime } from '@/utils/dates';
@@ -22,9 +32,7 @@ export function JoinOffer({ preview }: { preview: Schemas['JoinCodePreview'] }):
             <Text variant="caption" color="onPrimary">
               {branding.name}
             </Text>
-            <Text role="heading" variant="heading" color="onPrimary">
-              {assessment.title}
-            </Text>
+            <NameHeading color="onPrimary">{assessment.title}</NameHeading>
           </Column>
         </Row>
       </HeroCard>

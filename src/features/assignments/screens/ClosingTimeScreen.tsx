@@ -5,6 +5,7 @@ import {
   Banner,
   Button,
   ErrorBanner,
+  FormSkeleton,
   QueryFallback,
   Screen,
   ScreenHeader,
@@ -31,7 +32,7 @@ export function ClosingTimeScreen(): ReactElement {
   ) : (
     <Screen header={header}>
       <ScrollBody>
-        <QueryFallback query={assignmentQuery} />
+        <QueryFallback query={assignmentQuery} skeleton={<FormSkeleton fieldCount={1} />} />
       </ScrollBody>
     </Screen>
   );

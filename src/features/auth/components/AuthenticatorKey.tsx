@@ -3,7 +3,7 @@ import { ActivityIndicator, Linking, StyleSheet } from 'react-native';
 
 import { Card, Chip, Column, layout, QrCode, Row, Text } from '@/components';
 import { useStartMfaSetup } from '@/hooks/api/useMfa';
-import { useServices } from '@/hooks/useRuntime';
+import { useCopyText } from '@/hooks/useCopyText';
 import { useTheme } from '@/hooks/useTheme';
 import { useToast } from '@/hooks/useToast';
 
@@ -12,7 +12,7 @@ import { AuthErrorBanner } from './AuthErrorBanner';
 /** The new TOTP secret as a QR code, as text, and as a link for an authenticator on this phone. */
 export function AuthenticatorKey({ mfaToken }: { mfaToken: string }): ReactElement {
   const { colors } = useTheme();
-  const { sharing } = useServices();
+  const copyText = useCopyText();
   const toast = useToast();
   const { data: setup, error, mutate: startSetup } = useStartMfaSetup();
   useEffect(() => startSetup({ mfaToken }), [mfaToken, startSetup]);
@@ -21,11 +21,6 @@ export function AuthenticatorKey({ mfaToken }: { mfaToken: string }): ReactEleme
     Linking.openURL(otpauthUri).catch(() =>
       toast.showError('No authenticator app was found. Install one, then try again.'),
     );
-  }
-
-  function copyKey(secret: string): void {
-    sharing.copyText(secret);
-    toast.showSuccess('Key copied');
   }
 
   if (error) {
@@ -46,7 +41,7 @@ export function AuthenticatorKey({ mfaToken }: { mfaToken: string }): ReactEleme
       </Text>
       <Row gap="sm" justify="center" isWrapping>
         <Chip label="Open authenticator" onPress={() => openAuthenticator(setup.otpauthUri)} />
-        <Chip label="Copy key" onPress={() => copyKey(setup.secret)} />
+        <Chip label="Copy key" onPress={() => copyText(setup.secret, 'Key')} />
       </Row>
     </Column>
   );

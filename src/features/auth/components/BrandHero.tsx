@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { Branding } from '@/api/types';
-import { BrandHeader, Column, Text, TitleBar } from '@/components';
+import { BrandHeader, Column, NameHeading, Text, TitleBar } from '@/components';
 import { spacing } from '@/theme/tokens';
 
 import { InstitutionLogo } from './InstitutionLogo';
@@ -27,16 +27,10 @@ export function BrandHero({ branding, canGoBack }: BrandHeroProps): ReactElement
         <Column gap="md" align="center" style={styles.identity}>
           <InstitutionLogo branding={branding} size={72} />
           <Column>
-            <Text
-              variant="heading"
-              color="onPrimary"
-              align="center"
-              numberOfLines={2}
-              maxFontSizeMultiplier={1.3}
-            >
+            <NameHeading color="onPrimary" align="center" numberOfLines={3}>
               {branding.name}
-            </Text>
-            <Text color="onPrimary" align="center" maxFontSizeMultiplier={1.3}>
+            </NameHeading>
+            <Text color="onPrimary" align="center">
               Career Center
             </Text>
           </Column>

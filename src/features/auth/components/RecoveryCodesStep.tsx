@@ -14,7 +14,7 @@ import {
   Text,
 } from '@/components';
 import { useApiMutation } from '@/hooks/api/useApiMutation';
-import { useServices } from '@/hooks/useRuntime';
+import { useCopyText } from '@/hooks/useCopyText';
 import { useShareText } from '@/hooks/useShareText';
 import { useToast } from '@/hooks/useToast';
 
@@ -26,17 +26,12 @@ interface RecoveryCodesStepProps {
 }
 
 export function RecoveryCodesStep({ codes, onDone }: RecoveryCodesStepProps): ReactElement {
-  const { sharing } = useServices();
+  const copyText = useCopyText();
   const toast = useToast();
   const text = codes.join('\n');
   const shareText = useShareText();
   const finishSetup = useApiMutation(onDone, { isReadOnly: true });
   usePreventRemove(true, () => toast.showError('Save your codes first. They are shown only once.'));
-
-  function copyCodes(): void {
-    sharing.copyText(text);
-    toast.showSuccess('Codes copied');
-  }
 
   return (
     <Screen
@@ -56,7 +51,7 @@ export function RecoveryCodesStep({ codes, onDone }: RecoveryCodesStepProps): Re
           message="If you lose your authenticator, any one of these gets you back in."
         />
         <Card>
-          <Row isWrapping style={styles.grid}>
+          <Row isWrapping>
             {codes.map(code => (
               <Text
                 key={code}
@@ -72,7 +67,7 @@ export function RecoveryCodesStep({ codes, onDone }: RecoveryCodesStepProps): Re
           </Row>
         </Card>
         <Row gap="sm" justify="center" isWrapping>
-          <Chip label="Copy codes" icon="content-copy" onPress={copyCodes} />
+          <Chip label="Copy codes" icon="content-copy" onPress={() => copyText(text, 'Codes')} />
           <Chip label="Share" icon="share-variant-outline" onPress={() => shareText(text)} />
         </Row>
         <Banner
@@ -85,6 +80,5 @@ export function RecoveryCodesStep({ codes, onDone }: RecoveryCodesStepProps): Re
 }
 
 const styles = StyleSheet.create({
-  grid: { columnGap: 0 },
-  code: { flexGrow: 1, minWidth: '50%' },
+  code: { flexGrow: 1, minWidth: '45%' },
 });

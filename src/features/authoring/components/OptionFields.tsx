@@ -31,6 +31,9 @@ export function OptionFields({
               label={`Answer ${index + 1}`}
               placeholder={`Answer ${index + 1}`}
               isLabelHidden
+              multiline
+              submitBehavior="blurAndSubmit"
+              style={styles.answer}
             />
           </Column>
           <Column style={styles.score}>
@@ -64,5 +67,6 @@ export function OptionFields({
 
 const styles = StyleSheet.create({
   row: { marginRight: -spacing.sm },
-  score: { marginRight: -spacing.sm, width: 72 },
+  answer: { minHeight: 46 },
+  score: { marginRight: -spacing.sm, width: 64 },
 });

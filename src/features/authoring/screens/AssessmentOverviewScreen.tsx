@@ -5,11 +5,11 @@ import {
   Badge,
   Column,
   FilterChips,
+  NameHeading,
   QueryBody,
   Row,
   Screen,
   ScreenHeader,
-  Text,
 } from '@/components';
 import { type OperatorAssessment, useOperatorAssessment } from '@/hooks/api/useOperatorAssessments';
 import { useRouteParams } from '@/hooks/useRouteParams';
@@ -80,9 +80,7 @@ function Heading({ assessment, panel, onChange }: HeadingProps): ReactElement {
       <Row>
         <AssessmentIcon category={category} size={56} />
         <Column isFilling gap="xs" align="flex-start">
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
+          <NameHeading>{title}</NameHeading>
           <Badge {...STATUS_BADGES[assessment.status]} />
         </Column>
       </Row>

@@ -35,7 +35,7 @@ export function CareerRow({
         navigation.navigate('Career', { candidateId, occupationId: career.id, attemptId })
       }
     >
-      <Row gap="sm">
+      <Row gap="sm" isWrapping>
         {badge && <Badge {...badge} />}
         <Text variant="small" color="muted" style={layout.shrink}>
           {caption}

@@ -4,10 +4,19 @@ import type { Schemas } from '@/api/types';
 import { Button, Column, HeroStats, Row, Text } from '@/components';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { formatMoney } from '@/utils/money';
+import { UNKNOWN_VALUE } from '@/utils/text';
 
-export function BalanceSummary({ summary }: { summary: Schemas['FinanceSummary'] }): ReactElement {
-  const { balance, currency } = summary;
+export function BalanceSummary({
+  summary,
+}: {
+  summary: Schemas['FinanceSummary'] | undefined;
+}): ReactElement {
   const navigation = useStackNavigation();
+
+  function formatFigure(name: 'balance' | 'pendingPaymentAmount' | 'earnedThisMonth'): string {
+    return summary ? formatMoney(summary[name], summary.currency) : UNKNOWN_VALUE;
+  }
+
   return (
     <>
       <Row justify="space-between" isWrapping>
@@ -16,7 +25,7 @@ export function BalanceSummary({ summary }: { summary: Schemas['FinanceSummary']
             Available balance
           </Text>
           <Text variant="figure" color="onPrimary" isTabular maxFontSizeMultiplier={1.3}>
-            {formatMoney(balance, currency)}
+            {formatFigure('balance')}
           </Text>
         </Column>
         <Button
@@ -30,12 +39,12 @@ export function BalanceSummary({ summary }: { summary: Schemas['FinanceSummary']
         stats={[
           {
             label: 'Pending payments',
-            value: formatMoney(summary.pendingPaymentAmount, currency),
+            value: formatFigure('pendingPaymentAmount'),
             onPress: () => navigation.navigate('PaymentHistory', { listName: 'pending' }),
           },
           {
             label: 'Earned this month',
-            value: formatMoney(summary.earnedThisMonth, currency),
+            value: formatFigure('earnedThisMonth'),
             onPress: () => navigation.navigate('PaymentHistory', { listName: 'sales' }),
           },
         ]}

@@ -32,6 +32,7 @@ export function Ledger({ summary, refetchSummary }: LedgerProps): ReactElement {
   const period = isPreset ? resolvePreset(selection, localDate) : selection;
   const entries = useLedgerEntries(period);
   const earnings = useEarnings(period);
+  const isListUnavailable = !entries.data && (entries.isError || entries.isPaused);
 
   return (
     <PagedList
@@ -61,7 +62,7 @@ export function Ledger({ summary, refetchSummary }: LedgerProps): ReactElement {
             period={period}
             onChange={setSelection}
           />
-          <EarningsCard query={earnings} />
+          {!isListUnavailable && <EarningsCard query={earnings} />}
           <TransactionsHeading period={period} canExport={!!entries.data?.length} />
         </>
       }

@@ -12,7 +12,9 @@ export function FinanceScreen(): ReactElement {
   return (
     <Screen
       header={
-        <TabHeader title="Finance">{summary && <BalanceSummary summary={summary} />}</TabHeader>
+        <TabHeader title="Finance">
+          <BalanceSummary summary={summary} />
+        </TabHeader>
       }
     >
       {summary ? (

@@ -3,7 +3,15 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import type { Schemas } from '@/api/types';
-import { Button, EmptyState, QueryBody, Screen, ScreenHeader, ScrollBody } from '@/components';
+import {
+  Button,
+  EmptyState,
+  FormSkeleton,
+  QueryBody,
+  Screen,
+  ScreenHeader,
+  ScrollBody,
+} from '@/components';
 import { useFinanceSummary } from '@/hooks/api/useFinance';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useInstitution } from '@/hooks/useSession';
@@ -26,7 +34,7 @@ export function WithdrawalRequestScreen(): ReactElement {
   }
   return (
     <Screen header={<ScreenHeader title="Withdraw" backKind="close" />}>
-      <QueryBody query={query}>
+      <QueryBody query={query} skeleton={<FormSkeleton />}>
         {() =>
           refusalReason && (
             <EmptyState

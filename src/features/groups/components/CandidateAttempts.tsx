@@ -1,22 +1,13 @@
 import type { ReactElement } from 'react';
 
 import type { Schemas } from '@/api/types';
-import { AssessmentIcon, Badge, type BadgeProps, ListCard, ListRow, Section } from '@/components';
+import { AssessmentIcon, Badge, ListCard, ListRow, Section } from '@/components';
+import { ATTEMPT_BADGES } from '@/components/assignments/attemptBadges';
 import { useInstitution } from '@/hooks/useSession';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { formatDate } from '@/utils/dates';
 
 type Attempt = Schemas['CandidateDetailAttempt'];
-
-const STATE_BADGES: Record<Attempt['state'], BadgeProps> = {
-  invited: { label: 'Not started', tone: 'brand' },
-  paid: { label: 'Not started', tone: 'brand' },
-  started: { label: 'Started', tone: 'warning' },
-  submitted: { label: 'To accept', tone: 'warning' },
-  scored: { label: 'Completed', tone: 'success' },
-  expired: { label: 'Expired', tone: 'danger' },
-  cancelled: { label: 'Cancelled', tone: 'muted' },
-};
 
 export function CandidateAttempts({
   candidate,
@@ -55,7 +46,7 @@ export function CandidateAttempts({
             title={attempt.title}
             subtitle={describeAttempt(attempt, timeZone)}
             leading={<AssessmentIcon category={attempt.category} size={36} />}
-            trailing={<Badge {...STATE_BADGES[attempt.state]} />}
+            trailing={<Badge {...ATTEMPT_BADGES[attempt.state]} />}
             onPress={() => openAttempt(attempt)}
           />
         ))}

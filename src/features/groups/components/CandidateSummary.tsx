@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
 import type { Schemas } from '@/api/types';
-import { Avatar, Badge, Banner, Button, Card, Column, Row, Text } from '@/components';
+import { Banner, Button, Card, Column, Divider } from '@/components';
 import { InvitationNotice } from '@/components/groups/InvitationNotice';
+import { ContactRows } from '@/components/people/ContactRows';
+import { MemberHeading } from '@/components/people/MemberHeading';
 import { useResendInvitation } from '@/hooks/api/useMemberAccess';
 import { useInstitution } from '@/hooks/useSession';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
-import { formatDate } from '@/utils/dates';
 
 import { CANDIDATE_STATUS_BADGES } from '../candidateStatuses';
 
@@ -16,30 +17,17 @@ export function CandidateSummary({
   candidate: Schemas['CandidateDetail'];
 }): ReactElement {
   const navigation = useStackNavigation();
-  const { timeZone, status: institutionStatus } = useInstitution();
+  const { status: institutionStatus } = useInstitution();
   const resendInvitation = useResendInvitation();
   return (
     <Card>
-      <Row>
-        <Avatar name={candidate.fullName} size={56} />
-        <Column isFilling>
-          <Text variant="title">{candidate.fullName}</Text>
-          <Text variant="caption" color="muted" selectable>
-            {candidate.email}
-          </Text>
-          {candidate.phone ? (
-            <Text variant="caption" color="muted" selectable>
-              {candidate.phone}
-            </Text>
-          ) : null}
-        </Column>
-      </Row>
-      <Row gap="sm" isWrapping>
-        <Badge {...CANDIDATE_STATUS_BADGES[candidate.status]} />
-        <Text variant="caption" color="muted">
-          Added {formatDate(candidate.createdAt, timeZone)}
-        </Text>
-      </Row>
+      <MemberHeading
+        fullName={candidate.fullName}
+        createdAt={candidate.createdAt}
+        badge={CANDIDATE_STATUS_BADGES[candidate.status]}
+      />
+      <Divider />
+      <ContactRows email={candidate.email} phone={candidate.phone} />
       {candidate.hasFailedDelivery && (
         <Banner
           tone="danger"

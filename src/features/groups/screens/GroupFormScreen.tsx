@@ -79,7 +79,11 @@ export function GroupFormScreen(): ReactElement {
           <PickerField
             label="Inside"
             icon="file-tree-outline"
-            valueText={groups.find(({ id }) => id === parentField.value)?.name ?? 'Top level'}
+            valueText={
+              parentField.value
+                ? groups.find(({ id }) => id === parentField.value)?.name
+                : 'Top level'
+            }
             onPress={() => setIsChoosingParent(true)}
           />
         )}

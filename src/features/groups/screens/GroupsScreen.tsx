@@ -43,9 +43,7 @@ export function GroupsScreen(): ReactElement {
     switch (row.kind) {
       case 'treeGroup':
         return (
-          // The key keeps a recycled row from inheriting another group's swipe position.
           <GroupTreeRow
-            key={row.key}
             entry={row.entry}
             isExpanded={!collapsedIds.includes(row.key)}
             onToggle={() => setCollapsedIds(toggleId(collapsedIds, row.key))}

@@ -1,7 +1,14 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { ListSkeleton, QueryView, Screen, ScrollBody, TabHeader } from '@/components';
+import {
+  ListSkeleton,
+  QueryView,
+  Screen,
+  ScrollBody,
+  StaleDataBanner,
+  TabHeader,
+} from '@/components';
 import { InstitutionStatusBanner } from '@/components/institution/InstitutionStatusBanner';
 import { useDashboard } from '@/hooks/api/useDashboard';
 import { usePendingPayments } from '@/hooks/api/usePayments';
@@ -31,8 +38,9 @@ export function StaffHomeScreen(): ReactElement {
     >
       <ScrollBody onRefresh={() => queryClient.invalidateQueries()}>
         <InstitutionStatusBanner />
+        <StaleDataBanner query={dashboardQuery} />
         <HomeActions />
-        <QueryView query={dashboardQuery} skeleton={<ListSkeleton rowCount={3} />}>
+        <QueryView query={dashboardQuery} skeleton={<ListSkeleton rowCount={3} />} isSecondary>
           {dashboard => (
             <>
               <AttentionSection dashboard={dashboard} pendingOrders={pendingOrders} />

@@ -2,22 +2,15 @@ import type { ReactElement } from 'react';
 
 import { Card, Chip, Column, QrCode, Row, Text } from '@/components';
 import type { InstitutionSettings } from '@/hooks/api/useInstitutionSettings';
-import { useServices } from '@/hooks/useRuntime';
+import { useCopyText } from '@/hooks/useCopyText';
 import { useShareText } from '@/hooks/useShareText';
-import { useToast } from '@/hooks/useToast';
 import { useWebLink } from '@/hooks/useWebLink';
 
 export function InstitutionCodeCard({ settings }: { settings: InstitutionSettings }): ReactElement {
-  const { sharing } = useServices();
+  const copyText = useCopyText();
   const shareText = useShareText();
-  const toast = useToast();
   const { name, code, status } = settings;
   const link = useWebLink(`institution/${code}`);
-
-  function copyCode(): void {
-    sharing.copyText(code);
-    toast.showSuccess('Code copied');
-  }
 
   return (
     <Card>
@@ -33,7 +26,7 @@ export function InstitutionCodeCard({ settings }: { settings: InstitutionSetting
         </Text>
       </Column>
       <Row gap="sm" justify="center" isWrapping>
-        <Chip label="Copy code" icon="content-copy" onPress={copyCode} />
+        <Chip label="Copy code" icon="content-copy" onPress={() => copyText(code, 'Code')} />
         <Chip
           label="Share link"
           icon="share-variant-outline"

@@ -5,8 +5,8 @@ import { useForm } from 'react-hook-form';
 import {
   Banner,
   Button,
+  FormSkeleton,
   FormTextField,
-  ListSkeleton,
   QueryFallback,
   Screen,
   ScreenHeader,
@@ -73,7 +73,7 @@ export function InstitutionDetailsScreen(): ReactElement {
             )}
           </>
         ) : (
-          <QueryFallback query={regions} skeleton={<ListSkeleton rowCount={2} />} />
+          <QueryFallback query={regions} skeleton={<FormSkeleton fieldCount={2} />} isInline />
         )}
       </ScrollBody>
     </Screen>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { QueryFallback, Screen, ScreenHeader, ScrollBody } from '@/components';
+import { FormSkeleton, QueryFallback, Screen, ScreenHeader, ScrollBody } from '@/components';
 import { useRegionOptions } from '@/hooks/api/useInstitutionSettings';
 
 import { InstitutionWizard, WIZARD_TITLE } from '../components/InstitutionWizard';
@@ -13,7 +13,7 @@ export function InstitutionWizardScreen(): ReactElement {
   return (
     <Screen header={<ScreenHeader title={WIZARD_TITLE} />}>
       <ScrollBody>
-        <QueryFallback query={regions} />
+        <QueryFallback query={regions} skeleton={<FormSkeleton />} />
       </ScrollBody>
     </Screen>
   );

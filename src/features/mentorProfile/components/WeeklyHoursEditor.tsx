@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Chip, IconButton, ListCard, Row, Section, Text } from '@/components';
+import { Chip, Column, IconButton, ListCard, Row, Section, Text } from '@/components';
+import { useHasLargeText } from '@/hooks/useScreenLayout';
 import { spacing } from '@/theme/tokens';
 
 import { WindowSheet } from './WindowSheet';
@@ -26,6 +27,7 @@ export function WeeklyHoursEditor({
   sessionLengthMin,
   onChange,
 }: WeeklyHoursEditorProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const [editedWindow, setEditedWindow] = useState<AvailabilityWindow | null>(null);
 
   function replaceEditedWindow(replacements: AvailabilityWindow[]): void {
@@ -39,29 +41,35 @@ export function WeeklyHoursEditor({
       <ListCard>
         {WEEKDAYS.map(weekday => {
           const dayWindows = windows.filter(window => window.weekday === weekday);
-          return (
-            <Row key={weekday} gap="sm" style={styles.day}>
-              <Text variant="subtitle" style={styles.dayName}>
-                {formatWeekday(weekday, 'short')}
-              </Text>
-              <Row isFilling isWrapping style={styles.windows}>
-                {dayWindows.map(window => (
-                  <Chip
-                    key={window.startMinute}
-                    label={formatWindow(window)}
-                    isSelected
-                    onPress={() => setEditedWindow(window)}
-                  />
-                ))}
-                {dayWindows.length === 0 && <Text color="muted">Not available</Text>}
-              </Row>
-              <IconButton
-                icon="plus"
-                label={`Add hours on ${formatWeekday(weekday)}`}
-                color="brand"
-                onPress={() => setEditedWindow({ weekday, ...DEFAULT_HOURS })}
-              />
+          const hours = (
+            <Row isWrapping style={styles.windows}>
+              {dayWindows.map(window => (
+                <Chip
+                  key={window.startMinute}
+                  label={formatWindow(window)}
+                  isSelected
+                  onPress={() => setEditedWindow(window)}
+                />
+              ))}
+              {dayWindows.length === 0 && <Text color="muted">Not available</Text>}
             </Row>
+          );
+          return (
+            <Column key={weekday} style={styles.day}>
+              <Row gap="sm">
+                <Text variant="subtitle" style={styles.dayName}>
+                  {formatWeekday(weekday, 'short')}
+                </Text>
+                <Column isFilling>{!hasLargeText && hours}</Column>
+                <IconButton
+                  icon="plus"
+                  label={`Add hours on ${formatWeekday(weekday)}`}
+                  color="brand"
+                  onPress={() => setEditedWindow({ weekday, ...DEFAULT_HOURS })}
+                />
+              </Row>
+              {hasLargeText && hours}
+            </Column>
           );
         })}
       </ListCard>

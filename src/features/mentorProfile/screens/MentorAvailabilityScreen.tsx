@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import type { Schemas } from '@/api/types';
-import { Button, DetailSkeleton, EmptyState, QueryBody, Screen, ScreenHeader } from '@/components';
+import { Button, EmptyState, FormSkeleton, QueryBody, Screen, ScreenHeader } from '@/components';
 import {
   type MentorProfile,
   useMentorProfile,
@@ -44,7 +44,7 @@ export function MentorAvailabilityScreen(): ReactElement {
 
   // Right after a profile is created, the cache still holds none.
   const missingProfile = query.isFetching ? (
-    <DetailSkeleton />
+    <FormSkeleton />
   ) : (
     <EmptyState
       icon="card-account-details-outline"
@@ -68,7 +68,7 @@ export function MentorAvailabilityScreen(): ReactElement {
         )
       }
     >
-      <QueryBody query={query}>
+      <QueryBody query={query} skeleton={<FormSkeleton />}>
         {profile => (profile ? renderEditor(profile) : missingProfile)}
       </QueryBody>
     </Screen>

@@ -2,7 +2,15 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
-import { Button, ChoiceTiles, FormTextField, QueryBody, Screen, ScreenHeader } from '@/components';
+import {
+  Button,
+  ChoiceTiles,
+  FormSkeleton,
+  FormTextField,
+  QueryBody,
+  Screen,
+  ScreenHeader,
+} from '@/components';
 import { useMentorProfile, useSaveMentorProfile } from '@/hooks/api/useMentors';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
@@ -53,7 +61,7 @@ export function MentorProfileScreen(): ReactElement {
         )
       }
     >
-      <QueryBody query={query}>
+      <QueryBody query={query} skeleton={<FormSkeleton />}>
         {() => (
           <>
             <FormTextField

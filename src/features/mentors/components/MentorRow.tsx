@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Avatar, Column, ListRow } from '@/components';
-import { IconCaption } from '@/components/mentoring/IconCaption';
+import { Avatar, Column, IconCaption, ListRow } from '@/components';
 import type { MentorListing } from '@/hooks/api/useMentors';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 

@@ -28,7 +28,10 @@ export const SlotPicker = memo(function SlotPicker({
   const cellWidth = useHasLargeText() ? '50%' : '33.33%';
   const [selectedDayStart, setSelectedDayStart] = useState<number>();
   const days = groupSlotsByDay(slots.map(slot => slot.startsAt));
-  const selectedDay = days.find(day => day.dayStart === selectedDayStart) ?? days[0];
+  const selectedDay =
+    days.find(day =>
+      value ? day.startTimes.includes(value) : day.dayStart === selectedDayStart,
+    ) ?? days[0];
 
   function selectTime(dayStart: number, startsAt?: string): void {
     haptics.playFeedback('selection');

@@ -4,7 +4,13 @@ import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { QueryFallback, ScrollBody, StaleDataBanner, Text } from '@/components';
+import {
+  ConversationSkeleton,
+  QueryFallback,
+  ScrollBody,
+  StaleDataBanner,
+  Text,
+} from '@/components';
 import { formatLongDay } from '@/components/mentoring/sessionText';
 import { getAccessibleData } from '@/hooks/api/getAccessibleData';
 import type { PagedQuery } from '@/hooks/api/useApiQuery';
@@ -52,7 +58,11 @@ export function MessageList({
   }
 
   if (!messages?.length && unacknowledgedMessages.length === 0) {
-    return <ScrollBody>{messages ? empty : <QueryFallback query={query} />}</ScrollBody>;
+    return (
+      <ScrollBody>
+        {messages ? empty : <QueryFallback query={query} skeleton={<ConversationSkeleton />} />}
+      </ScrollBody>
+    );
   }
   return (
     <>

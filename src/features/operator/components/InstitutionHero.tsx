@@ -1,6 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { BrandThemeProvider, Column, HeroCard, HeroStats, Logo, Row, Text } from '@/components';
+import {
+  BrandThemeProvider,
+  Column,
+  HeroCard,
+  HeroStats,
+  Logo,
+  NameHeading,
+  Row,
+  Text,
+} from '@/components';
 import { INSTITUTION_TYPES } from '@/components/institution/institutionTypes';
 import type { InstitutionReview } from '@/hooks/api/useOperatorInstitutions';
 import { useLogoUri } from '@/hooks/useLogoUri';
@@ -18,9 +27,7 @@ export function InstitutionHero({ institution }: { institution: InstitutionRevie
             <Logo size={52} imageUri={logoUri} />
           </Row>
           <Column isFilling>
-            <Text variant="heading" color="onPrimary">
-              {institution.name}
-            </Text>
+            <NameHeading color="onPrimary">{institution.name}</NameHeading>
             <Text variant="caption" color="onPrimary">
               {INSTITUTION_TYPES[institution.type].label} · {institution.countryName}
             </Text>

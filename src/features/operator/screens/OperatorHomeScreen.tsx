@@ -85,7 +85,11 @@ export function OperatorHomeScreen(): ReactElement {
                 ]}
               />
               <Section title="Needs attention">
-                {items ? <AttentionList items={items} /> : <QueryFallback query={queues} />}
+                {items ? (
+                  <AttentionList items={items} />
+                ) : (
+                  <QueryFallback query={queues} isInline />
+                )}
               </Section>
               <Section title="Platform health">
                 <QueryView query={jobs} skeleton={<ListSkeleton rowCount={2} />} isSecondary>

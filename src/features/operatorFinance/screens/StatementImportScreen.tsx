@@ -31,11 +31,6 @@ export function StatementImportScreen(): ReactElement {
       <QueryBody query={currencies}>
         {items => (
           <>
-            <EmptyState
-              icon="file-import-outline"
-              title="Confirm many at once"
-              message="Export a CSV statement from your bank or mobile money account. You see every match before anything is recorded."
-            />
             <SelectField
               label="Currency of the account"
               options={items.map(({ code, name }) => ({
@@ -45,6 +40,11 @@ export function StatementImportScreen(): ReactElement {
               }))}
               value={currency}
               onChange={setCurrency}
+            />
+            <EmptyState
+              icon="file-import-outline"
+              title="Confirm many at once"
+              message="Export a CSV statement from your bank or mobile money account. You see every match before anything is recorded."
             />
           </>
         )}

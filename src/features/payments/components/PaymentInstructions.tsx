@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { Button, Card, Column, Divider, IconButton, Row, Text } from '@/components';
 import { PAYMENT_METHODS } from '@/components/money/labels';
-import { useServices } from '@/hooks/useRuntime';
+import { useCopyText } from '@/hooks/useCopyText';
 import { useToast } from '@/hooks/useToast';
 import { formatAmountInput, formatMoney } from '@/utils/money';
 
@@ -60,8 +60,7 @@ interface CopyableValueProps {
 }
 
 function CopyableValue({ name, text, copiedText }: CopyableValueProps): ReactElement {
-  const { sharing } = useServices();
-  const toast = useToast();
+  const copyText = useCopyText();
   return (
     <Row>
       <Column isFilling>
@@ -76,10 +75,7 @@ function CopyableValue({ name, text, copiedText }: CopyableValueProps): ReactEle
         icon="content-copy"
         label={`Copy ${name.toLowerCase()}`}
         color="brand"
-        onPress={() => {
-          sharing.copyText(copiedText);
-          toast.showSuccess(`${name} copied`);
-        }}
+        onPress={() => copyText(copiedText, name)}
       />
     </Row>
   );

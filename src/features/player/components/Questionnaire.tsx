@@ -18,13 +18,14 @@ import {
 import { ItemView } from '@/components/assessment/ItemView';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useServices } from '@/hooks/useRuntime';
+import { MaxFontScaleContext, useIsShortScreen } from '@/hooks/useScreenLayout';
 import {
   type AttemptContent,
   getCurrentAnswers,
   isAnswered,
   type LocalAttempt,
 } from '@/services/answerQueue/localAttempt';
-import { spacing } from '@/theme/tokens';
+import { MAX_FIXED_BAR_FONT_SCALE, spacing } from '@/theme/tokens';
 
 import { ReviewGrid } from './ReviewGrid';
 import { SaveStatus } from './SaveStatus';
@@ -47,6 +48,7 @@ export function Questionnaire({ header, attempt, content }: QuestionnaireProps):
   const firstBlankIndex = [...answeredFlags, false].indexOf(false);
   const progress = `${answeredCount} of ${items.length} answered`;
 
+  const isShortScreen = useIsShortScreen();
   const { haptics } = useServices();
   const confirm = useConfirm();
   const { saveAnswer, submitAttempt } = useQueueActions(content.id);
@@ -92,26 +94,31 @@ export function Questionnaire({ header, attempt, content }: QuestionnaireProps):
     <Screen
       header={header}
       footer={
-        <EqualRow>
-          <Button
-            label="Back"
-            variant="secondary"
-            isDisabled={itemIndex === 0}
-            onPress={() => showItem(item ? itemIndex - 1 : previousIndex)}
-          />
-          <Button {...getMainAction()} />
-        </EqualRow>
+        <>
+          {isShortScreen && <SaveStatus attempt={attempt} isCompact />}
+          <EqualRow>
+            <Button
+              label="Back"
+              variant="secondary"
+              isDisabled={itemIndex === 0}
+              onPress={() => showItem(item ? itemIndex - 1 : previousIndex)}
+            />
+            <Button {...getMainAction()} />
+          </EqualRow>
+        </>
       }
     >
-      <Column gap="sm" style={styles.progress}>
-        <Row>
-          <Text aria-live="polite" variant="subtitle" style={layout.fill}>
-            {item ? `Question ${itemIndex + 1} of ${items.length}` : progress}
-          </Text>
-          {item && <TextLink label="Review" onPress={() => showItem(items.length)} />}
-        </Row>
-        <ProgressBar ratio={answeredCount / items.length} label={progress} />
-      </Column>
+      <MaxFontScaleContext value={MAX_FIXED_BAR_FONT_SCALE}>
+        <Column gap="sm" style={styles.progress}>
+          <Row>
+            <Text aria-live="polite" variant="subtitle" style={layout.fill}>
+              {item ? `Question ${itemIndex + 1} of ${items.length}` : progress}
+            </Text>
+            {item && <TextLink label="Review" onPress={() => showItem(items.length)} />}
+          </Row>
+          <ProgressBar ratio={answeredCount / items.length} label={progress} />
+        </Column>
+      </MaxFontScaleContext>
       <ScrollBody key={itemIndex}>
         {item ? (
           <ItemView
@@ -124,9 +131,11 @@ export function Questionnaire({ header, attempt, content }: QuestionnaireProps):
           <ReviewGrid answeredFlags={answeredFlags} isTimed={isTimed} onSelect={showItem} />
         )}
       </ScrollBody>
-      <Column style={styles.saveStatus}>
-        <SaveStatus attempt={attempt} />
-      </Column>
+      {!isShortScreen && (
+        <Column style={styles.saveStatus}>
+          <SaveStatus attempt={attempt} />
+        </Column>
+      )}
     </Screen>
   );
 }

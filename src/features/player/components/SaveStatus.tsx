@@ -1,13 +1,37 @@
 import type { ReactElement } from 'react';
 
-import { Banner } from '@/components';
+import { Banner, Column, IconCaption, type IconName } from '@/components';
 import { useIsOnline } from '@/hooks/useConnection';
 import { countPendingAnswers, type QueueEntry } from '@/services/answerQueue/localAttempt';
+import type { Tone } from '@/theme/createTheme';
 import { formatCount } from '@/utils/text';
 
 import { useQueueState } from '../hooks/useAnswerQueue';
 
-export function SaveStatus({ attempt }: { attempt: QueueEntry }): ReactElement {
+interface SaveState {
+  tone: Tone;
+  icon: IconName;
+  message: string;
+}
+
+export function SaveStatus({
+  attempt,
+  isCompact,
+}: {
+  attempt: QueueEntry;
+  isCompact?: boolean;
+}): ReactElement {
+  const state = useSaveState(attempt);
+  return isCompact ? (
+    <Column aria-live="polite" align="center">
+      <IconCaption icon={state.icon} text={state.message} color={state.tone} />
+    </Column>
+  ) : (
+    <Banner {...state} />
+  );
+}
+
+function useSaveState(attempt: QueueEntry): SaveState {
   const isOnline = useIsOnline();
   const isFailing = useQueueState(state => state.failureCount > 0);
   const hasStorageError = useQueueState(state => state.hasStorageError);
@@ -18,21 +42,19 @@ export function SaveStatus({ attempt }: { attempt: QueueEntry }): ReactElement {
 
   if (hasStorageError && pendingCount > 0) {
     const message = 'This phone is out of space. Keep the app open until your answers are sent.';
-    return <Banner tone="danger" icon="content-save-alert-outline" message={message} />;
+    return { tone: 'danger', icon: 'content-save-alert-outline', message };
   }
   if (attempt.rejection) {
     const message = `This test has closed. ${savedAnswers} Submit, and staff can still accept it.`;
-    return <Banner tone="warning" icon="clock-alert-outline" message={message} />;
+    return { tone: 'warning', icon: 'clock-alert-outline', message };
   }
   if (!isOnline) {
-    return <Banner tone="warning" icon="cloud-off-outline" message={`Offline. ${savedAnswers}`} />;
+    return { tone: 'warning', icon: 'cloud-off-outline', message: `Offline. ${savedAnswers}` };
   }
   if (pendingCount === 0) {
-    return <Banner tone="muted" icon="cloud-check-outline" message={savedAnswers} />;
+    return { tone: 'muted', icon: 'cloud-check-outline', message: savedAnswers };
   }
-  return isFailing ? (
-    <Banner tone="warning" icon="cloud-alert-outline" message={`Reconnecting. ${savedAnswers}`} />
-  ) : (
-    <Banner tone="muted" icon="cloud-upload-outline" message="Saved on this phone. Sending…" />
-  );
+  return isFailing
+    ? { tone: 'warning', icon: 'cloud-alert-outline', message: `Reconnecting. ${savedAnswers}` }
+    : { tone: 'muted', icon: 'cloud-upload-outline', message: 'Saved on this phone. Sending…' };
 }

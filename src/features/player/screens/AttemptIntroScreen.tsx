@@ -9,6 +9,7 @@ import {
   ListCard,
   ListRow,
   Logo,
+  NameHeading,
   QueryBody,
   Row,
   Screen,
@@ -55,9 +56,9 @@ function IntroHeadline({ attempt }: { attempt: AttemptSummary }): ReactElement {
           <Text variant="caption" color="onPrimary">
             {attempt.category}
           </Text>
-          <Text role="heading" variant="heading" color="onPrimary" numberOfLines={3}>
+          <NameHeading color="onPrimary" numberOfLines={3}>
             {attempt.title}
-          </Text>
+          </NameHeading>
         </Column>
         <Logo size={48} />
       </Row>

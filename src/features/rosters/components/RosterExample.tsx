@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Column, IconCircle, layout, ListCard, Row, Text } from '@/components';
+import { Column, IconCircle, ListCard, Row, Text } from '@/components';
 import { spacing } from '@/theme/tokens';
 
+const COLUMN_WEIGHTS = [2, 3];
 const EXAMPLE_ROWS = [
   ['Name', 'Email'],
   ['Abena Owusu', 'abena@example.org'],
@@ -25,13 +26,13 @@ export function RosterExample(): ReactElement {
       <ListCard>
         {EXAMPLE_ROWS.map((cells, index) => (
           <Row key={cells[0]} style={{ padding: spacing.md }}>
-            {cells.map(cell => (
+            {cells.map((cell, columnIndex) => (
               <Text
                 key={cell}
                 variant={index === 0 ? 'label' : 'caption'}
                 color={index === 0 ? 'text' : 'muted'}
-                numberOfLines={1}
-                style={layout.fill}
+                maxFontSizeMultiplier={1.4}
+                style={{ flex: COLUMN_WEIGHTS[columnIndex] }}
               >
                 {cell}
               </Text>

@@ -5,6 +5,7 @@ import {
   Banner,
   Button,
   ErrorBanner,
+  FormSkeleton,
   ListCard,
   ListRow,
   QueryBody,
@@ -42,7 +43,7 @@ export function StaffAccessScreen(): ReactElement {
         </>
       }
     >
-      <QueryBody query={query}>
+      <QueryBody query={query} skeleton={<FormSkeleton />}>
         {({ fullName, email, role, groups }) => (
           <>
             <ListCard>

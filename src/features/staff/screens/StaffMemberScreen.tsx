@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 
 import {
-  Avatar,
-  Badge,
   type BadgeProps,
   Card,
-  Column,
+  Divider,
   IconCircle,
   ListCard,
   ListRow,
@@ -14,12 +12,12 @@ import {
   Screen,
   ScreenHeader,
   Section,
-  Text,
 } from '@/components';
+import { ContactRows } from '@/components/people/ContactRows';
+import { MemberHeading } from '@/components/people/MemberHeading';
 import { type StaffMember, useStaffMember } from '@/hooks/api/useStaff';
 import { useRouteParams } from '@/hooks/useRouteParams';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
-import { formatDate } from '@/utils/dates';
 
 import { StaffActions } from '../components/StaffActions';
 import { describeManagedGroups, STAFF_ROLES } from '../staffRoles';
@@ -48,20 +46,14 @@ export function StaffMemberScreen(): ReactElement {
       <QueryBody query={query}>
         {member => (
           <>
-            <Card style={{ alignItems: 'center' }}>
-              <Avatar name={member.fullName} size={64} />
-              <Column style={{ alignSelf: 'stretch' }}>
-                <Text variant="heading" align="center">
-                  {member.fullName}
-                </Text>
-                <Text color="muted" align="center" selectable>
-                  {member.email}
-                </Text>
-                <Text variant="caption" color="muted" align="center">
-                  Added {formatDate(member.createdAt)}
-                </Text>
-              </Column>
-              <Badge {...STATUS_BADGES[member.status]} />
+            <Card>
+              <MemberHeading
+                fullName={member.fullName}
+                createdAt={member.createdAt}
+                badge={STATUS_BADGES[member.status]}
+              />
+              <Divider />
+              <ContactRows email={member.email} />
             </Card>
             <Section title="Access">
               <ListCard>

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import type { Schemas } from '@/api/types';
-import { Button, QueryBody, Screen, ScreenHeader } from '@/components';
+import { Button, FormSkeleton, QueryBody, Screen, ScreenHeader } from '@/components';
 import { InstitutionStatusBanner } from '@/components/institution/InstitutionStatusBanner';
 import { useDeleteAssignmentDraft, useSaveAssignmentDraft } from '@/hooks/api/useAssignmentDrafts';
 import { useAssignableSubscriptions } from '@/hooks/api/useAssignments';
@@ -74,7 +74,7 @@ export function AssignmentBuilder({
         subscriptionsQuery.data?.length ? <Button label="Review" onPress={reviewForm} /> : null
       }
     >
-      <QueryBody query={subscriptionsQuery} empty={<NoSubscriptions />}>
+      <QueryBody query={subscriptionsQuery} skeleton={<FormSkeleton />} empty={<NoSubscriptions />}>
         {subscriptions => (
           <>
             <InstitutionStatusBanner />

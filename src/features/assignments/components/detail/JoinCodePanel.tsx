@@ -1,13 +1,22 @@
 import type { ReactElement } from 'react';
 
 import type { Schemas } from '@/api/types';
-import { Button, Card, Chip, Column, DetailRow, QrCode, Row, Text } from '@/components';
+import {
+  Button,
+  Card,
+  Chip,
+  Column,
+  DetailRow,
+  NameHeading,
+  QrCode,
+  Row,
+  Text,
+} from '@/components';
 import { useRevokeJoinCode } from '@/hooks/api/useSelfRegistration';
 import { useConfirm } from '@/hooks/useConfirm';
-import { useServices } from '@/hooks/useRuntime';
+import { useCopyText } from '@/hooks/useCopyText';
 import { useInstitution } from '@/hooks/useSession';
 import { useShareText } from '@/hooks/useShareText';
-import { useToast } from '@/hooks/useToast';
 import { useWebLink } from '@/hooks/useWebLink';
 import { formatNumber } from '@/utils/text';
 
@@ -22,20 +31,14 @@ export function JoinCodePanel({
   destinationGroupName,
   seatLimit,
 }: JoinCodePanelProps): ReactElement {
-  const { sharing } = useServices();
+  const copyText = useCopyText();
   const shareText = useShareText();
   const institution = useInstitution();
   const confirm = useConfirm();
-  const toast = useToast();
   const revokeJoinCode = useRevokeJoinCode(assignment.id);
   const { title } = assignment.assessment;
   const link = useWebLink(`join/${joinCode}`);
   const invitation = `Join ${title} at ${institution.name}: open ${link} or enter the code ${joinCode} in the app.`;
-
-  function copyCode(): void {
-    sharing.copyText(joinCode);
-    toast.showSuccess('Code copied');
-  }
 
   async function confirmRevocation(): Promise<void> {
     const isConfirmed = await confirm({
@@ -52,9 +55,7 @@ export function JoinCodePanel({
   return (
     <>
       <Column gap="xs">
-        <Text role="heading" variant="heading" align="center">
-          {title}
-        </Text>
+        <NameHeading align="center">{title}</NameHeading>
         <Text color="muted" align="center">
           Anyone with this code can join.
         </Text>
@@ -64,7 +65,7 @@ export function JoinCodePanel({
         {joinCode}
       </Text>
       <Row gap="sm" justify="center" isWrapping>
-        <Chip label="Copy code" icon="content-copy" onPress={copyCode} />
+        <Chip label="Copy code" icon="content-copy" onPress={() => copyText(joinCode, 'Code')} />
         <Chip
           label="Share link"
           icon="share-variant-outline"

@@ -1,19 +1,11 @@
 import type { ReactElement } from 'react';
 
 import type { Schemas } from '@/api/types';
-import { Avatar, Badge, type BadgeProps, Column, ListRow, ProgressBar, Text } from '@/components';
+import { Avatar, Badge, Column, ListRow, ProgressBar, Text } from '@/components';
+import { ATTEMPT_BADGES } from '@/components/assignments/attemptBadges';
 import { useInstitution } from '@/hooks/useSession';
 import { formatDateTime } from '@/utils/dates';
 import { calculateRatio } from '@/utils/text';
-
-const STATE_BADGES: Record<Exclude<Schemas['AttemptState'], 'started'>, BadgeProps> = {
-  invited: { label: 'Invited', tone: 'muted' },
-  paid: { label: 'Paid', tone: 'brand' },
-  submitted: { label: 'To accept', tone: 'warning' },
-  scored: { label: 'Completed', tone: 'success' },
-  expired: { label: 'Expired', tone: 'danger' },
-  cancelled: { label: 'Cancelled', tone: 'muted' },
-};
 
 interface ParticipantRowProps {
   participant: Schemas['Participant'];
@@ -57,7 +49,7 @@ export function ParticipantRow({
             />
           </Column>
         ) : (
-          <Badge {...STATE_BADGES[state]} />
+          <Badge {...ATTEMPT_BADGES[state]} />
         )
       }
       onPress={onPress}

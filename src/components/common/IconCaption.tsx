@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import type { Tone } from '@/theme/createTheme';
 
-import { Icon, type IconName } from '../common/Icon';
-import { Text } from '../common/Text';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
 import { Row } from '../layout/Flex';
 import { layout } from '../layout/styles';
 
@@ -16,7 +16,7 @@ interface IconCaptionProps {
 export function IconCaption({ icon, text, color = 'muted' }: IconCaptionProps): ReactElement {
   return (
     <Row gap="xs" align="flex-start">
-      <Icon name={icon} size={15} color={color} />
+      <Icon name={icon} size={15} color={color} isScaled />
       <Text variant="small" color={color} style={layout.shrink}>
         {text}
       </Text>
