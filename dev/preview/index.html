@@ -43,8 +43,16 @@
       textarea {
         outline: none;
       }
+      /* A multiline input grows with its text, as it does on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       * {
         scrollbar-width: none;
+      }
+      /* Text may shrink below its longest word, as it does on a phone. */
+      :where([dir]) {
+        min-width: 0;
       }
       /* react-native-web ignores `thumbColor` on a switch that is on. */
       div:has(+ input[role='switch']) {

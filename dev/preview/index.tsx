@@ -1,3 +1,4 @@
+import './fontScale';
 import './platformGaps';
 
 import { createRoot } from 'react-dom/client';
@@ -7,22 +8,18 @@ import { createRuntime } from '@/services/runtime';
 import { DevApp } from '../DevApp';
 import { createBrowserServices } from './browserServices';
 import { browserViews } from './browserViews';
-import { simulateFontScale } from './fontScale';
+import { createPreviewControls } from './previewControls';
 import { createFakeBilling } from '../fakes/billing';
 
-const searchParams = new URLSearchParams(location.search);
-const fontScale = Number(searchParams.get('fontScale'));
-if (fontScale > 1) {
-  simulateFontScale(fontScale);
-}
-
-const apiUrl = searchParams.get('api') ?? `http://${location.hostname}:8000`;
+const apiUrl =
+  new URLSearchParams(location.search).get('api') ?? `http://${location.hostname}:8000`;
 const billing = createFakeBilling();
 const runtime = createRuntime(
   { apiUrl, institutionCode: null },
   createBrowserServices(billing),
   browserViews,
 );
+globalThis.previewControls = createPreviewControls(runtime);
 
 createRoot(document.querySelector('#root') as Element).render(
   <DevApp runtime={runtime} billing={billing} />,

@@ -2,7 +2,8 @@ import { expect } from '@playwright/test';
 
 import { ACCOUNTS } from '@dev/testAccounts';
 
-import { type Preview, test } from '../preview';
+import type { Preview } from '../preview';
+import { test } from './support/fixtures';
 
 const ROSTER = [
   'Name,Email,Phone',
@@ -34,64 +35,77 @@ async function swipeLeft(preview: Preview, text: RegExp): Promise<void> {
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
-test('group tree', async ({ preview }) => {
+test('group tree', async ({ preview, recorder }) => {
   await preview.signIn(ACCOUNTS.admin);
   await preview.openTab('Groups');
   await preview.pressButton('Collapse Campus B');
-  await preview.captureScreen('groups/tree');
+  await recorder.captureScreen('groups/tree');
   await swipeLeft(preview, /^Class 2$/);
-  await preview.captureScreen('groups/tree-swipe');
+  await recorder.captureAppearance('groups/tree-swipe');
   await preview.pressButton('Move');
-  await preview.captureScreen('groups/move');
+  await recorder.captureAppearance('groups/move');
   await preview.pressButton('Close sheet');
   await preview.pressButton('Actions for Year 12');
-  await preview.captureScreen('groups/menu');
+  await recorder.captureAppearance('groups/menu');
   await preview.pressButton('Add a sub-group');
-  await preview.captureScreen('groups/new-group');
+  await recorder.captureScreen('groups/new-group');
   await preview.pressButton(/^Close$/);
   await preview.fillField('Search groups and candidates', 'en');
   await expect(preview.getText(/^Candidates$/)).toBeVisible();
-  await preview.captureScreen('groups/search');
+  await recorder.captureAppearance('groups/search');
 });
 
-test('candidates', async ({ preview }) => {
+test('candidates', async ({ preview, recorder }) => {
   await preview.signIn(ACCOUNTS.admin);
   await preview.openTab('Groups');
   await preview.pressButton(/^Class 1/);
-  await preview.captureScreen('groups/detail');
+  await recorder.captureScreen('groups/detail');
   await preview.pressButton('Select candidates');
   for (const index of [1, 2, 4]) {
     await preview.page.getByRole('checkbox').nth(index).click();
   }
-  await preview.captureScreen('groups/selection');
+  await recorder.captureAppearance('groups/selection');
   await preview.pressButton(/^Close$/);
   await preview.fillField('Search by name or email', 'elodie');
   await expect(preview.getText(/^All 1$/)).toBeVisible();
   await preview.pressButton('Élodie Mensah');
-  await preview.captureScreen('groups/candidate');
+  await recorder.captureScreen('groups/candidate');
 });
 
-test('roster import and invitations', async ({ preview }) => {
+test('roster import and invitations', async ({ preview, recorder }) => {
   await preview.signIn(ACCOUNTS.admin);
   await preview.openTab('Groups');
   await preview.pressButton('Collapse Campus A');
   await preview.pressButton(/^New Intake/);
-  await preview.captureScreen('groups/empty-group');
+  await recorder.captureAppearance('groups/empty-group');
   await preview.pressButton('Invite a candidate');
-  await preview.captureScreen('groups/invite');
+  await recorder.captureScreen('groups/invite');
   await preview.pressButton(/^Close$/);
   await preview.pressButton('Import a list');
-  await preview.captureScreen('groups/import');
+  await recorder.captureScreen('groups/import');
   await chooseRoster(preview, 'Name,Phone\nAfia Boakye,');
   await expect(preview.getText('This file has no email addresses')).toBeVisible();
-  await preview.captureScreen('groups/import-refused');
+  await recorder.captureAppearance('groups/import-refused');
   await chooseRoster(preview, ROSTER);
   await expect(preview.getText('Skipped rows')).toBeVisible();
-  await preview.captureScreen('groups/import-preview');
+  await recorder.captureAppearance('groups/import-preview');
   await preview.pressButton('Add 3 candidates');
   await preview.pressButton('Done');
   await preview.pressButton('Maame Serwaa');
-  await preview.captureScreen('groups/invited-candidate');
+  await recorder.captureAppearance('groups/invited-candidate');
   await preview.pressButton('Correct details');
-  await preview.captureScreen('groups/correct-details');
+  await recorder.captureScreen('groups/correct-details');
+});
+
+test('a group manager’s tabs', async ({ preview, recorder }) => {
+  await preview.signIn(ACCOUNTS.groupManager);
+  await preview.openTab('Reports');
+  await recorder.captureScreen('groups/manager-reports');
+  await preview.openTab('Groups');
+  await recorder.captureScreen('groups/manager-tree');
+  await preview.pressButton('All candidates');
+  await recorder.captureScreen('groups/all-candidates');
+  await preview.pressButton('Go back');
+  await preview.pressButton('Open menu');
+  await recorder.captureAppearance('groups/manager-drawer');
 });

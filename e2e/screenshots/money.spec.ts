@@ -3,7 +3,8 @@ import { expect } from '@playwright/test';
 import type { FakeBilling } from '@dev/fakes/billing';
 import { ACCOUNTS } from '@dev/testAccounts';
 
-import { type Preview, test } from '../preview';
+import type { Preview } from '../preview';
+import { test } from './support/fixtures';
 
 async function setBillingBehavior(
   preview: Preview,
@@ -14,62 +15,65 @@ async function setBillingBehavior(
   await preview.pressButton('Close dev menu');
 }
 
-async function captureWhenShown(
-  preview: Preview,
-  text: string | RegExp,
-  name: string,
-): Promise<void> {
-  await expect(preview.getText(text)).toBeVisible();
-  await preview.captureScreen(`money/${name}`);
-}
-
-test('catalog, price form and buying seats', async ({ preview }) => {
+test('catalog, price form and buying seats', async ({ preview, recorder }) => {
   await preview.signIn(ACCOUNTS.admin);
   await preview.openTab('Catalog');
-  await captureWhenShown(preview, 'Your assessments', 'catalog');
+  await expect(preview.getText('Your assessments')).toBeVisible();
+  await recorder.captureScreen('money/catalog');
   await preview.pressButton('Work Values');
   await preview.fillField('Your price per candidate', '4');
   await preview.pressButton(/^Subscribe$/);
-  await captureWhenShown(preview, 'You break even at', 'price-too-low');
+  await expect(preview.getText('You break even at')).toBeVisible();
+  await recorder.captureAppearance('money/price-too-low');
   await preview.fillField('Your price per candidate', '20.00');
-  await captureWhenShown(preview, '$13.00', 'price-form');
+  await expect(preview.getText('$13.00')).toBeVisible();
+  await recorder.captureAppearance('money/price-form');
   await preview.pressButton('Sample questions');
-  await captureWhenShown(preview, 'Sample 1 of 3', 'samples');
+  await expect(preview.getText('Sample 1 of 3')).toBeVisible();
+  await recorder.captureAppearance('money/samples');
   await preview.pressButton('Close sheet');
   await preview.pressButton('What it measures');
-  await preview.captureScreen('money/scales');
+  await recorder.captureAppearance('money/scales');
   await preview.pressButton('Close sheet');
   await preview.chooseOption('Bulk');
   await preview.pressButton(/^Subscribe$/);
   await preview.pressButton('Buy seats');
-  await captureWhenShown(preview, /^Pay .*250/, 'buy-seats');
+  await expect(preview.getText(/^Pay .*250/)).toBeVisible();
+  await recorder.captureAppearance('money/buy-seats');
   await preview.pressButton(/^Pay .*250/);
   await preview.pressButton(/^Done$/);
-  await captureWhenShown(preview, '50 seats left', 'subscription');
+  await expect(preview.getText('50 seats left')).toBeVisible();
+  await recorder.captureScreen('money/subscription');
   await preview.pressButton('Go back');
   await preview.pressButton(/Career Readiness.*Subscription/);
   await preview.pressButton('Renew');
-  await captureWhenShown(preview, 'Valid until', 'renew');
+  await expect(preview.getText('Valid until')).toBeVisible();
+  await recorder.captureScreen('money/renew');
 });
 
-test('checkout in every state', async ({ preview }) => {
+test('checkout in every state', async ({ preview, recorder }) => {
   await preview.signIn(ACCOUNTS.secondCandidate);
   await setBillingBehavior(preview, 'fail');
   await preview.pressButton(/Career Interests.*\$20/);
   await preview.pressButton('Buy for');
-  await captureWhenShown(preview, 'Pay with', 'checkout');
+  await expect(preview.getText('Pay with')).toBeVisible();
+  await recorder.captureScreen('money/checkout');
   await preview.pressButton(/^Pay /);
-  await captureWhenShown(preview, 'Payment not completed', 'payment-failed');
+  await expect(preview.getText('Payment not completed')).toBeVisible();
+  await recorder.captureAppearance('money/payment-failed');
   await setBillingBehavior(preview, 'hang');
   await preview.pressButton('Try again');
   await preview.pressButton(/^Pay /);
-  await captureWhenShown(preview, 'Processing your payment', 'payment-processing');
-  await captureWhenShown(preview, 'Taking longer than usual', 'payment-hanging');
+  await expect(preview.getText('Processing your payment')).toBeVisible();
+  await recorder.captureAppearance('money/payment-processing');
+  await expect(preview.getText('Taking longer than usual')).toBeVisible();
+  await recorder.captureAppearance('money/payment-hanging');
   await preview.pressButton('Check payment');
-  await captureWhenShown(preview, 'Share receipt', 'payment-succeeded');
+  await expect(preview.getText('Share receipt')).toBeVisible();
+  await recorder.captureScreen('money/payment-succeeded');
 });
 
-test('payment by reference and payment history', async ({ preview }) => {
+test('payment by reference and payment history', async ({ preview, recorder }) => {
   await preview.signIn(ACCOUNTS.otherAdmin);
   await setBillingBehavior(preview, 'defer');
   await preview.openTab('Catalog');
@@ -77,36 +81,56 @@ test('payment by reference and payment history', async ({ preview }) => {
   await preview.pressButton('Buy more');
   await preview.chooseOption('Bank transfer');
   await preview.pressButton(/^Pay /);
-  await captureWhenShown(preview, 'Waiting for your payment', 'payment-pending');
+  await expect(preview.getText('Waiting for your payment')).toBeVisible();
+  await recorder.captureAppearance('money/payment-pending');
   await preview.pressButton(/^Close$/);
   await preview.pressButton('Go back');
   await preview.openTab('Finance');
-  await captureWhenShown(preview, 'Requested', 'finance-pending-withdrawal');
+  await expect(preview.getText('Requested')).toBeVisible();
+  await recorder.captureAppearance('money/finance-pending-withdrawal');
   await preview.openDrawerItem('Payments');
-  await captureWhenShown(preview, 'Our purchases', 'payment-history');
+  await expect(preview.getText('Our purchases')).toBeVisible();
+  await recorder.captureScreen('money/payment-history');
+  await preview.pressButton(/Career Interests.*Paid/s);
+  await recorder.captureScreen('money/payment-detail');
 });
 
-test('finance and withdrawal', async ({ preview }) => {
+test('finance and withdrawal', async ({ preview, recorder }) => {
   await preview.signIn(ACCOUNTS.admin);
   await preview.openTab('Finance');
-  await captureWhenShown(preview, 'Transactions', 'finance');
+  await expect(preview.getText('Transactions')).toBeVisible();
+  await recorder.captureScreen('money/finance');
   await preview.pressButton('This year');
   await preview.pressButton('By assessment');
   await preview.pressButton('Dates');
-  await preview.captureScreen('money/finance-by-assessment');
+  await recorder.captureAppearance('money/finance-by-assessment');
   await preview.pressButton('Withdrawals');
-  await captureWhenShown(preview, /^Rejected$/, 'withdrawals');
+  await expect(preview.getText(/^Rejected$/)).toBeVisible();
+  await recorder.captureScreen('money/withdrawals');
   await preview.pressButton('New withdrawal');
+  await recorder.captureScreen('money/withdrawal-form');
   await preview.fillField('Amount', '250');
   await preview.fillField('Account holder', 'Northgate College');
   await preview.fillField('Mobile network', 'Example Mobile');
   await preview.fillField('Mobile money number', '024 555 0142');
-  await preview.captureScreen('money/withdrawal-form');
   await preview.pressButton('Continue');
-  await captureWhenShown(preview, 'Check and confirm', 'withdrawal-code');
+  await expect(preview.getText('Check and confirm')).toBeVisible();
+  await recorder.captureAppearance('money/withdrawal-code');
 });
 
-test('operator payments and statement import', async ({ preview }) => {
+test('finance with failing requests', async ({ preview, recorder, page }) => {
+  await page.route('**/finance/earnings?*', route => route.abort());
+  await preview.signIn(ACCOUNTS.admin);
+  await preview.openTab('Finance');
+  await recorder.captureAppearance('money/finance-chart-failed');
+  await page.route('**/ledger-entries?*', route => route.abort());
+  await preview.pressButton('Last month');
+  await recorder.captureAppearance('money/finance-period-failed');
+
+  await expect(page.getByText('This did not load')).toHaveCount(1);
+});
+
+test('operator payments and statement import', async ({ preview, recorder }) => {
   const operator = await preview.server.createClient(ACCOUNTS.operator);
   const { items } = await operator.get('/operator/payments', { query: { status: 'pending' } });
   const statement = [
@@ -117,16 +141,19 @@ test('operator payments and statement import', async ({ preview }) => {
   ];
   await preview.signIn(ACCOUNTS.operator);
   await preview.openTab('Finance');
-  await captureWhenShown(preview, 'Balanced', 'operator-finance');
+  await expect(preview.getText('Balanced')).toBeVisible();
+  await recorder.captureScreen('money/operator-finance');
   await preview.pressButton(/^Pending payments$/);
-  await captureWhenShown(preview, String(items[0]?.reference), 'pending-payments');
+  await expect(preview.getText(String(items[0]?.reference))).toBeVisible();
+  await recorder.captureScreen('money/pending-payments');
   await preview.pressButton(String(items[0]?.reference));
   await preview.pressButton('Confirm payment');
   await preview.fillField('Transaction ID', 'T100');
   await preview.fillField('Amount received', '20');
-  await preview.captureScreen('money/confirm-payment');
+  await recorder.captureAppearance('money/confirm-payment');
   await preview.pressButton('Record the money');
-  await captureWhenShown(preview, 'Transaction T100', 'operator-payment');
+  await expect(preview.getText('Transaction T100')).toBeVisible();
+  await recorder.captureScreen('money/operator-payment');
   await preview.pressButton(/^Refund$/);
   await preview.pressButton('Record the refund');
   await expect(preview.getText('Refunded on')).toBeVisible();
@@ -134,7 +161,7 @@ test('operator payments and statement import', async ({ preview }) => {
   await preview.pressButton('Import statement');
   await preview.pressButton('Currency of the account');
   await preview.chooseOption('USD');
-  await preview.captureScreen('money/statement-start');
+  await recorder.captureScreen('money/statement-start');
   const fileChooser = preview.page.waitForEvent('filechooser');
   await preview.pressButton('Choose a CSV file');
   await (
@@ -144,35 +171,42 @@ test('operator payments and statement import', async ({ preview }) => {
     mimeType: 'text/csv',
     buffer: Buffer.from(statement.join('\n')),
   });
-  await captureWhenShown(preview, 'Exact matches', 'statement-preview');
+  await expect(preview.getText('Exact matches')).toBeVisible();
+  await recorder.captureAppearance('money/statement-preview');
   await preview.pressButton('Record 2 transfers');
   await expect(preview.getText('Imported. 1 payment confirmed.')).toBeVisible();
 });
 
-test('operator payouts, returns and currencies', async ({ preview }) => {
+test('operator payouts, returns and currencies', async ({ preview, recorder }) => {
   await preview.signIn(ACCOUNTS.operator);
   await preview.openTab('Finance');
   await preview.pressButton(/^Payout queue$/);
-  await captureWhenShown(preview, 'Requested', 'payout-queue');
+  await expect(preview.getText('Requested')).toBeVisible();
+  await recorder.captureScreen('money/payout-queue');
   await preview.pressButton(/Akoma Training.*Requested/s);
   await preview.pressButton(/^Approve$/);
   await preview.fillField('Transfer reference', 'OUT-2041');
-  await preview.captureScreen('money/payout');
+  await recorder.captureAppearance('money/payout');
   await preview.pressButton('Mark as paid');
-  await captureWhenShown(preview, 'Nothing to pay out', 'payout-queue-empty');
+  await expect(preview.getText('Nothing to pay out')).toBeVisible();
   await preview.pressButton('Go back');
   await preview.pressButton(/^Money to return$/);
+  await recorder.captureScreen('money/returns');
   await preview.pressButton('Paid twice');
   await preview.fillField('Transfer reference', 'OUT-2042');
-  await preview.captureScreen('money/money-to-return');
+  await recorder.captureAppearance('money/money-to-return');
   await preview.pressButton('Mark as returned');
   await expect(preview.getText('Nothing to return')).toBeVisible();
   await preview.pressButton('Go back');
+  await preview.pressButton(/^Refunds$/);
+  await recorder.captureScreen('money/refundable-payments');
+  await preview.pressButton('Go back');
   await preview.pressButton(/^Currencies$/);
-  await captureWhenShown(preview, 'Ghanaian Cedi', 'currencies');
+  await expect(preview.getText('Ghanaian Cedi')).toBeVisible();
+  await recorder.captureScreen('money/currencies');
   await preview.pressButton('Ghanaian Cedi');
   await preview.fillField('Exchange rate', '12,4');
-  await preview.captureScreen('money/currency-editor');
+  await recorder.captureScreen('money/currency-editor');
   await preview.pressButton(/^Save$/);
   await expect(preview.getText('12.4 per USD')).toBeVisible();
 });

@@ -2,9 +2,9 @@ import { expect } from '@playwright/test';
 
 import { ACCOUNTS } from '@dev/testAccounts';
 
-import { test } from '../preview';
+import { test } from './support/fixtures';
 
-test('tickets of a suspended institution', async ({ preview }) => {
+test('tickets of a suspended institution', async ({ preview, recorder }) => {
   const operatorApi = await preview.server.createClient(ACCOUNTS.operator);
   const adminApi = await preview.server.createClient(ACCOUNTS.admin);
   const institution = await adminApi.get('/institution');
@@ -14,15 +14,15 @@ test('tickets of a suspended institution', async ({ preview }) => {
   });
   await preview.signIn(ACCOUNTS.admin);
   await preview.openDrawerItem('Settings');
-  await preview.captureScreen('support/suspended');
+  await recorder.captureAppearance('support/suspended');
   await preview.pressButton('Get help');
-  await preview.captureScreen('support/tickets');
+  await recorder.captureScreen('support/tickets');
   await preview.pressButton('Phone numbers missing');
-  await preview.captureScreen('support/ticket');
+  await recorder.captureScreen('support/ticket');
   await preview.pressButton('Go back');
   await preview.pressButton('New ticket');
   await preview.pressButton('Send ticket');
-  await preview.captureScreen('support/new-ticket');
+  await recorder.captureScreen('support/new-ticket');
 });
 
 test('a long ticket opens at its newest reply', async ({ preview }) => {
@@ -42,13 +42,13 @@ test('a long ticket opens at its newest reply', async ({ preview }) => {
   await expect(preview.getText('It works again.')).toBeInViewport();
 });
 
-test('ticket queue', async ({ preview, page }) => {
+test('ticket queue', async ({ preview, recorder, page }) => {
   await preview.signIn(ACCOUNTS.operator);
   await preview.openTab('Tickets');
-  await preview.captureScreen('support/queue');
+  await recorder.captureScreen('support/queue');
   await preview.pressButton('I cannot see the Engineering group');
-  await preview.captureScreen('support/operator-ticket');
+  await recorder.captureAppearance('support/operator-ticket');
   await preview.pressButton(/^View$/);
   await expect(page.getByLabel('Attached screenshot').first()).toBeVisible();
-  await preview.captureScreen('support/screenshot');
+  await recorder.captureAppearance('support/screenshot');
 });
