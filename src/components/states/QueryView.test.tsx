@@ -84,3 +84,16 @@ test('offline, cached content shows its age', async () => {
 
   expect(screen.getByText('Offline. Updated 5 minutes ago.')).toBeOnTheScreen();
 });
+
+test('a failed secondary query shows a banner instead of a heading', async () => {
+  const queryFn = () => Promise.reject(new NetworkError('timeout'));
+
+  await renderQuery({ queryFn }, query => (
+    <QueryView query={query} isSecondary>
+      {() => null}
+    </QueryView>
+  ));
+  await screen.findByText(/^This did not load/);
+
+  expect(screen.queryByRole('heading')).toBeNull();
+});
