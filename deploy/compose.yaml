@@ -30,7 +30,9 @@ services:
 
   api:
     <<: *server
-    command: serve --host 0.0.0.0 --workers ${API_WORKERS:-2}
+    command: serve --host 0.0.0.0
+    deploy:
+      replicas: ${API_PROCESSES:-2}
 
   worker:
     <<: *server

@@ -9,6 +9,8 @@ import subprocess
 from collections.abc import Awaitable, Callable, Mapping, Sequence
 from pathlib import Path
 
+import psutil
+
 POLL_INTERVAL_SECONDS = 0.05
 
 
@@ -75,5 +77,8 @@ class ManagedProcess:
     async def _is_listening(self) -> bool:
         if self._process.poll() is not None:
             raise RuntimeError(f"{self._command} exited:\n{self.log_path.read_text()}")
-        with socket.socket() as probe:
-            return probe.connect_ex(("127.0.0.1", self.port)) == 0
+        # Connecting would prove nothing, because processes can share a port.
+        return any(
+            connection.status == psutil.CONN_LISTEN and connection.laddr.port == self.port
+            for connection in psutil.Process(self.pid).net_connections("tcp")
+        )

@@ -48,11 +48,9 @@ class ProductionStack:
         await process.start()
         return process
 
-    async def start_api(self, worker_count: int = 1) -> ManagedProcess:
-        port = find_free_port()
-        return await self.start_command(
-            "serve", f"--port={port}", f"--workers={worker_count}", port=port
-        )
+    async def start_api(self, port: int | None = None) -> ManagedProcess:
+        port = port or find_free_port()
+        return await self.start_command("serve", f"--port={port}", port=port)
 
     def _build_command(self, arguments: tuple[str, ...]) -> list[str]:
         # The interpreter is explicit, because `poetry -C` gives the script a relative shebang.

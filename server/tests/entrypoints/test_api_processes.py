@@ -7,7 +7,7 @@ import httpx
 import socketio
 from redis.asyncio import Redis
 
-from dev.stack.processes import wait_until
+from dev.stack.processes import find_free_port, wait_until
 
 
 def connect_client(api_process, auth=None):
@@ -39,6 +39,16 @@ async def test_event_from_one_process_reaches_a_client_of_another(
         _event_name, payload = await admin_socket.receive(timeout=60)
 
     assert payload == {"assignmentId": str(assignment.id)}
+
+
+async def test_processes_on_one_port_share_its_connections(stack):
+    port = find_free_port()
+    processes = await asyncio.gather(stack.start_api(port), stack.start_api(port))
+
+    async with connect_client(processes[0]) as client:
+        await asyncio.gather(*(client.get("/health/live") for _ in range(50)))
+
+    assert all("check_liveness" in process.log_path.read_text() for process in processes)
 
 
 async def test_request_is_logged_as_json_without_its_url(stack):

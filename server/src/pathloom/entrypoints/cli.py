@@ -9,7 +9,6 @@ from tempfile import TemporaryDirectory
 from typing import Annotated, TypeVar
 
 import typer
-import uvicorn
 from pydantic import ValidationError
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -21,16 +20,10 @@ from pathloom.core.settings import DatabaseSettings
 from pathloom.domain.careers import occupations
 from pathloom.domain.catalog import starter_catalog
 from pathloom.domain.users import operators
-from pathloom.entrypoints.json_logging import LOGGING_CONFIG
-from pathloom.entrypoints.settings import ProductionSettings, load_settings
+from pathloom.entrypoints.http_server import run_api_server
+from pathloom.entrypoints.settings import load_settings
 from pathloom.entrypoints.worker import create_production_worker
 from pathloom.migrations.commands import upgrade_database
-
-SHUTDOWN_TIMEOUT_SECONDS = 20
-# Longer than a proxy keeps an idle connection, so that the proxy never reuses a closed one.
-KEEP_ALIVE_SECONDS = 150
-# With uvicorn's 5 s, a busy host kills each new worker process before its imports finish.
-WORKER_HEALTH_CHECK_SECONDS = 60
 
 ResultT = TypeVar("ResultT")
 
@@ -38,21 +31,9 @@ cli = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_
 
 
 @cli.command("serve")
-def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
-    """Serve the API and the live channel. Use one worker process per core."""
-    load_settings(ProductionSettings)
-    uvicorn.run(
-        "pathloom.entrypoints.asgi:create_production_app",
-        factory=True,
-        host=host,
-        port=port,
-        workers=workers,
-        access_log=False,
-        log_config=LOGGING_CONFIG,
-        timeout_keep_alive=KEEP_ALIVE_SECONDS,
-        timeout_worker_healthcheck=WORKER_HEALTH_CHECK_SECONDS,
-        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
-    )
+def serve_api(host: str = "127.0.0.1", port: int = 8000) -> None:
+    """Serve the API and the live channel. Run one process per core; they can share a port."""
+    run_api_server(host, port)
 
 
 @cli.command("worker")
