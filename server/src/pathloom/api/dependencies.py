@@ -7,6 +7,7 @@ from typing import Annotated
 from fastapi import Depends, Query, Request
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pathloom.api.autocommit import get_request_engine
 from pathloom.core.adapters import Adapters
 from pathloom.core.database import open_transaction
 from pathloom.core.pagination import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, PageRequest
@@ -29,7 +30,8 @@ async def get_current_time(request: Request) -> datetime:
 
 async def open_request_transaction(request: Request) -> AsyncIterator[AsyncSession]:
     adapters = await get_adapters(request)
-    async with open_transaction(adapters.engine, adapters.event_publisher) as db_session:
+    engine = get_request_engine(request, adapters.engine)
+    async with open_transaction(engine, adapters.event_publisher) as db_session:
         yield db_session
 
 

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Body, Depends, Query
 
+from pathloom.api.autocommit import use_autocommit
 from pathloom.api.dependencies import CurrentTime, DbSession, PageQuery
 from pathloom.api.policies import AccessPolicy, AdminOrManager
 from pathloom.core.pagination import Page
@@ -21,6 +22,7 @@ AttemptOwner = Annotated[Principal, Depends(AccessPolicy((Role.CANDIDATE,), allo
 
 
 @router.put("/attempts/{attempt_id}/answers/{item_id}", status_code=204)
+@use_autocommit
 async def save_answer(
     db_session: DbSession,
     principal: AttemptOwner,
@@ -36,6 +38,7 @@ async def save_answer(
 
 
 @router.put("/attempts/{attempt_id}/answers", status_code=204)
+@use_autocommit
 async def save_answers(
     db_session: DbSession,
     principal: AttemptOwner,

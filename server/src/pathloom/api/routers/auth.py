@@ -1,5 +1,6 @@
 from fastapi import APIRouter
 
+from pathloom.api.autocommit import use_autocommit
 from pathloom.api.dependencies import AppSettings, CurrentTime, DbSession
 from pathloom.api.ip_address import IpAddress
 from pathloom.api.password_queue import PASSWORD_QUEUE
@@ -46,6 +47,7 @@ async def log_out(db_session: DbSession, settings: AppSettings, body: RefreshReq
 
 
 @router.post("/activity", status_code=204)
+@use_autocommit
 async def record_activity(
     db_session: DbSession, principal: AnyUser, current_time: CurrentTime
 ) -> None:

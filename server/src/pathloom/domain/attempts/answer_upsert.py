@@ -26,10 +26,11 @@ from pathloom.domain.attempts.models import Answer, Attempt, AttemptState
 from pathloom.domain.catalog.models import Item, ItemType
 
 IS_ANSWERED = func.cardinality(Answer.option_indexes) > 0
+SENT_ANSWERS = bindparam("sent_answers", type_=JSONB)
 
 
 def _build_statement(*attempt_conditions: ColumnElement[bool]) -> Select[UUID, int]:
-    """Select the assignment ID and the number of valid answers.
+    """Select the assignment ID and the number of valid answers. Save all answers or none.
 
     There is no row when the attempt is someone else's or fails `attempt_conditions`.
     """
@@ -47,14 +48,15 @@ def _build_statement(*attempt_conditions: ColumnElement[bool]) -> Select[UUID, i
     )
     valid_answers = _select_valid_answers(attempt)
     valid_count = select(func.count()).select_from(valid_answers).scalar_subquery()
+    are_all_valid = valid_count == func.jsonb_array_length(SENT_ANSWERS)
     return select(attempt.c.assignment_id, valid_count).add_cte(
-        _update_progress(_upsert_answers(valid_answers))
+        _update_progress(_upsert_answers(valid_answers, are_all_valid))
     )
 
 
 def _select_valid_answers(attempt: CTE) -> CTE:
     sent = (
-        func.jsonb_to_recordset(bindparam("sent_answers", type_=JSONB))
+        func.jsonb_to_recordset(SENT_ANSWERS)
         .table_valued(
             column("item_id", Answer.item_id.type),
             column("option_indexes", Answer.option_indexes.type),
@@ -74,9 +76,9 @@ def _select_valid_answers(attempt: CTE) -> CTE:
     )
 
 
-def _upsert_answers(valid_answers: CTE) -> CTE:
+def _upsert_answers(valid_answers: CTE, condition: ColumnElement[bool]) -> CTE:
     insertion = insert(Answer).from_select(
-        [*valid_answers.c.keys(), "was_answered"], select(valid_answers, false())
+        [*valid_answers.c.keys(), "was_answered"], select(valid_answers, false()).where(condition)
     )
     count_change = IS_ANSWERED.cast(Integer) - Answer.was_answered.cast(Integer)
     return (
