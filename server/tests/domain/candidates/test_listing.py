@@ -140,6 +140,12 @@ async def test_candidate_is_counted_under_their_status(admin_client, expected_st
     assert counts["statuses"] == [{"status": expected_status, "count": 1}]
 
 
+async def test_counts_take_a_status_filter(admin_client, candidate):
+    counts = (await admin_client.get("/candidate-counts?status=joined")).json()
+
+    assert counts["statuses"] == [{"status": "joined", "count": 1}]
+
+
 async def test_status_filter_finds_more_candidates_than_are_preselected(
     admin_client, factory, institution, clock
 ):

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends
 
+from pathloom.api.autocommit import use_autocommit
 from pathloom.api.dependencies import CurrentTime, DbSession, PageQuery
 from pathloom.api.policies import AdminOrManager
 from pathloom.core.pagination import Page
@@ -13,6 +14,7 @@ router = APIRouter()
 
 
 @router.get("/assignments/{assignment_id}/progress")
+@use_autocommit
 async def get_live_progress(
     db_session: DbSession, principal: AdminOrManager, assignment_id: UUID, current_time: CurrentTime
 ) -> LiveProgress:

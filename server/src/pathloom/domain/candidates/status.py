@@ -76,6 +76,7 @@ CANDIDATE_STATUS = _build_status(
     select(ATTEMPT_STATUS)
     .select_from(OPENED_ATTEMPTS)
     .where(Attempt.candidate_id == Membership.id)
+    .correlate(Membership)
     .scalar_subquery()
 )
 # One pass over the attempts, where counting by CANDIDATE_STATUS would run a subquery for each row.

@@ -20,8 +20,9 @@ from pathloom.domain.enrollment.scope import build_visible_attempt_filter
 from pathloom.domain.progress.counts import (
     build_count_columns,
     build_status_column,
+    count_unfinished_attempts,
+    select_abandoned_count,
     select_state_totals,
-    select_unfinished_count,
 )
 from pathloom.domain.progress.schemas import AssignmentStatus, ProgressCounts
 from pathloom.domain.progress.summaries import list_assignments
@@ -37,10 +38,9 @@ async def get_dashboard(
     is_visible = build_visible_attempt_filter(principal)
     is_active = match_any(Attempt.assignment_id, active_ids)
     totals = select_state_totals().where(is_visible, is_active).subquery()
-    counts = await db_session.execute(select(*build_count_columns(totals, totals.c.state)))
-    unfinished_counts = await db_session.scalars(
-        select_unfinished_count(principal).where(is_active)
-    )
+    result = await db_session.execute(select(*build_count_columns(totals, totals.c.state)))
+    counts = ProgressCounts.model_validate(result.one())
+    abandoned_counts = await db_session.scalars(select_abandoned_count(principal).where(is_active))
     late_submission_counts = await db_session.scalars(
         select(func.count()).where(is_visible, Attempt.state == AttemptState.SUBMITTED)
     )
@@ -52,8 +52,8 @@ async def get_dashboard(
         setup_steps = await list_setup_steps(db_session, principal.institution_id)
         drafts = await list_drafts(db_session, principal)
     return Dashboard(
-        counts=ProgressCounts.model_validate(counts.one()),
-        unfinished_count=unfinished_counts.one(),
+        counts=counts,
+        unfinished_count=count_unfinished_attempts(counts, abandoned_count=abandoned_counts.one()),
         active_assignment_count=len(active_ids),
         active_assignments=assignments.items,
         late_submission_count=late_submission_counts.one(),

@@ -15,13 +15,13 @@ from sqlalchemy import (
 )
 
 from pathloom.core.pagination import AnySelect
-from pathloom.core.queries import TimeValue
+from pathloom.core.queries import TimeValue, match_selected
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.assignments.models import Assignment
 from pathloom.domain.attempts.models import COMPLETED_STATES, OPEN_STATES, Attempt, AttemptState
 from pathloom.domain.enrollment.scope import build_visible_attempt_filter
 from pathloom.domain.memberships.models import CURRENT_STATUSES, Membership
-from pathloom.domain.progress.schemas import AssignmentStatus, ProgressStage
+from pathloom.domain.progress.schemas import AssignmentStatus, ProgressCounts, ProgressStage
 
 STATES_BY_STAGE: dict[ProgressStage, tuple[AttemptState, ...]] = {
     ProgressStage.INVITED: (AttemptState.INVITED, AttemptState.PAID),
@@ -62,8 +62,8 @@ def build_count_columns(
     ]
 
 
-def select_unfinished_count(principal: Principal) -> Select[int]:
-    """Count the open attempts in the caller's scope, except those of former members."""
+def select_abandoned_count(principal: Principal) -> Select[int]:
+    """Count the open attempts of former members in the caller's scope."""
     former_member_ids = select(Membership.id).where(
         Membership.institution_id == principal.institution_id,
         Membership.status.not_in(CURRENT_STATUSES),
@@ -71,8 +71,13 @@ def select_unfinished_count(principal: Principal) -> Select[int]:
     return select(func.count()).where(
         build_visible_attempt_filter(principal),
         Attempt.state.in_(OPEN_STATES),
-        Attempt.candidate_id.not_in(former_member_ids),
+        match_selected(Attempt.candidate_id, former_member_ids),
     )
+
+
+def count_unfinished_attempts(counts: ProgressCounts, *, abandoned_count: int) -> int:
+    # Between `closes_at` and the expiry job, `counts` has no open attempts but the table does.
+    return max(counts.invited + counts.started - abandoned_count, 0)
 
 
 def build_status_column(current_time: TimeValue) -> ColumnElement[str]:

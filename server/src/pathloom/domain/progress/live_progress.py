@@ -4,11 +4,12 @@ from datetime import datetime, timedelta
 from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import JSON, ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from pathloom.core.pagination import AnyRow, AnySelect
+from pathloom.core.database import execute_without_orm
+from pathloom.core.pagination import AnySelect
 from pathloom.core.queries import CURRENT_TIME, match_selected
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.assignments.models import Assignment
@@ -19,15 +20,15 @@ from pathloom.domain.groups.models import Group, GroupCandidate
 from pathloom.domain.groups.scope import select_visible_group_ids
 from pathloom.domain.progress.counts import (
     build_count_columns,
+    count_unfinished_attempts,
+    select_abandoned_count,
     select_state_totals,
-    select_unfinished_count,
 )
 from pathloom.domain.progress.participants import select_participants
 from pathloom.domain.progress.schemas import (
     GroupProgress,
     LiveProgress,
     Participant,
-    ProgressCounts,
 )
 from pathloom.domain.progress.summaries import WATCHED_SCREEN_COUNT, get_assignment_summary
 
@@ -40,20 +41,37 @@ ParentGroup = aliased(Group)
 async def get_live_progress(
     db_session: AsyncSession, principal: Principal, assignment_id: UUID, current_time: datetime
 ) -> LiveProgress:
-    parameters = {"current_time": current_time}
     summary = await get_assignment_summary(db_session, principal, assignment_id, current_time)
-    groups = await db_session.execute(_select_group_counts(principal, assignment_id), parameters)
-    answering = await db_session.execute(_select_answering(principal, assignment_id), parameters)
-    remindable_counts = await db_session.scalars(_select_remindable_count(principal, assignment_id))
+    result = await execute_without_orm(
+        db_session, _select_details(principal, assignment_id), {"current_time": current_time}
+    )
+    groups, answering, abandoned_count = result.one()
     return LiveProgress(
         assignment=summary,
-        groups=[_build_group_progress(row) for row in groups],
-        answering_now=[Participant.model_validate(row._asdict()) for row in answering],
-        remindable_count=remindable_counts.one(),
+        groups=[GroupProgress.model_validate(group | {"counts": group}) for group in groups],
+        answering_now=[Participant.model_validate(participant) for participant in answering],
+        remindable_count=count_unfinished_attempts(summary.counts, abandoned_count=abandoned_count),
     )
 
 
 @lru_cache(WATCHED_SCREEN_COUNT)
+def _select_details(principal: Principal, assignment_id: UUID) -> AnySelect:
+    abandoned_count = select_abandoned_count(principal).where(
+        Attempt.assignment_id == assignment_id
+    )
+    return select(
+        _aggregate_as_json(_select_group_counts(principal, assignment_id)),
+        _aggregate_as_json(_select_answering(principal, assignment_id)),
+        abandoned_count.scalar_subquery(),
+    )
+
+
+def _aggregate_as_json(statement: AnySelect) -> ColumnElement[list[dict[str, object]]]:
+    """Turn the rows of `statement` into one value, in their order."""
+    rows = statement.subquery()
+    return func.to_json(func.array(select(rows.table_valued()).scalar_subquery()), type_=JSON)
+
+
 def _select_group_counts(principal: Principal, assignment_id: UUID) -> AnySelect:
     """Count each candidate in every visible group that holds them directly."""
     visible_ids = select_visible_group_ids(principal)
@@ -65,7 +83,7 @@ def _select_group_counts(principal: Principal, assignment_id: UUID) -> AnySelect
     )
     state = build_current_state_column(CURRENT_TIME, totals.c.state)
     counts = (
-        select(totals.c.group_id, *build_count_columns(totals, state))
+        select(totals.c.group_id.label("id"), *build_count_columns(totals, state))
         .join_from(totals, Assignment, Assignment.id == assignment_id)
         .group_by(totals.c.group_id)
         .subquery()
@@ -73,14 +91,13 @@ def _select_group_counts(principal: Principal, assignment_id: UUID) -> AnySelect
     is_visible_parent = (ParentGroup.id == Group.parent_id) & ParentGroup.id.in_(visible_ids)
     return (
         select(Group.name, ParentGroup.name.label("parent_name"), counts)
-        .join_from(Group, counts, counts.c.group_id == Group.id)
+        .join_from(Group, counts, counts.c.id == Group.id)
         .outerjoin(ParentGroup, is_visible_parent)
         .where(counts.c.total > 0)
         .order_by(ParentGroup.name.nulls_first(), Group.name, Group.id)
     )
 
 
-@lru_cache(WATCHED_SCREEN_COUNT)
 def _select_answering(principal: Principal, assignment_id: UUID) -> AnySelect:
     # Ordering by last_answered_at would reshuffle the rows on every reload.
     order = (Attempt.started_at.desc(), Attempt.id)
@@ -98,17 +115,3 @@ def _select_answering(principal: Principal, assignment_id: UUID) -> AnySelect:
     )
     participants = select_participants(principal, assignment_id, CURRENT_TIME)
     return participants.where(match_selected(Attempt.id, attempt_ids)).order_by(*order)
-
-
-@lru_cache(WATCHED_SCREEN_COUNT)
-def _select_remindable_count(principal: Principal, assignment_id: UUID) -> Select[int]:
-    return select_unfinished_count(principal).where(Attempt.assignment_id == assignment_id)
-
-
-def _build_group_progress(row: AnyRow) -> GroupProgress:
-    return GroupProgress(
-        id=row.group_id,
-        name=row.name,
-        parent_name=row.parent_name,
-        counts=ProgressCounts.model_validate(row._asdict()),
-    )
