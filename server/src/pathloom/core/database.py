@@ -27,6 +27,8 @@ def create_database_engine(database_url: str, *, statement_timeout_ms: int = 0) 
         make_url(database_url).set(drivername="postgresql+asyncpg"),
         pool_size=POOL_SIZE,
         max_overflow=0,
+        # The last used connection has the prepared statements and warm caches.
+        pool_use_lifo=True,
         # Bound parameters hold personal data, which must stay out of logged exceptions.
         hide_parameters=True,
         connect_args={"server_settings": server_settings},
