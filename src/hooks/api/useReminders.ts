@@ -10,7 +10,7 @@ function describeOutcome({ sentCount, alreadyRemindedCount }: Schemas['ReminderO
   }
   return sentCount > 0
     ? `${formatCount(sentCount, 'reminder')} sent`
-    : 'Nobody here has an assessment left to finish';
+    : 'Nobody here has an open assessment to finish';
 }
 
 export function useSendReminders(): Mutation<

@@ -2,7 +2,9 @@ from datetime import datetime
 from zoneinfo import ZoneInfo
 
 import pytest
+from sqlalchemy import select
 
+from pathloom.domain.assignments.models import Assignment
 from pathloom.jobs.definitions.record_reminders import JOB
 from pathloom.jobs.job import run_job
 
@@ -45,3 +47,13 @@ async def attempt(create_open_attempt, candidate):
 @pytest.fixture
 def run_reminder_job(settings, adapters):
     return lambda: run_job(JOB, settings, adapters)
+
+
+@pytest.fixture
+def set_june_opening_time(factory, fetch_all, attempt):
+    async def set_opens_at(day, hour):
+        [assignment] = await fetch_all(select(Assignment).filter_by(id=attempt.assignment_id))
+        assignment.opens_at = datetime(2027, 6, day, hour, tzinfo=ZoneInfo(TIME_ZONE))
+        await factory.save_rows(assignment)
+
+    return set_opens_at

@@ -94,3 +94,15 @@ async def test_suspended_institution_sends_no_reminder(
     await run_reminder_job()
 
     assert await deliver_mails() == []
+
+
+@pytest.mark.parametrize(("hour", "expected_count"), [(9, 0), (10, 1)])
+async def test_reminder_waits_for_the_opening_time(
+    set_june_opening_time, set_june_time, run_reminder_job, deliver_mails, hour, expected_count
+):
+    await set_june_opening_time(8, 10)
+    set_june_time(8, hour)
+
+    await run_reminder_job()
+
+    assert len(await deliver_mails()) == expected_count

@@ -44,6 +44,17 @@ async def test_manual_reminder_also_lists_another_assessment_that_is_due(
     assert message["Subject"] == "Reminder: finish 2 assessments"
 
 
+async def test_manual_reminder_skips_an_assignment_that_has_not_opened(
+    admin_client, candidate, set_june_opening_time, set_june_time
+):
+    await set_june_opening_time(9, 8)
+    set_june_time(8, 9)
+
+    response = await admin_client.post("/reminders", json={"candidateIds": [str(candidate.id)]})
+
+    assert response.json() == {"sentCount": 0, "alreadyRemindedCount": 0}
+
+
 async def test_dropped_reminder_does_not_count_for_its_day(
     admin_client,
     attempt,
@@ -93,3 +104,13 @@ async def test_local_schedule_omits_a_submitted_attempt(candidate_client, attemp
     await factory.save_rows(attempt)
 
     assert (await candidate_client.get("/reminders")).json() == []
+
+
+async def test_local_schedule_omits_times_before_the_opening(
+    candidate_client, set_june_opening_time
+):
+    await set_june_opening_time(9, 8)
+
+    reminders = (await candidate_client.get("/reminders")).json()
+
+    assert [reminder["displayAt"] for reminder in reminders] == ["2027-06-10T08:00:00-07:00"]

@@ -26,7 +26,9 @@ async def list_local_reminders(
     attempts_by_time: dict[datetime, list[OpenAttempt]] = defaultdict(list)
     for attempt in await find_open_attempts_across_tenants(db_session, current_time, is_own):
         for reminder_date in get_reminder_dates(attempt):
-            attempts_by_time[get_delivery_time(reminder_date, attempt.time_zone)].append(attempt)
+            display_at = get_delivery_time(reminder_date, attempt.time_zone)
+            if attempt.opens_at <= display_at:
+                attempts_by_time[display_at].append(attempt)
     future_times = sorted(time for time in attempts_by_time if time > current_time)
     return [
         _build_local_reminder(attempts_by_time[time], time)

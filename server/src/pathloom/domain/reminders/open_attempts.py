@@ -22,6 +22,7 @@ async def find_open_attempts_across_tenants(
             Attempt.institution_id,
             Attempt.candidate_id,
             Assessment.title,
+            Assignment.opens_at,
             Assignment.closes_at,
             Institution.time_zone,
         )

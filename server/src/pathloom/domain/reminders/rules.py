@@ -18,6 +18,7 @@ class OpenAttempt(NamedTuple):
     institution_id: UUID
     candidate_id: UUID
     assessment_title: str
+    opens_at: datetime
     closes_at: datetime
     time_zone: str
 

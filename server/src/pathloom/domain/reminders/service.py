@@ -52,7 +52,7 @@ async def send_reminders(
 ) -> ReminderOutcome:
     require_active_institution(principal)
     filters = await _build_request_filters(db_session, principal, request)
-    attempts = await find_open_attempts_across_tenants(db_session, current_time, *filters)
+    attempts = await _find_remindable_attempts(db_session, current_time, *filters)
     # It becomes the candidate's one reminder of the day, so it also lists whatever else is due.
     is_reminded = match_any(Attempt.candidate_id, {attempt.candidate_id for attempt in attempts})
     due_attempts = await _find_due_attempts(db_session, current_time, is_reminded)
@@ -60,10 +60,17 @@ async def send_reminders(
     return await _record_reminders(db_session, unique_attempts, current_time, is_immediate=True)
 
 
+async def _find_remindable_attempts(
+    db_session: AsyncSession, current_time: datetime, *filters: ColumnElement[bool]
+) -> list[OpenAttempt]:
+    has_opened = Assignment.opens_at <= current_time
+    return await find_open_attempts_across_tenants(db_session, current_time, has_opened, *filters)
+
+
 async def _find_due_attempts(
     db_session: AsyncSession, current_time: datetime, *filters: ColumnElement[bool]
 ) -> list[OpenAttempt]:
-    attempts = await find_open_attempts_across_tenants(
+    attempts = await _find_remindable_attempts(
         db_session, current_time, Assignment.closes_at < current_time + DUE_SEARCH_WINDOW, *filters
     )
     return [
