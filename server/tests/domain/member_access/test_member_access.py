@@ -64,6 +64,22 @@ async def test_resending_is_limited(admin_client, invitee):
     assert [response.status_code for response in responses] == [204, 204, 204, 429]
 
 
+async def test_assignment_invitations_do_not_count_toward_the_resend_limit(
+    admin_client, invitee, factory, institution
+):
+    subscription = await factory.create_subscription(institution, seats_remaining=3)
+    for _ in range(3):
+        assignment = await factory.create_assignment(subscription)
+        addition = await admin_client.post(
+            f"/assignments/{assignment.id}/candidates", json={"candidateIds": [str(invitee.id)]}
+        )
+        addition.raise_for_status()
+
+    response = await post_action(admin_client, invitee, "resend-invitation")
+
+    assert response.status_code == 204
+
+
 async def test_deactivation_applies_to_the_next_request(admin_client, candidate, candidate_client):
     await post_action(admin_client, candidate, "deactivate")
 

@@ -77,6 +77,8 @@ async def resend_invitation(
         select(func.count()).where(
             Notification.membership_id == membership_id,
             Notification.kind == NotificationKind.INVITE,
+            # Mail about an assignment has the same kind, and links to its screen.
+            Notification.link_path.is_(None),
             Notification.created_at > current_time - RESEND_WINDOW,
         )
     )
