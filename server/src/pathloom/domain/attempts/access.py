@@ -51,7 +51,7 @@ async def lock_attempt(
     result = await db_session.execute(
         select_visible_attempts(principal)
         .where(Attempt.id == attempt_id)
-        .with_for_update(of=Attempt)
+        .with_for_update(of=Attempt, key_share=True)
         .execution_options(populate_existing=True)
     )
     row = result.one_or_none()

@@ -19,7 +19,7 @@ from pathloom.domain.attempts.notifications import notify_of_restart, queue_stat
 from pathloom.domain.attempts.rules import AttemptStep
 from pathloom.domain.attempts.schemas import StartedAttempt
 from pathloom.domain.audit.models import AuditAction
-from pathloom.domain.audit.service import record_audit_entry
+from pathloom.domain.audit.service import record_member_action
 
 
 async def mark_attempts_paid(
@@ -75,14 +75,13 @@ async def restart_attempt(
     attempt.restarted_at = current_time
     queue_state_event(db_session, attempt)
     await notify_of_restart(db_session, assessment, attempt, current_time)
-    record_audit_entry(
+    record_member_action(
         db_session,
+        principal,
         AuditAction.ATTEMPT_RESTARTED,
-        institution_id=principal.institution_id,
-        actor_user_id=principal.user_id,
+        current_time,
         subject_id=attempt.candidate_id,
         details={"attempt_id": str(attempt_id)},
-        current_time=current_time,
     )
 
 

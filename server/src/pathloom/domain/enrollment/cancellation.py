@@ -5,11 +5,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.assignments.models import Assignment
+from pathloom.domain.attempts.access import lock_attempt
 from pathloom.domain.attempts.assignment_scope import get_visible_assignment
 from pathloom.domain.attempts.models import COMPLETED_STATES, Attempt, AttemptState
 from pathloom.domain.enrollment.announcements import queue_state_events
 from pathloom.domain.enrollment.errors import AttemptNotCancellableError
-from pathloom.domain.enrollment.scope import build_visible_attempt_filter, lock_visible_attempt
+from pathloom.domain.enrollment.scope import build_visible_attempt_filter
 from pathloom.domain.institutions.service import lock_institution
 from pathloom.domain.subscriptions.seats import return_seats
 
@@ -19,10 +20,9 @@ IS_CANCELLABLE = Attempt.state.in_([AttemptState.INVITED, AttemptState.EXPIRED])
 
 async def cancel_attempt(db_session: AsyncSession, principal: Principal, attempt_id: UUID) -> None:
     """Cancel an attempt that is neither started nor paid. A retry changes nothing."""
-    attempt = await lock_visible_attempt(db_session, principal, attempt_id)
+    attempt, assignment, _ = await lock_attempt(db_session, principal, attempt_id)
     if attempt.state is AttemptState.CANCELLED:
         return
-    assignment = await db_session.get_one(Assignment, attempt.assignment_id)
     attempt_filter = (Attempt.id == attempt_id) & IS_CANCELLABLE
     if await _cancel_attempts(db_session, assignment, attempt_filter) == 0:
         raise AttemptNotCancellableError(f"attempt {attempt_id} is started or paid")

@@ -5,17 +5,16 @@ from sqlalchemy import case, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.domain.access.principal import Principal
-from pathloom.domain.assignments.models import Assignment
+from pathloom.domain.attempts.access import lock_attempt
 from pathloom.domain.attempts.models import OPEN_STATES, Attempt, AttemptState
 from pathloom.domain.attempts.notifications import notify_of_extra_time
-from pathloom.domain.catalog.models import Assessment
 from pathloom.domain.enrollment.announcements import (
     CLOSING_TIME_TITLE,
     notify_candidates,
     queue_state_events,
 )
 from pathloom.domain.enrollment.errors import ClosingTimeError, ExtraTimeUnavailableError
-from pathloom.domain.enrollment.scope import get_editable_assignment, lock_visible_attempt
+from pathloom.domain.enrollment.scope import get_editable_assignment
 from pathloom.domain.institutions.service import lock_institution
 
 STATE_BEFORE_EXPIRY = case(
@@ -72,13 +71,11 @@ async def set_extra_time(
     extra_time_min: int,
     current_time: datetime,
 ) -> None:
-    attempt = await lock_visible_attempt(db_session, principal, attempt_id)
-    assessment = await db_session.get_one(Assessment, attempt.assessment_id)
+    attempt, assignment, assessment = await lock_attempt(db_session, principal, attempt_id)
     if not assessment.is_timed or attempt.state not in OPEN_STATES:
         raise ExtraTimeUnavailableError(f"attempt {attempt_id} is not an open, timed attempt")
     if extra_time_min == attempt.extra_time_min:
         return
     attempt.extra_time_min = extra_time_min
     await notify_of_extra_time(db_session, assessment, attempt, current_time)
-    assignment = await db_session.get_one(Assignment, attempt.assignment_id)
     queue_state_events(db_session, assignment, [attempt.candidate_id])

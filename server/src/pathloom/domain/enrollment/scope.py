@@ -5,7 +5,6 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pathloom.core.errors import NotFoundError
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.access.roles import Role
 from pathloom.domain.assignments.models import Assignment, AssignmentGroup
@@ -59,16 +58,3 @@ async def get_editable_assignment(
             f"assignment {assignment_id} reaches candidates outside the caller's groups"
         )
     return assignment
-
-
-async def lock_visible_attempt(
-    db_session: AsyncSession, principal: Principal, attempt_id: UUID
-) -> Attempt:
-    attempt = await db_session.scalar(
-        select(Attempt)
-        .where(Attempt.id == attempt_id, build_visible_attempt_filter(principal))
-        .with_for_update(of=Attempt, key_share=True)
-    )
-    if attempt is None:
-        raise NotFoundError(f"attempt {attempt_id} does not exist")
-    return attempt
