@@ -18,6 +18,10 @@ def test_semicolons_win_over_commas_inside_cells():
     assert read_csv_rows(content)[1] == ["Diallo, Ana, Jr", "ana@example.org"]
 
 
+def test_decomposed_accents_are_composed():
+    assert read_csv_rows("Cre\u0301ativite\u0301".encode()) == [["Créativité"]]
+
+
 def test_unclosed_quotation_mark_is_refused():
     with pytest.raises(UnreadableFileError):
         read_csv_rows(b'name\n"Ana\nBo')

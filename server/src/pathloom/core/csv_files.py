@@ -38,7 +38,7 @@ def read_csv_rows(content: bytes) -> list[list[str]]:
     )
     reader = csv.reader(io.StringIO(text, newline=""), delimiter=delimiter, strict=True)
     try:
-        return [[cell.strip() for cell in row] for row in reader]
+        return [[_normalize_cell(cell) for cell in row] for row in reader]
     except csv.Error as error:
         raise UnreadableFileError(
             f"line {reader.line_num} is not valid CSV: {error}", line_number=reader.line_num
@@ -64,6 +64,11 @@ def _detect_encoding(content: bytes) -> str | None:
         return "utf_8_sig"
     match = charset_normalizer.from_bytes(content, cp_isolation=["utf_16", "cp1252"]).best()
     return match.encoding if match else None
+
+
+def _normalize_cell(cell: str) -> str:
+    """Compose accents, so that a cell equals the same text typed in the app."""
+    return unicodedata.normalize("NFC", cell.strip())
 
 
 def _escape_formula(cell: object) -> object:

@@ -1,7 +1,6 @@
 """Turns a roster file into candidates and row errors, without the database."""
 
 import re
-import unicodedata
 from dataclasses import dataclass
 
 from pydantic import TypeAdapter, ValidationError
@@ -89,12 +88,12 @@ def _parse_candidate(
     email = parse_email(email_text)
     if email is None:
         return RosterErrorCode.INVALID_EMAIL if email_text else RosterErrorCode.MISSING_EMAIL
-    name_text = _normalize_text(" ".join(get_cell(cells, index) for index in columns.name_indexes))
+    name_text = _collapse_spaces(" ".join(get_cell(cells, index) for index in columns.name_indexes))
     full_name = _parse_name(name_text)
     if full_name is None:
         return RosterErrorCode.INVALID_NAME if name_text else RosterErrorCode.MISSING_NAME
     group_names = get_cell(cells, columns.group_index).split("/")
-    group_path = [_normalize_text(name) for name in group_names if name.strip()]
+    group_path = [_collapse_spaces(name) for name in group_names if name.strip()]
     if not all(_parse_name(name) for name in group_path):
         return RosterErrorCode.INVALID_GROUP
     phone_text = next(filter(None, (get_cell(cells, index) for index in columns.phone_indexes)), "")
@@ -115,9 +114,8 @@ def _get_phone_warning(invalid_text: str) -> PhoneWarning:
     return PhoneWarning.INVALID
 
 
-def _normalize_text(text: str) -> str:
-    """Compose accents, and replace each run of white space with one space."""
-    return unicodedata.normalize("NFC", " ".join(text.split()))
+def _collapse_spaces(text: str) -> str:
+    return " ".join(text.split())
 
 
 def _parse_name(text: str) -> str | None:
