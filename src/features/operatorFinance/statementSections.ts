@@ -36,10 +36,14 @@ export function getSection(row: StatementRow): Section {
 export function describeOutcome({
   outcome,
   returnReason,
+  hasTransactionId,
   matchesManualRecord,
 }: StatementRow): string {
   if (matchesManualRecord) {
     return 'Matches money that was entered by hand';
+  }
+  if (returnReason === 'paid_twice' && !hasTransactionId) {
+    return 'Paid twice, or imported before a spreadsheet changed its date or ID. Check with your bank.';
   }
   return returnReason ? RETURN_REASONS[returnReason] : OUTCOMES[outcome].text;
 }

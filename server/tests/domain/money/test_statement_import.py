@@ -64,6 +64,21 @@ async def test_same_statement_again_is_already_recorded(seller, import_rows, tra
     assert await import_rows(row) == ["already_recorded"]
 
 
+async def test_row_whose_id_a_spreadsheet_shortened_is_marked(seller, import_rows, operator_client):
+    reference = (await seller.start_sale()).reference
+    await import_rows(f"233244123456,{reference},20.00")
+    content = f"Transaction ID,Details,Amount\n2.33244E+11,{reference},20"
+
+    response = await operator_client.post(
+        "/operator/statement-imports",
+        params={"currency": "USD", "dryRun": True},
+        files={"file": ("statement.csv", content.encode())},
+    )
+
+    [row] = response.json()["rows"]
+    assert (row["returnReason"], row["hasTransactionId"]) == ("paid_twice", False)
+
+
 async def test_simultaneous_imports_in_opposite_order_confirm_once(create_seller, import_rows):
     sellers = [await create_seller(), await create_seller()]
     rows = [f",{(await seller.start_sale()).reference},20.00" for seller in sellers]

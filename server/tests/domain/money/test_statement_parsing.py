@@ -94,11 +94,19 @@ def test_currency_in_the_heading_overrides_the_accounts():
         "Details,Debit,Credit\nPL7K2M9QXD,20.00,",
         "Details,Debit,Credit\nPL7K2M9QXD,20.00,0.00",
         "Details,Amount,Dr/Cr\nPL7K2M9QXD,20.00,DR",
+        "Details,Amount,Dr/Cr\nPL7K2M9QXD,20.00,Dr.",
         "Details,Paid In,Transaction Status\nPL7K2M9QXD,20.00,Failed",
     ],
 )
 def test_money_that_did_not_come_in_is_left_out(text):
     assert parse_text(text) == []
+
+
+@pytest.mark.parametrize("amount_text", ["20,50", "1,250.00"])
+def test_amount_split_by_an_unquoted_comma_is_unreadable(amount_text):
+    [row] = parse_text(f"Details,Amount\nPL7K2M9QXD,{amount_text}")
+
+    assert row.amount is None
 
 
 def test_identical_rows_without_an_id_are_two_transactions():

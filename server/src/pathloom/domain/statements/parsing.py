@@ -45,7 +45,8 @@ def parse_statement(content: bytes, account_currency: str) -> list[StatementRow]
     rows = read_csv_rows(content)
     _check_row_count(rows)
     columns = find_columns(rows)
-    amount_heading = columns.get_cell(rows[columns.header_index], "amount")
+    header = rows[columns.header_index]
+    amount_heading = columns.get_cell(header, "amount")
     occurrence_counts: Counter[str] = Counter()
     statement_rows = []
     for row_index in range(columns.header_index + 1, len(rows)):
@@ -53,7 +54,9 @@ def parse_statement(content: bytes, account_currency: str) -> list[StatementRow]
         amount_text = columns.get_cell(row, "amount")
         currency_text = f"{columns.get_cell(row, 'currency')} {amount_text} {amount_heading}"
         currency = find_currency_code(currency_text) or account_currency
-        amount = parse_statement_amount(amount_text, currency)
+        # After an unquoted delimiter, the amount cell holds part of the amount or another value.
+        has_extra_cells = any(row[len(header) :])
+        amount = None if has_extra_cells else parse_statement_amount(amount_text, currency)
         if amount == 0 or not _is_incoming(columns, row):
             continue
         references = sorted(find_references("|".join(row)))
@@ -89,7 +92,7 @@ def _is_incoming(columns: StatementColumns, row: list[str]) -> bool:
     return (
         amount_text != ""
         and not is_debit(amount_text)
-        and columns.get_cell(row, "direction").casefold() not in DEBIT_DIRECTIONS
+        and columns.get_cell(row, "direction").casefold().rstrip(".") not in DEBIT_DIRECTIONS
         and columns.get_cell(row, "status").casefold() not in UNSETTLED_STATUSES
     )
 

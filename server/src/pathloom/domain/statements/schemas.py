@@ -22,6 +22,8 @@ class StatementRowResult(Schema):
     currency: Currency
     outcome: TransferOutcome | TransferRefusal | StatementProblem
     return_reason: ReturnReason | None
+    has_transaction_id: bool
+    """If false, a `paid_twice` row can be an imported one that a spreadsheet has reformatted."""
     matches_manual_record: bool
     """True if the row is the first on any statement to show a singly entered transfer."""
 

@@ -89,6 +89,7 @@ def _build_row_result(row: StatementRow, match: TransferMatch | None) -> Stateme
         currency=Currency.model_validate(row.currency),
         outcome=match.outcome if match else _get_problem(row),
         return_reason=match.return_reason if match else None,
+        has_transaction_id=not row.has_derived_ref,
         matches_manual_record=bool(match and match.manual_record),
     )
 
