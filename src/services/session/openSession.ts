@@ -38,6 +38,8 @@ export async function openSession(options: SessionOptions): Promise<OpenSession>
   const { clock, sessionStorage, onEnd } = options;
   let { record } = options;
   let lastReportAt = -Infinity;
+  // The phone's clock can be set back, and the monotonic one stops in sleep, so both are checked.
+  let monotonicActivityAt = clock.getMonotonicTime();
 
   const tokenManager = createTokenManager(
     options.publicApi,
@@ -68,7 +70,8 @@ export async function openSession(options: SessionOptions): Promise<OpenSession>
   }
 
   function checkIdleTimeout(): boolean {
-    const isTimedOut = hasTimedOut(record, clock);
+    const monotonicIdleMs = clock.getMonotonicTime() - monotonicActivityAt;
+    const isTimedOut = hasTimedOut(record, clock) || monotonicIdleMs >= record.idleTimeoutMs;
     if (isTimedOut) {
       onEnd('idleTimeout');
     }
@@ -79,7 +82,8 @@ export async function openSession(options: SessionOptions): Promise<OpenSession>
     if (checkIdleTimeout()) {
       return;
     }
-    // Not the monotonic clock, which stops while the phone sleeps. This one can also be set back.
+    monotonicActivityAt = clock.getMonotonicTime();
+    // The intervals must include sleep, so they use the phone's clock, which can also go back.
     const currentTime = clock.getCurrentTime();
     if (Math.abs(currentTime - record.lastActivityAt) >= ACTIVITY_SAVE_INTERVAL_MS) {
       updateRecord({ lastActivityAt: currentTime });

@@ -75,6 +75,30 @@ test('remounting the app after the idle timeout ends the session', async () => {
   expect(sessionStore.getState()).toMatchObject({ session: null, endReason: 'idleTimeout' });
 });
 
+test('setting the clock back does not postpone the idle timeout', async () => {
+  const { clock, sessionManager, sessionStore } = await launchSessionManager();
+  await sessionManager.startSession(LOGIN);
+  clock.phoneTime -= 60 * MINUTE_MS;
+  clock.advanceTime(15 * MINUTE_MS);
+
+  sessionManager.checkIdleTimeout();
+
+  expect(sessionStore.getState().endReason).toBe('idleTimeout');
+});
+
+test('a touch restarts the idle timeout on both clocks', async () => {
+  const { clock, sessionManager, sessionStore, getSession } = await launchSessionManager();
+  await sessionManager.startSession(LOGIN);
+  jest.spyOn(getSession().api, 'post').mockImplementation();
+  clock.advanceTime(14 * MINUTE_MS);
+  sessionManager.recordActivity();
+  clock.advanceTime(14 * MINUTE_MS);
+
+  sessionManager.checkIdleTimeout();
+
+  expect(sessionStore.getState().endReason).toBeNull();
+});
+
 test('the first touch after the phone has slept is reported to the server', async () => {
   const { clock, sessionManager, getSession } = await launchSessionManager();
   await sessionManager.startSession(LOGIN);
