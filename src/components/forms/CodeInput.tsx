@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
 import { radius } from '@/theme/tokens';
+import { normalizeDigits } from '@/utils/digits';
 
 import { Text } from '../common/Text';
 import { Row } from '../layout/Flex';
@@ -30,7 +31,7 @@ export function CodeInput({
   const [isFocused, setIsFocused] = useState(false);
 
   function handleChange(text: string): void {
-    const code = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+    const code = normalizeDigits(text).replace(/\D/g, '').slice(0, CODE_LENGTH);
     onChange(code);
     if (code.length === CODE_LENGTH && code !== value) {
       onComplete?.(code);

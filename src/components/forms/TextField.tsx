@@ -5,11 +5,14 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useTheme } from '@/hooks/useTheme';
 import { fonts, MAX_FONT_SCALE, spacing } from '@/theme/tokens';
+import { normalizeDigits } from '@/utils/digits';
 
 import { Field, type FieldProps, useFieldBoxStyle } from './Field';
 import { Icon, type IconName } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { InsideSheetContext } from '../overlays/Sheet';
+
+const NUMERIC_INPUT_MODES: TextInputProps['inputMode'][] = ['numeric', 'decimal', 'tel'];
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
   icon?: IconName;
@@ -55,7 +58,7 @@ export function TextField(props: TextFieldProps): ReactElement {
           onChangeText={text => {
             // The on-screen keyboard sends no touches to the app.
             sessionManager.recordActivity();
-            props.onChangeText?.(text);
+            props.onChangeText?.(hasNumericKeypad(props) ? normalizeDigits(text) : text);
           }}
           onFocus={event => {
             setIsFocused(true);
@@ -81,6 +84,10 @@ export function TextField(props: TextFieldProps): ReactElement {
       </View>
     </Field>
   );
+}
+
+function hasNumericKeypad({ inputMode, keyboardType }: TextInputProps): boolean {
+  return NUMERIC_INPUT_MODES.includes(inputMode) || keyboardType === 'numbers-and-punctuation';
 }
 
 const styles = StyleSheet.create({
