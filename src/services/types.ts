@@ -40,7 +40,7 @@ export interface Sharing {
   shareTextFile(file: { baseName: string; format: 'csv' | 'json'; content: string }): Promise<void>;
   /** Prints `html` to an A4 PDF. */
   sharePdf(file: { baseName: string; html: string }): Promise<void>;
-  /** Deletes every file that was written for sharing. */
+  /** Deletes every file that was written for sharing, and every copy of a picked document. */
   deleteSharedFiles(): Promise<void>;
 }
 

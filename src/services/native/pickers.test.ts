@@ -3,6 +3,7 @@ import { launchImageLibrary } from 'react-native-image-picker';
 
 import { pickers } from './pickers';
 
+jest.mock('react-native-blob-util', () => ({}));
 jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
 jest.mock('@react-native-documents/picker', () => {
   jest.requireActual('react-native').NativeModules.RNDocumentPicker = {};

@@ -8,6 +8,7 @@ import {
 import { launchImageLibrary } from 'react-native-image-picker';
 
 import type { Pickers } from '../types';
+import { PICKED_DOCUMENT_NAME } from './cacheFiles';
 
 // Android's file providers also report CSV files as plain text or as Excel.
 const DOCUMENT_TYPES = {
@@ -22,7 +23,7 @@ const DOCUMENT_TYPES = {
  */
 async function copyToCache(uri: string): Promise<string> {
   const [copy] = await keepLocalCopy({
-    files: [{ uri, fileName: 'upload' }],
+    files: [{ uri, fileName: PICKED_DOCUMENT_NAME }],
     destination: 'cachesDirectory',
   });
   if (copy.status === 'error') {

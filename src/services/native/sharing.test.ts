@@ -13,6 +13,7 @@ jest.mock('react-native-blob-util', () => ({
   fs: {
     dirs: { CacheDir: '/cache' },
     exists: async () => true,
+    ls: async () => ['picker-directory'],
     unlink: jest.fn(),
     mkdir: jest.fn(),
     writeFile: jest.fn(),
@@ -53,4 +54,16 @@ test('a PDF is moved to the directory that a sign-out deletes', async () => {
 
   expect(BlobUtil.fs.mv).toHaveBeenCalledWith('/tmp/print.pdf', '/cache/shared/Report.pdf');
   expect(BlobUtil.fs.unlink).toHaveBeenNthCalledWith(2, '/cache/shared');
+});
+
+test('a sign-out deletes the copy of a picked document', async () => {
+  await sharing.deleteSharedFiles();
+
+  expect(BlobUtil.fs.unlink).toHaveBeenCalledWith('/cache/picker-directory/picked-document');
+});
+
+test('sharing a file keeps the copy of a picked document', async () => {
+  await sharing.sharePdf(report);
+
+  expect(jest.mocked(BlobUtil.fs.unlink).mock.calls).toEqual([['/cache/shared']]);
 });

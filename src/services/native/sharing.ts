@@ -6,6 +6,7 @@ import Share from 'react-native-share';
 import { createFileName } from '@/utils/fileNames';
 
 import type { Sharing } from '../types';
+import { deletePath, deletePickedDocuments } from './cacheFiles';
 
 const SHARE_DIRECTORY = `${BlobUtil.fs.dirs.CacheDir}/shared`;
 const MIME_TYPES = { csv: 'text/csv', json: 'application/json', pdf: 'application/pdf' };
@@ -26,9 +27,8 @@ function addByteOrderMark(text: string): string {
 }
 
 async function deleteSharedFiles(): Promise<void> {
-  if (await BlobUtil.fs.exists(SHARE_DIRECTORY)) {
-    await BlobUtil.fs.unlink(SHARE_DIRECTORY);
-  }
+  await deletePath(SHARE_DIRECTORY);
+  await deletePickedDocuments();
 }
 
 async function shareFile(
@@ -36,7 +36,7 @@ async function shareFile(
   format: keyof typeof MIME_TYPES,
   writeFile: (path: string) => Promise<unknown>,
 ): Promise<void> {
-  await deleteSharedFiles();
+  await deletePath(SHARE_DIRECTORY);
   await BlobUtil.fs.mkdir(SHARE_DIRECTORY);
   const path = `${SHARE_DIRECTORY}/${createFileName(baseName, format)}`;
   await writeFile(path);
