@@ -43,6 +43,10 @@
       textarea {
         outline: none;
       }
+      /* Focusing a field must not scroll the container of a sheet that is still opening. */
+      [role='dialog'] > div {
+        overflow: clip !important;
+      }
       /* A multiline input grows with its text, as it does on a phone. */
       textarea {
         field-sizing: content;
@@ -50,8 +54,10 @@
       * {
         scrollbar-width: none;
       }
-      /* Text may shrink below its longest word, as it does on a phone. */
+      /* Sizes text as Yoga does: it shrinks only when told to, and then below its longest word. */
       :where([dir]) {
+        flex-shrink: 0;
+        max-width: stretch;
         min-width: 0;
       }
       /* react-native-web ignores `thumbColor` on a switch that is on. */

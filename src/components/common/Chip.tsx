@@ -35,6 +35,7 @@ export function Chip({
     >
       <Row
         gap="xs"
+        justify="center"
         style={[
           styles.chip,
           isSelected

@@ -2,11 +2,11 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 
+import { MaxFontScaleContext } from '@/hooks/useScreenLayout';
 import { useTheme } from '@/hooks/useTheme';
 import type { ThemeColors } from '@/theme/createTheme';
-import { MAX_FONT_SCALE } from '@/theme/tokens';
 
 export type IconName = MaterialDesignIconsIconName;
 
@@ -26,6 +26,7 @@ export function Icon({
   isScaled = false,
 }: IconProps): ReactElement {
   const { colors } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <MaterialDesignIcons
       aria-hidden
@@ -33,7 +34,7 @@ export function Icon({
       size={size}
       color={colors[color]}
       allowFontScaling={isScaled}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
     />
   );
 }

@@ -31,7 +31,6 @@ const styles = StyleSheet.create({
   link: {
     alignItems: 'center',
     flexDirection: 'row',
-    flexShrink: 1,
     gap: spacing.xs,
     marginHorizontal: -spacing.sm,
     marginVertical: -spacing.md,

@@ -35,7 +35,7 @@ function ContactRow({ icon, label, value }: ContactRowProps): ReactElement {
   const copyText = useCopyText();
   return (
     <Touchable aria-label={`Copy ${value}`} onPress={() => copyText(value, label)}>
-      <Row gap="sm" style={{ minHeight: MIN_TOUCH_SIZE }}>
+      <Row gap="sm" style={{ minHeight: MIN_TOUCH_SIZE, paddingVertical: spacing.sm }}>
         <Icon name={icon} size={20} color="muted" />
         <Text style={layout.fill}>{value}</Text>
         <Icon name="content-copy" size={18} color="brand" />

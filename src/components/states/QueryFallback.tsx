@@ -25,11 +25,11 @@ export function QueryFallback({
   if (!failure) {
     return skeleton;
   }
-  return isInline ? (
-    <Banner {...failure} message={`${failure.title}. ${failure.message}`} />
-  ) : (
-    <EmptyState {...failure} />
-  );
+  if (!isInline) {
+    return <EmptyState {...failure} />;
+  }
+  const { title, message, action } = failure;
+  return <Banner {...failure} message={action ? `${title}.` : `${title}. ${message}`} />;
 }
 
 function describeFailure(query: Query<unknown>): EmptyStateProps | null {

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { Banner, Button, Chip, DateField, EqualRow, Field, Row, Sheet } from '@/components';
+import { Banner, Button, Chip, Column, DateField, EqualRow, Field, Row, Sheet } from '@/components';
 import { toggleId } from '@/utils/selection';
 
 import {
@@ -60,12 +60,13 @@ export function WindowSheet({
       <Field label="On these days">
         <Row gap="xs" isWrapping>
           {WEEKDAYS.map(weekday => (
-            <Chip
-              key={weekday}
-              label={formatWeekday(weekday, 'short')}
-              isSelected={weekdays.includes(weekday)}
-              onPress={() => setWeekdays(toggleId(weekdays, weekday))}
-            />
+            <Column key={weekday} style={{ minWidth: '23.5%' }}>
+              <Chip
+                label={formatWeekday(weekday, 'short')}
+                isSelected={weekdays.includes(weekday)}
+                onPress={() => setWeekdays(toggleId(weekdays, weekday))}
+              />
+            </Column>
           ))}
         </Row>
       </Field>

@@ -64,7 +64,7 @@ export function NewTicketScreen(): ReactElement {
           control={control}
           name="subject"
           label="Subject"
-          placeholder="The problem in a few words"
+          placeholder="In a few words"
           enterKeyHint="next"
           onSubmitEditing={() => setFocus('body')}
         />

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { Card, layout, OptionSheet, Row, TextLink } from '@/components';
+import { Card, Column, layout, OptionSheet, Row, TextLink } from '@/components';
 import { BarRows } from '@/components/charts/BarRows';
 import { ColumnChart } from '@/components/charts/ColumnChart';
 import { RadarChart } from '@/components/charts/RadarChart';
@@ -35,11 +35,13 @@ export function PanelsCard({ title, panels }: PanelsBlock): ReactElement | null 
   return (
     <Card>
       <CardHeading title={title}>
-        <TextLink
-          label={panel.scaleName}
-          icon="chevron-down"
-          onPress={() => setIsPickerOpen(true)}
-        />
+        <Column style={layout.shrink}>
+          <TextLink
+            label={panel.scaleName}
+            icon="chevron-down"
+            onPress={() => setIsPickerOpen(true)}
+          />
+        </Column>
       </CardHeading>
       <FigureView figure={panel.figure} />
       {isPickerOpen && (
