@@ -7,6 +7,7 @@ from pathloom.api.cache_control import NoStoreMiddleware
 from pathloom.api.error_handlers import ErrorResponse, register_error_handlers
 from pathloom.api.rate_limit import SessionRateLimiter
 from pathloom.api.request_log import RequestLogMiddleware
+from pathloom.api.request_queue import RequestQueue
 from pathloom.api.routing import mount_routers
 from pathloom.core.adapters import Adapters
 from pathloom.core.settings import Settings
@@ -34,6 +35,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.settings = settings
     app.state.adapters = adapters
     app.state.rate_limiter = SessionRateLimiter(settings.requests_per_minute)
+    app.state.request_queue = RequestQueue()
     app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLogMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=4)

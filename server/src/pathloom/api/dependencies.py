@@ -31,7 +31,10 @@ async def get_current_time(request: Request) -> datetime:
 async def open_request_transaction(request: Request) -> AsyncIterator[AsyncSession]:
     adapters = await get_adapters(request)
     engine = get_request_engine(request, adapters.engine)
-    async with open_transaction(engine, adapters.event_publisher) as db_session:
+    async with (
+        request.app.state.request_queue.acquire_slot(),
+        open_transaction(engine, adapters.event_publisher) as db_session,
+    ):
         yield db_session
 
 

@@ -1,6 +1,6 @@
 """Queues the public routes that hash a password, before they take a database connection.
 
-Without it, a burst of sign-ins would fill the pool's own queue, and saving an answer would wait
+Without it, a burst of sign-ins would fill the request queue, and saving an answer would wait
 behind all of them.
 """
 
