@@ -1,10 +1,9 @@
 import asyncio
 
-from sqlalchemy import func, select, update
+from sqlalchemy import func, select
 
 from pathloom.core.events import MemberEvent
-from pathloom.domain.auth.models import LoginSession
-from pathloom.domain.messages.service import MAX_MESSAGES_PER_MINUTE
+from pathloom.domain.messages.service import MAX_MESSAGES_PER_MINUTE, RECENT_ACTIVITY_WINDOW
 from pathloom.domain.notifications.models import Notification
 from tests.domain.mentoring.support import (
     list_items,
@@ -109,20 +108,21 @@ async def test_live_event_reaches_only_the_pair(
     )
 
 
-async def test_message_to_a_signed_in_mentor_is_not_mailed(
+async def test_message_to_an_active_mentor_is_not_mailed(
     candidate_client, mentor_client, connection_id, deliver_mails
 ):
+    await mentor_client.post("/auth/activity")
+
     await post_message(candidate_client, connection_id)
 
     assert "New message" not in [mail["Subject"] for mail in await deliver_mails()]
 
 
-async def test_message_to_a_timed_out_mentor_is_mailed(
-    candidate_client, mentor, connection_id, begin_transaction, clock, deliver_mails
+async def test_message_to_an_idle_mentor_is_mailed(
+    candidate_client, mentor_client, connection_id, clock, deliver_mails
 ):
-    async with begin_transaction() as db_session:
-        statement = update(LoginSession).filter_by(membership_id=mentor.id)
-        await db_session.execute(statement.values(idle_expires_at=clock.current_time))
+    await mentor_client.post("/auth/activity")
+    clock.current_time += RECENT_ACTIVITY_WINDOW
 
     await post_message(candidate_client, connection_id)
 

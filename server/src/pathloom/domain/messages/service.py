@@ -21,6 +21,8 @@ from pathloom.domain.notifications.service import NotificationContent, notify_me
 
 MAX_MESSAGES_PER_MINUTE = 30
 NOTIFICATION_IDLE_TIME = timedelta(minutes=30)
+# The app reports activity once a minute.
+RECENT_ACTIVITY_WINDOW = timedelta(minutes=2)
 
 
 async def list_messages(
@@ -130,9 +132,10 @@ async def _notify_partner(
 async def _choose_channel(
     db_session: AsyncSession, recipient_id: UUID, current_time: datetime
 ) -> NotificationChannel:
-    """The app raises a push notification itself, so none reaches a signed-out recipient."""
-    has_login_session = exists().where(
-        LoginSession.membership_id == recipient_id, LoginSession.idle_expires_at > current_time
+    """The app raises a push notification itself, so none reaches a recipient who has closed it."""
+    has_active_session = exists().where(
+        LoginSession.membership_id == recipient_id,
+        LoginSession.last_active_at > current_time - RECENT_ACTIVITY_WINDOW,
     )
-    is_signed_in = await db_session.scalar(select(has_login_session))
-    return NotificationChannel.PUSH if is_signed_in else NotificationChannel.EMAIL
+    is_using_app = await db_session.scalar(select(has_active_session))
+    return NotificationChannel.PUSH if is_using_app else NotificationChannel.EMAIL

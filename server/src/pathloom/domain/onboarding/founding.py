@@ -15,6 +15,7 @@ from pathloom.domain.notifications.models import NotificationKind
 from pathloom.domain.notifications.service import NotificationContent, notify_operators
 from pathloom.domain.onboarding.errors import AwaitingApprovalError
 from pathloom.domain.onboarding.schemas import FoundedInstitution, InstitutionCreation
+from pathloom.domain.onboarding.time_zones import require_database_time_zone
 from pathloom.domain.users.models import User
 from pathloom.domain.users.service import lock_user
 
@@ -36,6 +37,7 @@ async def found_institution(
     admin = await _find_founding_membership(db_session, founder, creation.idempotency_key)
     if admin is None:
         await _refuse_second_pending_institution(db_session, founder)
+        await require_database_time_zone(db_session, creation.time_zone)
         institution = Institution(
             **creation.model_dump(include=set(InstitutionCreation.model_fields)),
             code=generate_institution_code(creation.name),

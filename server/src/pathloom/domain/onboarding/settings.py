@@ -18,6 +18,7 @@ from pathloom.domain.onboarding.schemas import (
     InstitutionSettings,
     InstitutionSettingsChange,
 )
+from pathloom.domain.onboarding.time_zones import require_database_time_zone
 from pathloom.domain.subscriptions.models import Subscription
 
 
@@ -38,6 +39,8 @@ async def change_settings(
     institution = await lock_institution(db_session, principal.institution_id)
     if change.currency and change.currency != institution.currency:
         await _check_currency_change(db_session, institution, change.currency)
+    if change.time_zone and change.time_zone != institution.time_zone:
+        await require_database_time_zone(db_session, change.time_zone)
     for field_name, value in change.model_dump(exclude_none=True).items():
         setattr(institution, field_name, value)
     if db_session.is_modified(institution):
