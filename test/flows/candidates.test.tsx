@@ -5,19 +5,11 @@ import { screen } from '@testing-library/react-native';
 import { ACCOUNTS } from '@dev/testAccounts';
 
 import { openDeepLink } from '../accountActions';
-import { createUploadFile } from '../fakeServices';
 import { fillField, pressButton, pressControl } from '../interactions';
+import { createRosterFile } from '../rosterFiles';
 import { launchApp, setUpTestServer, type TestPhone } from '../testPhone';
 
 const server = setUpTestServer();
-
-function createRosterFile(rowCount: number) {
-  const rows = Array.from(
-    { length: rowCount },
-    (_, index) => `Person ${index + 1},${randomUUID()}@example.org`,
-  );
-  return createUploadFile('roster.csv', 'text/csv', ['name,email', ...rows].join('\n'));
-}
 
 async function createGroup(name: string, candidateCount: number) {
   const api = await server.createClient(ACCOUNTS.admin);

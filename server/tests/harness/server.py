@@ -5,7 +5,6 @@ Routes under /harness let a test read mail, move the clock and run a job.
 
 import asyncio
 import socket
-import sys
 from contextlib import asynccontextmanager
 from datetime import UTC, datetime, timedelta
 
@@ -19,7 +18,6 @@ from dev.settings import create_dev_settings
 from pathloom.jobs.definitions.deliver_mail import deliver_mail
 from pathloom.jobs.job import run_job
 from pathloom.jobs.schedule import load_schedule
-from tests.harness.process import announce_and_wait
 from tests.support.fakes import RecordingMailSender
 
 
@@ -73,12 +71,3 @@ async def run_test_server(template_name):
         await server_task
         await adapters.event_publisher.wait_until_drained()
         await adapters.engine.dispose()
-
-
-async def serve_harness(template_name):
-    async with run_test_server(template_name) as url:
-        await announce_and_wait(url)
-
-
-if __name__ == "__main__":
-    asyncio.run(serve_harness(sys.argv[1]))
