@@ -20,8 +20,16 @@ test('search ignores case and accents', () => {
   expect(matchesSearch('Côte d’Ivoire', ' cote')).toBe(true);
 });
 
-test('only an email address gets breakpoints', () => {
-  expect(addEmailBreakpoints('See example.org or ask a.b@example.org.')).toBe(
-    'See example.org or ask a\u200B.b\u200B@example\u200B.org.',
+test('an email address on its own line gets breakpoints', () => {
+  expect(addEmailBreakpoints('a.b@example.org')).toBe('a\u200B.b\u200B@example\u200B.org');
+});
+
+test('a long email address in a sentence gets breakpoints', () => {
+  expect(addEmailBreakpoints('Ask asantewaa@northgate.example.')).toBe(
+    'Ask asantewaa\u200B@northgate\u200B.example.',
   );
+});
+
+test('a short email address in a sentence stays whole', () => {
+  expect(addEmailBreakpoints('Ask a.b@example.org.')).toBe('Ask a.b@example.org.');
 });

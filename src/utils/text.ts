@@ -1,6 +1,7 @@
 export const UNKNOWN_VALUE = '–';
 
 const MAX_SHORT_NAME_LENGTH = 32;
+const MAX_SHORT_EMAIL_LENGTH = 22;
 const ZERO_WIDTH_SPACE = '\u200B';
 
 const numberFormat = new Intl.NumberFormat();
@@ -37,11 +38,20 @@ export function isLongName(name: string): boolean {
   return name.length > MAX_SHORT_NAME_LENGTH;
 }
 
-/** Lets each email address in `text` wrap before its "@" and its dots, instead of inside a word. */
+/**
+ * Lets an email address in `text` wrap before its "@" and its dots, instead of inside a word.
+ * A short address inside a sentence is left whole, because it can move to the next line.
+ */
 export function addEmailBreakpoints(text: string): string {
-  return text.includes('@')
-    ? text.replace(/\S+@\S+/g, email => email.replace(/[@.]\w/g, `${ZERO_WIDTH_SPACE}$&`))
-    : text;
+  if (!text.includes('@')) {
+    return text;
+  }
+  const lines = text.split('\n');
+  return text.replace(/\S+@\S+/g, email =>
+    email.length > MAX_SHORT_EMAIL_LENGTH || lines.includes(email)
+      ? email.replace(/[@.]\w/g, `${ZERO_WIDTH_SPACE}$&`)
+      : email,
+  );
 }
 
 export function getFirstName(fullName: string): string {

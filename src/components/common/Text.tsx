@@ -1,4 +1,4 @@
-import { Children, type ReactElement, useContext } from 'react';
+import { type ReactElement, useContext } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { MaxFontScaleContext } from '@/hooks/useScreenLayout';
@@ -47,11 +47,9 @@ export function Text({
       {...textProps}
     >
       {/* Selectable text is copied as it is rendered, so it gets no invisible characters. */}
-      {textProps.selectable
-        ? children
-        : Children.map(children, child =>
-            typeof child === 'string' ? addEmailBreakpoints(child) : child,
-          )}
+      {typeof children === 'string' && !textProps.selectable
+        ? addEmailBreakpoints(children)
+        : children}
     </NativeText>
   );
 }

@@ -51,7 +51,7 @@ export function ListRow(props: ListRowProps): ReactElement {
   } = props;
   const isNarrow = useIsNarrowScreen();
   const gap = isNarrow ? 'sm' : 'md';
-  const lines = [title, ...(subtitle?.split('\n') ?? [])];
+  const lines = subtitle && !props.isSubtitleTruncated ? [title, ...subtitle.split('\n')] : [title];
   const isWrapping = useHasLargeText() || (isNarrow && lines.some(isLongName));
   const content = (
     <>

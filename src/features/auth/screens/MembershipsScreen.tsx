@@ -46,7 +46,7 @@ export function MembershipsScreen(): ReactElement {
       <MembershipList
         header={
           <Text color="muted">
-            The roles and invitations of {user.email}. An institution sees only what you do there.
+            {`The roles and invitations of ${user.email}. An institution sees only what you do there.`}
           </Text>
         }
         empty={
