@@ -21,10 +21,10 @@ export function EnterCodeScreen(): ReactElement {
   const currentCode = useBranding().code;
   const { preferencesStore } = useRuntime();
   const navigation = useStackNavigation();
-  const lookup = useLookUpCode();
-  const { mutate: sendLookup } = lookup;
+  const lookUpCode = useLookUpCode();
+  const { mutate: sendLookup } = lookUpCode;
 
-  const lookUpCode = useCallback(
+  const submitCode = useCallback(
     (code: string) =>
       sendLookup(code, {
         onSuccess(match) {
@@ -43,20 +43,20 @@ export function EnterCodeScreen(): ReactElement {
 
   useEffect(() => {
     if (linkedCode) {
-      lookUpCode(linkedCode);
+      submitCode(linkedCode);
     }
-  }, [linkedCode, lookUpCode]);
+  }, [linkedCode, submitCode]);
 
-  if (linkedCode && hasErrorCode(lookup.error, 'unknown_code')) {
+  if (linkedCode && hasErrorCode(lookUpCode.error, 'unknown_code')) {
     return <ExpiredLinkStep isSignedIn={isSignedIn} />;
   }
-  if (lookup.isSuccess && !isSignedIn) {
-    return <SignedOutJoinStep code={lookup.variables} match={lookup.data} />;
+  if (lookUpCode.isSuccess && !isSignedIn) {
+    return <SignedOutJoinStep code={lookUpCode.variables} match={lookUpCode.data} />;
   }
-  if (lookup.isSuccess && lookup.data.kind !== 'assignment') {
+  if (lookUpCode.isSuccess && lookUpCode.data.kind !== 'assignment') {
     return (
-      <BrandThemeProvider colors={lookup.data.institution}>
-        <SignedInJoinStep match={lookup.data} />
+      <BrandThemeProvider colors={lookUpCode.data.institution}>
+        <SignedInJoinStep match={lookUpCode.data} />
       </BrandThemeProvider>
     );
   }
@@ -70,8 +70,8 @@ export function EnterCodeScreen(): ReactElement {
       }}
       fieldLabel="Code"
       initialCode={linkedCode}
-      submission={lookup}
-      onSubmit={lookUpCode}
+      submission={lookUpCode}
+      onSubmit={submitCode}
     />
   );
 }

@@ -47,22 +47,24 @@ export function InstitutionWizard({ regions }: { regions: RegionOptions }): Reac
     defaultValues: createDefaultDetails(regions),
   });
   const draft = useBrandingDraft(PLATFORM_BRANDING);
-  const founding = useFoundInstitution();
-  const switching = useSwitchMembership();
+  const foundInstitution = useFoundInstitution();
+  const switchMembership = useSwitchMembership();
 
   // An unanswered request may have succeeded, and its retry would then ignore any edit.
   const isSubmitted =
-    founding.isPending || founding.isSuccess || founding.error instanceof NetworkError;
+    foundInstitution.isPending ||
+    foundInstitution.isSuccess ||
+    foundInstitution.error instanceof NetworkError;
   const previousStep = step === 'review' ? 'branding' : 'details';
   const showPreviousStep =
     step === 'details' || isSubmitted ? undefined : () => setStep(previousStep);
   useHardwareBack(useIsFocused() ? showPreviousStep : undefined);
-  useDiscardGuard((form.formState.isDirty || draft.isDirty) && !founding.isSuccess);
+  useDiscardGuard((form.formState.isDirty || draft.isDirty) && !foundInstitution.isSuccess);
 
-  function foundInstitution(details: FoundingDetails): void {
-    founding.mutate(
+  function submitDetails(details: FoundingDetails): void {
+    foundInstitution.mutate(
       { ...details, ...draft.colors, logo: draft.logo, idempotencyKey },
-      { onSuccess: ({ membershipId }) => switching.mutate({ membershipId }) },
+      { onSuccess: ({ membershipId }) => switchMembership.mutate({ membershipId }) },
     );
   }
 
@@ -70,8 +72,8 @@ export function InstitutionWizard({ regions }: { regions: RegionOptions }): Reac
     details: { label: 'Continue', onPress: form.handleSubmit(() => setStep('branding')) },
     branding: { label: 'Continue', isDisabled: !draft.isValid, onPress: () => setStep('review') },
     review: {
-      label: founding.isSuccess ? 'Open center' : 'Create center',
-      onPress: form.handleSubmit(foundInstitution),
+      label: foundInstitution.isSuccess ? 'Open center' : 'Create center',
+      onPress: form.handleSubmit(submitDetails),
     },
   };
 
@@ -81,12 +83,15 @@ export function InstitutionWizard({ regions }: { regions: RegionOptions }): Reac
         header={<ScreenHeader title={WIZARD_TITLE} onBack={showPreviousStep} />}
         footer={
           <>
-            <ErrorBanner error={founding.error} />
+            <ErrorBanner error={foundInstitution.error} />
             <EqualRow>
               {showPreviousStep && (
                 <Button label="Back" variant="secondary" onPress={showPreviousStep} />
               )}
-              <Button {...mainActions[step]} isBusy={founding.isPending || switching.isPending} />
+              <Button
+                {...mainActions[step]}
+                isBusy={foundInstitution.isPending || switchMembership.isPending}
+              />
             </EqualRow>
           </>
         }

@@ -19,11 +19,11 @@ import { useBrandingDraft } from '../useBrandingDraft';
 export function BrandingScreen(): ReactElement {
   const institution = useInstitution();
   const draft = useBrandingDraft(institution);
-  const change = useChangeBranding();
+  const changeBranding = useChangeBranding();
   const leaveScreen = useDiscardGuard(draft.isDirty);
 
   function saveBranding(): void {
-    change.mutate(
+    changeBranding.mutate(
       { ...draft.colors, logo: draft.logo, removesLogo: draft.logo === null },
       { onSuccess: () => leaveScreen() },
     );
@@ -35,11 +35,11 @@ export function BrandingScreen(): ReactElement {
         header={<ScreenHeader title="Branding" backKind="close" />}
         footer={
           <>
-            <ErrorBanner error={change.error} />
+            <ErrorBanner error={changeBranding.error} />
             <Button
               label="Save branding"
               isDisabled={!draft.isValid}
-              isBusy={change.isPending}
+              isBusy={changeBranding.isPending}
               onPress={saveBranding}
             />
           </>

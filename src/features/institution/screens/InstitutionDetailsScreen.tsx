@@ -34,20 +34,22 @@ export function InstitutionDetailsScreen(): ReactElement {
   const isCurrencyLocked = useInstitutionSettings().data?.isCurrencyLocked;
   const regions = useRegionOptions();
   const choices = useMemo(() => regions.data && buildRegionChoices(regions.data), [regions.data]);
-  const change = useChangeInstitutionSettings();
+  const changeSettings = useChangeInstitutionSettings();
   const { control, formState, handleSubmit } = useForm({
     resolver: yupResolver(detailsSchema),
     defaultValues: { name, timeZone, currency: currency.code },
   });
   const leaveScreen = useDiscardGuard(formState.isDirty);
   const saveDetails = handleSubmit(details =>
-    change.mutate(details, { onSuccess: () => leaveScreen() }),
+    changeSettings.mutate(details, { onSuccess: () => leaveScreen() }),
   );
 
   return (
     <Screen
       header={<ScreenHeader title="Center details" backKind="close" />}
-      footer={<Button label="Save details" isBusy={change.isPending} onPress={saveDetails} />}
+      footer={
+        <Button label="Save details" isBusy={changeSettings.isPending} onPress={saveDetails} />
+      }
     >
       <ScrollBody>
         <FormTextField control={control} {...NAME_FIELD_PROPS} />

@@ -26,10 +26,10 @@ import { InstitutionCodeCard } from '../components/InstitutionCodeCard';
 export function InstitutionSettingsScreen(): ReactElement {
   const navigation = useStackNavigation();
   const query = useInstitutionSettings();
-  const change = useChangeInstitutionSettings();
+  const changeSettings = useChangeInstitutionSettings();
   // The switch holds the requested position until the saved one has been fetched.
-  const isSaving = change.isPending || (change.isSuccess && query.isFetching);
-  const requestedChange = isSaving ? change.variables : undefined;
+  const isSaving = changeSettings.isPending || (changeSettings.isSuccess && query.isFetching);
+  const requestedChange = isSaving ? changeSettings.variables : undefined;
 
   return (
     <Screen header={<ScreenHeader title="Settings" />}>
@@ -63,8 +63,10 @@ export function InstitutionSettingsScreen(): ReactElement {
                 subtitle="Let anyone with your code join as a candidate"
                 leading={<IconCircle icon="account-plus-outline" tone="success" />}
                 value={requestedChange?.allowsSelfRegistration ?? settings.allowsSelfRegistration}
-                isDisabled={change.isPending || settings.status === 'suspended'}
-                onChange={allowsSelfRegistration => change.mutate({ allowsSelfRegistration })}
+                isDisabled={changeSettings.isPending || settings.status === 'suspended'}
+                onChange={allowsSelfRegistration =>
+                  changeSettings.mutate({ allowsSelfRegistration })
+                }
               />
             </ListCard>
             <Section title="Institution code">

@@ -12,13 +12,13 @@ import { MentorLoadList } from '../components/MentorLoadList';
 export function AssignMentorScreen(): ReactElement {
   const { candidateIds } = useRouteParams<'AssignMentor'>();
   const navigation = useStackNavigation();
-  const assignment = useAssignMentor();
+  const assignMentor = useAssignMentor();
   const [mentor, setMentor] = useState<MentorLoad>();
   const candidateCountText = formatCount(candidateIds.length, 'candidate');
 
-  function assignMentor(): void {
+  function submitSelection(): void {
     if (mentor) {
-      assignment.mutate(
+      assignMentor.mutate(
         { mentorId: mentor.id, candidateIds },
         { onSuccess: () => navigation.goBack() },
       );
@@ -36,8 +36,8 @@ export function AssignMentorScreen(): ReactElement {
               : 'Choose a mentor'
           }
           isDisabled={!mentor}
-          isBusy={assignment.isPending}
-          onPress={assignMentor}
+          isBusy={assignMentor.isPending}
+          onPress={submitSelection}
         />
       }
     >

@@ -93,7 +93,7 @@ export function MentorLoadScreen(): ReactElement {
 }
 
 function AssignmentForm({ mentorId }: { mentorId: string }): ReactElement {
-  const assignment = useAssignMentor();
+  const assignMentor = useAssignMentor();
   const [candidateIds, setCandidateIds] = useState<string[]>([]);
   return (
     <>
@@ -101,9 +101,12 @@ function AssignmentForm({ mentorId }: { mentorId: string }): ReactElement {
       {candidateIds.length > 0 && (
         <Button
           label={`Assign ${formatCount(candidateIds.length, 'candidate')}`}
-          isBusy={assignment.isPending}
+          isBusy={assignMentor.isPending}
           onPress={() =>
-            assignment.mutate({ mentorId, candidateIds }, { onSuccess: () => setCandidateIds([]) })
+            assignMentor.mutate(
+              { mentorId, candidateIds },
+              { onSuccess: () => setCandidateIds([]) },
+            )
           }
         />
       )}

@@ -17,7 +17,7 @@ import { WeeklyHoursEditor } from '../components/WeeklyHoursEditor';
 export function MentorAvailabilityScreen(): ReactElement {
   const navigation = useStackNavigation();
   const query = useMentorProfile();
-  const save = useSaveMentorAvailability();
+  const saveAvailability = useSaveMentorAvailability();
   const [draft, setDraft] = useState<Schemas['MentorAvailability'] | null>(null);
   const leaveScreen = useDiscardGuard(draft !== null);
 
@@ -62,8 +62,10 @@ export function MentorAvailabilityScreen(): ReactElement {
           <Button
             label="Save availability"
             isDisabled={!draft}
-            isBusy={save.isPending}
-            onPress={() => draft && save.mutate(draft, { onSuccess: () => leaveScreen() })}
+            isBusy={saveAvailability.isPending}
+            onPress={() =>
+              draft && saveAvailability.mutate(draft, { onSuccess: () => leaveScreen() })
+            }
           />
         )
       }

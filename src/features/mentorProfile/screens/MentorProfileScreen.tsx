@@ -32,7 +32,7 @@ const SESSION_LENGTH_OPTIONS = [15, 20, 30, 45, 60, 90].map(value => ({
 export function MentorProfileScreen(): ReactElement {
   const navigation = useStackNavigation();
   const query = useMentorProfile();
-  const save = useSaveMentorProfile();
+  const saveProfile = useSaveMentorProfile();
   const { control, formState, handleSubmit } = useForm<ProfileValues>({
     resolver: yupResolver(profileSchema),
     values: createProfileValues(query.data),
@@ -42,7 +42,7 @@ export function MentorProfileScreen(): ReactElement {
   const isNew = query.data === null;
 
   const submitForm = handleSubmit(values =>
-    save.mutate(createProfileRequest(values), {
+    saveProfile.mutate(createProfileRequest(values), {
       onSuccess: () =>
         leaveScreen(isNew ? () => navigation.replace('MentorAvailability') : undefined),
     }),
@@ -55,7 +55,7 @@ export function MentorProfileScreen(): ReactElement {
         query.data !== undefined && (
           <Button
             label={isNew ? 'Save and set your hours' : 'Save profile'}
-            isBusy={save.isPending}
+            isBusy={saveProfile.isPending}
             onPress={submitForm}
           />
         )

@@ -12,7 +12,7 @@ export function RequestActions({
   isCompact?: boolean;
 }): ReactElement {
   const navigation = useStackNavigation();
-  const acceptance = useAcceptSession(session.id);
+  const acceptSession = useAcceptSession(session.id);
   return (
     <>
       {session.hasConflict && (
@@ -31,8 +31,8 @@ export function RequestActions({
           label="Accept"
           isCompact={isCompact}
           isDisabled={session.hasConflict}
-          isBusy={acceptance.isPending}
-          onPress={acceptance.mutate}
+          isBusy={acceptSession.isPending}
+          onPress={acceptSession.mutate}
         />
       </EqualRow>
     </>

@@ -12,7 +12,7 @@ export function SessionActions({ session }: { session: MentorSession }): ReactEl
   const { id: sessionId, actions } = session;
   const navigation = useStackNavigation();
   const confirm = useConfirm();
-  const cancellation = useCancelSession(sessionId);
+  const cancelSession = useCancelSession(sessionId);
 
   async function confirmCancellation(): Promise<void> {
     const noun = session.state === 'requested' ? 'request' : 'session';
@@ -24,7 +24,7 @@ export function SessionActions({ session }: { session: MentorSession }): ReactEl
       isDestructive: true,
     });
     if (isConfirmed) {
-      cancellation.mutate();
+      cancelSession.mutate();
     }
   }
 
@@ -36,7 +36,7 @@ export function SessionActions({ session }: { session: MentorSession }): ReactEl
       <Button
         label="Cancel"
         variant="dangerOutline"
-        isBusy={cancellation.isPending}
+        isBusy={cancelSession.isPending}
         onPress={confirmCancellation}
       />
       {actions.includes('reschedule') && (

@@ -23,14 +23,14 @@ const FORM_TEXTS = {
 export function MentorSessionNoteScreen(): ReactElement {
   const { sessionId, action } = useRouteParams<'MentorSessionNote'>();
   const { data: session } = useMentorSession(sessionId);
-  const mutation = useCloseSession(sessionId, action);
+  const closeSession = useCloseSession(sessionId, action);
   return (
     <NoteForm
       {...FORM_TEXTS[action]}
       label="Note"
       hint="Optional. The candidate can read it."
       isDestructive={action === 'decline'}
-      mutation={mutation}
+      mutation={closeSession}
     >
       {session && (
         <Card>

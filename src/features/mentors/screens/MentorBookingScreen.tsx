@@ -36,7 +36,7 @@ export function MentorBookingScreen(): ReactElement {
   const mentorQuery = useMentor(mentorId);
   const slotsQuery = useMentorSlots(mentorId);
   const { data: rescheduledSession } = useMentorSession(rescheduledSessionId);
-  const request = useRequestSession(mentorId, rescheduledSessionId);
+  const requestSession = useRequestSession(mentorId, rescheduledSessionId);
   const [selectedTime, setSelectedTime] = useState<string>();
   const [editedNote, setEditedNote] = useState<string>();
   const leaveScreen = useDiscardGuard(!!editedNote);
@@ -49,7 +49,7 @@ export function MentorBookingScreen(): ReactElement {
 
   function sendRequest(): void {
     if (startsAt) {
-      request.mutate(
+      requestSession.mutate(
         { startsAt, note, timeZone: getDeviceTimeZone() },
         {
           onSuccess: ({ id }) =>
@@ -78,11 +78,11 @@ export function MentorBookingScreen(): ReactElement {
       footer={
         canRequest && (
           <>
-            <ErrorBanner error={request.error} />
+            <ErrorBanner error={requestSession.error} />
             <Button
               label={startsAt ? `Request ${formatDateTime(startsAt)}` : 'Choose a time to request'}
               isDisabled={!startsAt}
-              isBusy={request.isPending}
+              isBusy={requestSession.isPending}
               onPress={sendRequest}
             />
           </>

@@ -12,8 +12,8 @@ import { useStackNavigation } from '@/hooks/useStackNavigation';
 export function ReportReviewActions({ report }: { report: ThreadReport }): ReactElement {
   const navigation = useStackNavigation();
   const confirm = useConfirm();
-  const upholding = useUpholdReport(report.id);
-  const restoration = useRestoreConnection(report.id);
+  const upholdReport = useUpholdReport(report.id);
+  const restoreConnection = useRestoreConnection(report.id);
   const callbacks = { onSuccess: () => navigation.goBack() };
 
   async function confirmRestoration(): Promise<void> {
@@ -23,7 +23,7 @@ export function ReportReviewActions({ report }: { report: ThreadReport }): React
       confirmLabel: 'Restore contact',
     });
     if (isConfirmed) {
-      restoration.mutate(undefined, callbacks);
+      restoreConnection.mutate(undefined, callbacks);
     }
   }
 
@@ -32,14 +32,14 @@ export function ReportReviewActions({ report }: { report: ThreadReport }): React
       <Button
         label="Restore"
         variant="secondary"
-        isBusy={restoration.isPending}
+        isBusy={restoreConnection.isPending}
         onPress={confirmRestoration}
       />
       {report.status === 'open' && (
         <Button
           label="Keep blocked"
-          isBusy={upholding.isPending}
-          onPress={() => upholding.mutate(undefined, callbacks)}
+          isBusy={upholdReport.isPending}
+          onPress={() => upholdReport.mutate(undefined, callbacks)}
         />
       )}
     </EqualRow>

@@ -7,7 +7,7 @@ import { useRouteParams } from '@/hooks/useRouteParams';
 
 export function ReportConversationScreen(): ReactElement {
   const { connectionId } = useRouteParams<'ReportConversation'>();
-  const mutation = useReportConversation(connectionId);
+  const reportConversation = useReportConversation(connectionId);
   return (
     <NoteForm
       title="Report conversation"
@@ -16,7 +16,7 @@ export function ReportConversationScreen(): ReactElement {
       hint="Optional. Only administrators can read this."
       submitLabel="Send report"
       isDestructive
-      mutation={mutation}
+      mutation={reportConversation}
     >
       <ListCard>
         <ListRow

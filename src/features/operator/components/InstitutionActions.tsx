@@ -17,9 +17,9 @@ export function InstitutionActions({
   const { id, name, status, isCurrencyConfigured } = institution;
   const navigation = useStackNavigation();
   const confirm = useConfirm();
-  const approval = useApproveInstitution(id);
-  const reinstatement = useReinstateInstitution(id);
-  const activation = status === 'pending' ? approval : reinstatement;
+  const approveInstitution = useApproveInstitution(id);
+  const reinstateInstitution = useReinstateInstitution(id);
+  const activation = status === 'pending' ? approveInstitution : reinstateInstitution;
   const activationLabel = status === 'pending' ? 'Approve' : 'Reinstate';
 
   async function activateInstitution(): Promise<void> {

@@ -14,11 +14,11 @@ import { InstitutionHero } from '../components/InstitutionHero';
 export function AppointAdminScreen(): ReactElement {
   const { institutionId } = useRouteParams<'AppointAdmin'>();
   const institution = useInstitutionReview(institutionId).data;
-  const appointment = useAppointAdmin(institutionId);
+  const appointAdmin = useAppointAdmin(institutionId);
   const form = useStaffContactForm();
   const leaveScreen = useDiscardGuard(form.formState.isDirty);
-  const appointAdmin = form.handleSubmit(contact =>
-    appointment.mutate(contact, { onSuccess: () => leaveScreen() }),
+  const submitForm = form.handleSubmit(contact =>
+    appointAdmin.mutate(contact, { onSuccess: () => leaveScreen() }),
   );
 
   return (
@@ -26,8 +26,8 @@ export function AppointAdminScreen(): ReactElement {
       header={<ScreenHeader title="Appoint an admin" backKind="close" />}
       footer={
         <>
-          <ErrorBanner error={appointment.error} />
-          <Button label="Send invitation" isBusy={appointment.isPending} onPress={appointAdmin} />
+          <ErrorBanner error={appointAdmin.error} />
+          <Button label="Send invitation" isBusy={appointAdmin.isPending} onPress={submitForm} />
         </>
       }
     >

@@ -26,11 +26,11 @@ const suspensionSchema = object({ reason: createTextSchema('Enter a reason', MAX
 export function SuspendInstitutionScreen(): ReactElement {
   const { institutionId } = useRouteParams<'SuspendInstitution'>();
   const institution = useInstitutionReview(institutionId).data;
-  const suspension = useSuspendInstitution(institutionId);
+  const suspendInstitution = useSuspendInstitution(institutionId);
   const form = useForm({ resolver: yupResolver(suspensionSchema), defaultValues: { reason: '' } });
   const leaveScreen = useDiscardGuard(form.formState.isDirty);
-  const suspendInstitution = form.handleSubmit(values =>
-    suspension.mutate(values, { onSuccess: () => leaveScreen() }),
+  const submitForm = form.handleSubmit(values =>
+    suspendInstitution.mutate(values, { onSuccess: () => leaveScreen() }),
   );
 
   return (
@@ -38,12 +38,12 @@ export function SuspendInstitutionScreen(): ReactElement {
       header={<ScreenHeader title="Suspend" backKind="close" />}
       footer={
         <>
-          <ErrorBanner error={suspension.error} />
+          <ErrorBanner error={suspendInstitution.error} />
           <Button
             label="Suspend institution"
             variant="danger"
-            isBusy={suspension.isPending}
-            onPress={suspendInstitution}
+            isBusy={suspendInstitution.isPending}
+            onPress={submitForm}
           />
         </>
       }

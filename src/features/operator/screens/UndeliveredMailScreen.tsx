@@ -54,7 +54,7 @@ export function UndeliveredMailScreen(): ReactElement {
 }
 
 function DeliveryRow({ delivery }: { delivery: Schemas['FailedDelivery'] }): ReactElement {
-  const retry = useRetryDelivery();
+  const retryDelivery = useRetryDelivery();
   const { id, kind, recipientEmail, institutionName, isRetrying, failureCount } = delivery;
   const tries = formatCount(failureCount, 'try', 'tries');
   return (
@@ -66,8 +66,8 @@ function DeliveryRow({ delivery }: { delivery: Schemas['FailedDelivery'] }): Rea
           icon="refresh"
           label={`Send again to ${recipientEmail}`}
           color="brand"
-          isDisabled={retry.isPending}
-          onPress={() => retry.mutate(id)}
+          isDisabled={retryDelivery.isPending}
+          onPress={() => retryDelivery.mutate(id)}
         />
       }
     >

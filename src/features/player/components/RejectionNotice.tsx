@@ -9,24 +9,28 @@ import { formatCount } from '@/utils/text';
 import { hasClosed } from '../describeAttempt';
 import { describeRejection } from '../describeRejection';
 import { useQueueActions } from '../hooks/useQueueActions';
-import type { TestInProgress } from '../listTestsInProgress';
+import type { AttemptInProgress } from '../listAttemptsInProgress';
 
 interface RejectionNoticeProps {
-  test: TestInProgress;
+  attempt: AttemptInProgress;
   rejection: Rejection;
   onOpen(): void;
 }
 
 /** Refused answers stay on the phone until the candidate sends or discards them. */
-export function RejectionNotice({ test, rejection, onOpen }: RejectionNoticeProps): ReactElement {
+export function RejectionNotice({
+  attempt,
+  rejection,
+  onOpen,
+}: RejectionNoticeProps): ReactElement {
   const confirm = useConfirm();
   const currentTime = useCurrentTime();
-  const { submitAttempt, discardAttempt } = useQueueActions(test.id);
-  const pendingCount = countPendingAnswers(test.localAttempt);
+  const { submitAttempt, discardAttempt } = useQueueActions(attempt.id);
+  const pendingCount = countPendingAnswers(attempt.localAttempt);
   const keptAnswers = `This phone keeps ${formatCount(pendingCount, 'unsent answer')}.`;
   const { reason, action } = describeRejection(rejection, {
-    isClosed: hasClosed(test, currentTime),
-    isDownloaded: test.localAttempt.content !== null,
+    isClosed: hasClosed(attempt, currentTime),
+    isDownloaded: attempt.localAttempt.content !== null,
   });
 
   async function confirmDiscarding(): Promise<void> {

@@ -25,9 +25,9 @@ import { getFirstName } from '@/utils/text';
 
 import { AttemptSection } from '../components/AttemptSection';
 import { AvailableSection } from '../components/AvailableSection';
-import { TestInProgressCard } from '../components/TestInProgressCard';
+import { AttemptInProgressCard } from '../components/AttemptInProgressCard';
 import { useQueueState } from '../hooks/useAnswerQueue';
-import { listTestsInProgress } from '../listTestsInProgress';
+import { listAttemptsInProgress } from '../listAttemptsInProgress';
 
 export function AssessmentsScreen(): ReactElement {
   const { user } = useIdentity();
@@ -38,7 +38,7 @@ export function AssessmentsScreen(): ReactElement {
   const unfinishedQuery = queries.find(query => query.hasNextPage);
   const attempts = attemptsQuery.data ?? [];
   const availableAssignments = availableQuery.data ?? [];
-  const tests = listTestsInProgress(
+  const startedAttempts = listAttemptsInProgress(
     attempts,
     useQueueState(state => state.attempts),
   );
@@ -46,18 +46,23 @@ export function AssessmentsScreen(): ReactElement {
   function listAttempts(...steps: Schemas['AttemptStep'][]): AttemptSummary[] {
     return steps
       .flatMap(step => attempts.filter(attempt => attempt.nextStep === step))
-      .filter(({ id, state }) => state !== 'cancelled' && !tests.some(test => test.id === id));
+      .filter(
+        ({ id, state }) =>
+          state !== 'cancelled' && !startedAttempts.some(attempt => attempt.id === id),
+      );
   }
   const assignedAttempts = listAttempts('start', 'pay', 'await_opening', 'await_acceptance');
-  const isEmpty = [tests, assignedAttempts, availableAssignments].every(list => list.length === 0);
+  const isEmpty = [startedAttempts, assignedAttempts, availableAssignments].every(
+    list => list.length === 0,
+  );
 
   return (
     <Screen header={<TabHeader title={`Hi, ${getFirstName(user.fullName)}`} />}>
       <ScrollBody onRefresh={() => Promise.all(queries.map(query => query.refetch()))}>
         <InstitutionStatusBanner />
         <StaleDataBanner query={attemptsQuery} />
-        {tests.map(test => (
-          <TestInProgressCard key={test.id} test={test} />
+        {startedAttempts.map(attempt => (
+          <AttemptInProgressCard key={attempt.id} attempt={attempt} />
         ))}
         {!attemptsQuery.data && (
           <QueryFallback query={attemptsQuery} skeleton={<DetailSkeleton />} />

@@ -41,7 +41,7 @@ export function LateSubmissionsScreen(): ReactElement {
   const assignmentId = useRouteParams<'LateSubmissions'>()?.assignmentId;
   const [state, setState] = useState<'submitted' | 'scored'>('submitted');
   const query = useLateSubmissions(state, assignmentId);
-  const acceptAll = useAcceptAllLateSubmissions();
+  const acceptAllSubmissions = useAcceptAllLateSubmissions();
   const confirm = useConfirm();
   const canAcceptAll = state === 'submitted' && (query.data?.length ?? 0) > 1;
 
@@ -52,7 +52,7 @@ export function LateSubmissionsScreen(): ReactElement {
       confirmLabel: 'Accept and score',
     });
     if (isConfirmed) {
-      acceptAll.mutate({ assignmentId });
+      acceptAllSubmissions.mutate({ assignmentId });
     }
   }
 
@@ -66,7 +66,11 @@ export function LateSubmissionsScreen(): ReactElement {
       }
       footer={
         canAcceptAll && (
-          <Button label="Accept all" isBusy={acceptAll.isPending} onPress={confirmAcceptingAll} />
+          <Button
+            label="Accept all"
+            isBusy={acceptAllSubmissions.isPending}
+            onPress={confirmAcceptingAll}
+          />
         )
       }
     >
@@ -92,7 +96,7 @@ export function LateSubmissionsScreen(): ReactElement {
 function LateSubmissionRow({ attempt }: { attempt: AttemptSummary }): ReactElement {
   const navigation = useStackNavigation();
   const { timeZone } = useInstitution();
-  const accept = useAcceptLateSubmission();
+  const acceptSubmission = useAcceptLateSubmission();
   const { id, candidateName, submittedAt } = attempt;
   const dueAt = attempt.deadline ?? attempt.closesAt;
   const isScored = attempt.state === 'scored';
@@ -110,8 +114,8 @@ function LateSubmissionRow({ attempt }: { attempt: AttemptSummary }): ReactEleme
             label="Accept"
             variant="secondary"
             isCompact
-            isBusy={accept.isPending}
-            onPress={() => accept.mutate(id)}
+            isBusy={acceptSubmission.isPending}
+            onPress={() => acceptSubmission.mutate(id)}
           />
         )
       }

@@ -17,7 +17,7 @@ import { DeletionCard } from '../components/DeletionCard';
 
 export function PrivacyScreen(): ReactElement {
   const deletionStatus = useDeletionStatus();
-  const download = useDownloadPersonalData();
+  const downloadData = useDownloadPersonalData();
   return (
     <Screen header={<ScreenHeader title="Privacy and your data" />}>
       <QueryBody query={deletionStatus}>
@@ -37,8 +37,8 @@ export function PrivacyScreen(): ReactElement {
               <Button
                 label="Download my data"
                 variant="secondary"
-                isBusy={download.isPending}
-                onPress={download.mutate}
+                isBusy={downloadData.isPending}
+                onPress={downloadData.mutate}
               />
             </Card>
             <DeletionCard status={status} />

@@ -37,15 +37,18 @@ export function RosterImportScreen(): ReactElement {
   const [groupId, setGroupId] = useState(useRouteParams<'RosterImport'>()?.groupId);
   const groups = useGroups().data?.items;
   const group = groups?.find(({ id }) => id === groupId);
-  const preview = usePreviewRoster();
+  const previewRoster = usePreviewRoster();
   const importRoster = useImportRoster();
-  const pickFile = usePickDocument('csv', file => groupId && preview.mutate({ groupId, file }));
-  const readyCount = preview.data?.candidates.length ?? 0;
+  const pickFile = usePickDocument(
+    'csv',
+    file => groupId && previewRoster.mutate({ groupId, file }),
+  );
+  const readyCount = previewRoster.data?.candidates.length ?? 0;
   const isImported = importRoster.isSuccess;
   useDiscardGuard(readyCount > 0 && !isImported);
 
   function selectGroup(selectedId: string): void {
-    preview.reset();
+    previewRoster.reset();
     setGroupId(selectedId);
   }
 
@@ -53,12 +56,12 @@ export function RosterImportScreen(): ReactElement {
     if (isImported) {
       return <Button label="Done" onPress={navigation.goBack} />;
     }
-    if (preview.isSuccess && readyCount > 0) {
+    if (previewRoster.isSuccess && readyCount > 0) {
       return (
         <Button
           label={`Add ${formatCount(readyCount, 'candidate')}`}
           isBusy={importRoster.isPending}
-          onPress={() => importRoster.mutate(preview.variables)}
+          onPress={() => importRoster.mutate(previewRoster.variables)}
         />
       );
     }
@@ -66,7 +69,7 @@ export function RosterImportScreen(): ReactElement {
       <Button
         label="Choose a CSV file"
         icon="file-upload-outline"
-        isBusy={preview.isPending}
+        isBusy={previewRoster.isPending}
         isDisabled={!groupId}
         onPress={pickFile}
       />
@@ -84,21 +87,21 @@ export function RosterImportScreen(): ReactElement {
       }
       footer={renderFooter()}
     >
-      {preview.isSuccess ? (
+      {previewRoster.isSuccess ? (
         <RosterReport
-          roster={importRoster.data ?? preview.data}
+          roster={importRoster.data ?? previewRoster.data}
           isImported={isImported}
           header={
             <RosterFileCard
-              fileName={preview.variables.file.name}
-              roster={preview.data}
+              fileName={previewRoster.variables.file.name}
+              roster={previewRoster.data}
               onChange={isImported || importRoster.isPending ? undefined : pickFile}
             />
           }
         />
       ) : (
         <ScrollBody>
-          <ErrorBanner error={preview.error} />
+          <ErrorBanner error={previewRoster.error} />
           <RosterExample />
           {isAdmin && groups?.length === 0 ? (
             <Banner

@@ -11,13 +11,13 @@ import { type Confirmation, useConfirm } from '@/hooks/useConfirm';
 
 export function StaffActions({ member }: { member: StaffMember }): ReactElement {
   const confirm = useConfirm();
-  const resending = useResendInvitation();
-  const deactivation = useDeactivateMember();
-  const reactivation = useReactivateMember();
+  const resendInvitation = useResendInvitation();
+  const deactivateMember = useDeactivateMember();
+  const reactivateMember = useReactivateMember();
 
   async function removeAccess(): Promise<void> {
     if (await confirm({ ...describeRemoval(member), isDestructive: true })) {
-      deactivation.mutate(member.id);
+      deactivateMember.mutate(member.id);
     }
   }
 
@@ -25,8 +25,8 @@ export function StaffActions({ member }: { member: StaffMember }): ReactElement 
     return (
       <Button
         label="Reactivate"
-        isBusy={reactivation.isPending}
-        onPress={() => reactivation.mutate(member.id)}
+        isBusy={reactivateMember.isPending}
+        onPress={() => reactivateMember.mutate(member.id)}
       />
     );
   }
@@ -36,14 +36,14 @@ export function StaffActions({ member }: { member: StaffMember }): ReactElement 
       {isInvited && (
         <Button
           label="Resend invitation"
-          isBusy={resending.isPending}
-          onPress={() => resending.mutate(member.id)}
+          isBusy={resendInvitation.isPending}
+          onPress={() => resendInvitation.mutate(member.id)}
         />
       )}
       <Button
         label={isInvited ? 'Revoke invitation' : 'Deactivate'}
         variant="dangerOutline"
-        isBusy={deactivation.isPending}
+        isBusy={deactivateMember.isPending}
         onPress={removeAccess}
       />
     </>

@@ -17,10 +17,10 @@ export function InviteStaffScreen(): ReactElement {
   const { status } = useInstitution();
   const form = useStaffContactForm();
   const [access, setAccess] = useState<StaffAccess>({ role, groupIds: [] });
-  const invitation = useInviteStaffMember();
+  const inviteStaffMember = useInviteStaffMember();
   const leaveScreen = useDiscardGuard(form.formState.isDirty);
   const sendInvitation = form.handleSubmit(contact =>
-    invitation.mutate({ ...contact, ...access }, { onSuccess: () => leaveScreen() }),
+    inviteStaffMember.mutate({ ...contact, ...access }, { onSuccess: () => leaveScreen() }),
   );
 
   return (
@@ -28,8 +28,12 @@ export function InviteStaffScreen(): ReactElement {
       header={<ScreenHeader title="Invite staff" backKind="close" />}
       footer={
         <>
-          <ErrorBanner error={invitation.error} />
-          <Button label="Send invitation" isBusy={invitation.isPending} onPress={sendInvitation} />
+          <ErrorBanner error={inviteStaffMember.error} />
+          <Button
+            label="Send invitation"
+            isBusy={inviteStaffMember.isPending}
+            onPress={sendInvitation}
+          />
         </>
       }
     >

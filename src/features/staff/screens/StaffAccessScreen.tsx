@@ -23,7 +23,7 @@ export function StaffAccessScreen(): ReactElement {
   const { membershipId } = useRouteParams<'StaffAccess'>();
   const isCurrentUser = useIdentity().membershipId === membershipId;
   const query = useStaffMember(membershipId);
-  const change = useChangeStaffAccess(membershipId);
+  const changeAccess = useChangeStaffAccess(membershipId);
   const [draft, setDraft] = useState<StaffAccess | null>(null);
   const leaveScreen = useDiscardGuard(draft !== null);
   const isRoleChanged = draft !== null && draft.role !== query.data?.role;
@@ -33,12 +33,12 @@ export function StaffAccessScreen(): ReactElement {
       header={<ScreenHeader title="Change access" backKind="close" />}
       footer={
         <>
-          <ErrorBanner error={change.error} />
+          <ErrorBanner error={changeAccess.error} />
           <Button
             label="Save access"
             isDisabled={!draft}
-            isBusy={change.isPending}
-            onPress={() => draft && change.mutate(draft, { onSuccess: () => leaveScreen() })}
+            isBusy={changeAccess.isPending}
+            onPress={() => draft && changeAccess.mutate(draft, { onSuccess: () => leaveScreen() })}
           />
         </>
       }

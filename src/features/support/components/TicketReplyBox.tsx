@@ -16,18 +16,18 @@ export function TicketReplyBox({
   text,
   onChangeText,
 }: TicketReplyBoxProps): ReactElement {
-  const reply = useReplyToTicket(ticketId);
+  const replyToTicket = useReplyToTicket(ticketId);
   const body = text.trim();
   useDiscardGuard(body !== '');
   return (
     <>
-      <ErrorBanner error={reply.error} />
+      <ErrorBanner error={replyToTicket.error} />
       <Composer
         label="Reply"
         value={text}
-        isBusy={reply.isPending}
+        isBusy={replyToTicket.isPending}
         onChangeText={onChangeText}
-        onSend={() => reply.mutate({ body }, { onSuccess: () => onChangeText('') })}
+        onSend={() => replyToTicket.mutate({ body }, { onSuccess: () => onChangeText('') })}
       />
     </>
   );

@@ -11,7 +11,7 @@ const IMAGE_HEIGHT_RATIO = 0.7;
 export function TicketScreenshotRow({ ticketId }: { ticketId: string }): ReactElement {
   const { colors } = useTheme();
   const height = useWindowDimensions().height * IMAGE_HEIGHT_RATIO;
-  const screenshot = useLoadTicketScreenshot(ticketId);
+  const loadScreenshot = useLoadTicketScreenshot(ticketId);
   return (
     <>
       <ListRow
@@ -22,18 +22,18 @@ export function TicketScreenshotRow({ ticketId }: { ticketId: string }): ReactEl
             label="View"
             variant="secondary"
             isCompact
-            isBusy={screenshot.isPending}
-            onPress={screenshot.mutate}
+            isBusy={loadScreenshot.isPending}
+            onPress={loadScreenshot.mutate}
           />
         }
       />
-      {screenshot.data && (
-        <Sheet title="Screenshot" onClose={screenshot.reset}>
+      {loadScreenshot.data && (
+        <Sheet title="Screenshot" onClose={loadScreenshot.reset}>
           <Image
             accessible
             role="img"
             aria-label="Attached screenshot"
-            source={{ uri: screenshot.data.dataUri }}
+            source={{ uri: loadScreenshot.data.dataUri }}
             resizeMode="contain"
             style={{ height, borderRadius: radius.card, backgroundColor: colors.track }}
           />

@@ -23,9 +23,9 @@ import { TICKET_STATUSES } from '../ticketStatuses';
 export function TicketSummaryCard({ ticket }: { ticket: TicketDetail }): ReactElement {
   const isOperator = useIdentity().role === 'operator';
   const confirm = useConfirm();
-  const closing = useCloseTicket(ticket.id);
+  const closeTicket = useCloseTicket(ticket.id);
 
-  async function closeTicket(): Promise<void> {
+  async function confirmClosing(): Promise<void> {
     const isConfirmed = await confirm({
       title: 'Close this ticket?',
       message: 'It stays readable, but nobody can reply to it.',
@@ -33,7 +33,7 @@ export function TicketSummaryCard({ ticket }: { ticket: TicketDetail }): ReactEl
       cancelLabel: 'Keep open',
     });
     if (isConfirmed) {
-      closing.mutate();
+      closeTicket.mutate();
     }
   }
 
@@ -45,8 +45,8 @@ export function TicketSummaryCard({ ticket }: { ticket: TicketDetail }): ReactEl
         </Text>
         <Row justify="space-between">
           <Badge {...TICKET_STATUSES[ticket.status]} />
-          {ticket.status !== 'closed' && !closing.isPending && (
-            <TextLink label="Close ticket" onPress={closeTicket} />
+          {ticket.status !== 'closed' && !closeTicket.isPending && (
+            <TextLink label="Close ticket" onPress={confirmClosing} />
           )}
         </Row>
       </Column>

@@ -29,7 +29,7 @@ const ticketSchema = object({
 
 export function NewTicketScreen(): ReactElement {
   const navigation = useStackNavigation();
-  const creation = useCreateTicket();
+  const createTicket = useCreateTicket();
   const [screenshot, setScreenshot] = useState<UploadFile | null>(null);
   const { control, formState, handleSubmit, setFocus } = useForm({
     resolver: yupResolver(ticketSchema),
@@ -39,11 +39,11 @@ export function NewTicketScreen(): ReactElement {
 
   const sendTicket = handleSubmit(({ subject, body }) => {
     // Only an unchanged ticket reuses its key: the server ignores the content of a retry.
-    const previous = creation.variables;
+    const previous = createTicket.variables;
     const isRetry =
       previous?.subject === subject && previous.body === body && previous.screenshot === screenshot;
     const idempotencyKey = isRetry ? previous.idempotencyKey : createIdempotencyKey();
-    creation.mutate(
+    createTicket.mutate(
       { subject, body, screenshot, idempotencyKey },
       { onSuccess: ({ id }) => leaveScreen(() => navigation.replace('Ticket', { ticketId: id })) },
     );
@@ -54,8 +54,8 @@ export function NewTicketScreen(): ReactElement {
       header={<ScreenHeader title="New ticket" backKind="close" />}
       footer={
         <>
-          <ErrorBanner error={creation.error} />
-          <Button label="Send ticket" isBusy={creation.isPending} onPress={sendTicket} />
+          <ErrorBanner error={createTicket.error} />
+          <Button label="Send ticket" isBusy={createTicket.isPending} onPress={sendTicket} />
         </>
       }
     >

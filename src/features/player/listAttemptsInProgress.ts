@@ -9,7 +9,7 @@ import {
 
 const OPEN_STATES: readonly AttemptSummary['state'][] = ['invited', 'paid', 'started'];
 
-export interface TestInProgress extends Pick<
+export interface AttemptInProgress extends Pick<
   AttemptSummary,
   'id' | 'state' | 'title' | 'category' | 'closesAt' | 'deadline' | 'itemCount' | 'answeredCount'
 > {
@@ -17,10 +17,10 @@ export interface TestInProgress extends Pick<
 }
 
 /** Joins the server's list with this phone's queue, either of which can be ahead of the other. */
-export function listTestsInProgress(
+export function listAttemptsInProgress(
   summaries: readonly AttemptSummary[],
   localAttempts: Record<string, LocalAttempt>,
-): TestInProgress[] {
+): AttemptInProgress[] {
   const listedTests = summaries.flatMap(summary => {
     const localAttempt = localAttempts[summary.id] ?? EMPTY_ATTEMPT;
     const content = getCurrentContent(localAttempt, summary);

@@ -20,47 +20,49 @@ import { RejectionNotice } from './RejectionNotice';
 import { SaveStatus } from './SaveStatus';
 import { getClosingBadge } from '../describeAttempt';
 import { useSubmissionStatus } from '../hooks/useSubmissionStatus';
-import type { TestInProgress } from '../listTestsInProgress';
+import type { AttemptInProgress } from '../listAttemptsInProgress';
 
-export function TestInProgressCard({ test }: { test: TestInProgress }): ReactElement {
+export function AttemptInProgressCard({ attempt }: { attempt: AttemptInProgress }): ReactElement {
   const currentTime = useCurrentTime();
-  const progress = `${test.answeredCount} of ${test.itemCount} answered`;
+  const progress = `${attempt.answeredCount} of ${attempt.itemCount} answered`;
   return (
     <Card>
       <Row>
-        <AssessmentIcon category={test.category} size={48} />
+        <AssessmentIcon category={attempt.category} size={48} />
         <Row gap="xs" justify="space-between" isFilling isWrapping>
           <Column style={layout.shrink}>
             <Text role="heading" variant="title">
-              {test.title}
+              {attempt.title}
             </Text>
             <Text variant="caption" color="muted">
               {progress}
             </Text>
           </Column>
-          <Badge {...getClosingBadge(test, currentTime)} />
+          <Badge {...getClosingBadge(attempt, currentTime)} />
         </Row>
       </Row>
-      <ProgressBar ratio={test.answeredCount / test.itemCount} label={progress} />
-      <NextStep test={test} />
+      <ProgressBar ratio={attempt.answeredCount / attempt.itemCount} label={progress} />
+      <NextStep attempt={attempt} />
     </Card>
   );
 }
 
-function NextStep({ test }: { test: TestInProgress }): ReactElement {
+function NextStep({ attempt }: { attempt: AttemptInProgress }): ReactElement {
   const navigation = useStackNavigation();
   const { icon, tone, title } = useSubmissionStatus();
-  const { localAttempt } = test;
+  const { localAttempt } = attempt;
 
   function openPlayer(): void {
-    navigation.navigate('AttemptPlayer', { attemptId: test.id });
+    navigation.navigate('AttemptPlayer', { attemptId: attempt.id });
   }
 
   if (localAttempt.isSubmissionPending) {
     return <Banner icon={icon} tone={tone} message={title} />;
   }
   if (localAttempt.rejection) {
-    return <RejectionNotice test={test} rejection={localAttempt.rejection} onOpen={openPlayer} />;
+    return (
+      <RejectionNotice attempt={attempt} rejection={localAttempt.rejection} onOpen={openPlayer} />
+    );
   }
   return (
     <>
