@@ -12,6 +12,8 @@ export const moneyMessages = {
   purchase_pending: 'Another order for this assessment is waiting. Pay or cancel it first.',
   payment_not_pending: 'This payment has already arrived, so it cannot be cancelled.',
   transaction_already_used: 'This transaction ID is already recorded for another payment.',
+  transaction_amount_conflict:
+    'This transaction ID is already recorded with another amount. If that was a mistake, dismiss it under Money to return first.',
   payment_not_refundable: 'Only a paid payment can be refunded, and only once.',
   purchase_already_used: 'This purchase has been used or renewed, so it cannot be refunded.',
   statement_columns_missing:

@@ -22,6 +22,14 @@ const OUTCOMES: Record<StatementRow['outcome'], { section: Section; text: string
   unknown_reference: { section: SECTIONS.unmatched, text: 'No payment has this reference' },
   several_references: { section: SECTIONS.unmatched, text: 'One transfer names several payments' },
   unreadable_amount: { section: SECTIONS.unmatched, text: 'The amount cannot be read' },
+  unknown_status: {
+    section: SECTIONS.unmatched,
+    text: 'Its status or type does not say that the money arrived',
+  },
+  amount_conflict: {
+    section: SECTIONS.unmatched,
+    text: 'Its transaction ID is recorded with another amount',
+  },
   transaction_reused: {
     section: SECTIONS.unmatched,
     text: 'Its transaction ID belongs to another payment',

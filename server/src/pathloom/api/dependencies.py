@@ -31,11 +31,18 @@ async def get_current_time(request: Request) -> datetime:
 async def open_request_transaction(request: Request) -> AsyncIterator[AsyncSession]:
     adapters = await get_adapters(request)
     engine = get_request_engine(request, adapters.engine)
+    request.state.arrival_time = adapters.clock.get_current_time()
     async with (
         request.app.state.request_queue.acquire_slot(),
         open_transaction(engine, adapters.event_publisher) as db_session,
     ):
         yield db_session
+
+
+async def get_arrival_time(request: Request) -> datetime:
+    """Return the time at which the whole request was received, before it waited for a slot."""
+    arrival_time: datetime = request.state.arrival_time
+    return arrival_time
 
 
 async def parse_page_request(
@@ -48,6 +55,7 @@ async def parse_page_request(
 AppSettings = Annotated[Settings, Depends(get_settings)]
 AppAdapters = Annotated[Adapters, Depends(get_adapters)]
 CurrentTime = Annotated[datetime, Depends(get_current_time)]
+ArrivalTime = Annotated[datetime, Depends(get_arrival_time)]
 PageQuery = Annotated[PageRequest, Depends(parse_page_request)]
 # The function scope commits before the response is sent, so a 2xx means that the write is durable.
 DbSession = Annotated[AsyncSession, Depends(open_request_transaction, scope="function")]

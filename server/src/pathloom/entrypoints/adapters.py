@@ -8,7 +8,7 @@ from pathloom.core.clock import SystemClock
 from pathloom.core.database import create_database_engine
 from pathloom.entrypoints.settings import ProductionSettings
 
-# A runaway query must not hold one of the few pooled connections after its client has given up.
+# A slow query must not hold one of the few pooled connections after its client has timed out.
 STATEMENT_TIMEOUT_MS = 60_000
 
 

@@ -1,4 +1,4 @@
-"""Calls every route as an outsider, with the real IDs of a demo candidate and what surrounds her.
+"""Calls every route from outside its scope, with the IDs of a demo candidate and related rows.
 
 Each ID field takes a turn at holding the foreign ID while the others hold the caller's own, so a
 route that checks only one of its IDs fails too.
@@ -43,7 +43,7 @@ async def target_ids(target, fetch_all):
 
 
 @pytest.fixture
-def create_outsider(factory, sign_in):
+def create_out_of_scope_client(factory, sign_in):
     """Return a client of a new member, and the IDs of rows that this member may use."""
 
     async def create_member_with_rows(institution, role):
@@ -85,9 +85,11 @@ def hash_tables(fetch_all):
 
 
 @pytest.fixture
-def find_violations(protected_operations, create_outsider, target, target_ids, hash_tables):
+def find_violations(
+    protected_operations, create_out_of_scope_client, target, target_ids, hash_tables
+):
     async def walk_routes(institution, role, shared_resources):
-        client, own_ids = await create_outsider(institution, role)
+        client, own_ids = await create_out_of_scope_client(institution, role)
         private_values = [target.email, target.full_name] + [
             str(row_id)
             for resource, row_id in target_ids.items()

@@ -1,7 +1,9 @@
 import asyncio
 
 import pytest
+from sqlalchemy import select
 
+from pathloom.domain.users.models import User
 from tests.support.accounts import NEW_PASSWORD, PASSWORD, get_error
 
 EMAIL = "zoe@example.org"
@@ -9,8 +11,10 @@ EMAIL = "zoe@example.org"
 
 @pytest.fixture
 def mail_invitation(accounts, admin_client, factory, institution):
-    async def invite_member(role="candidate"):
-        membership = await factory.create_member(institution, role, status="invited", email=EMAIL)
+    async def invite_member(role="candidate", **overrides):
+        membership = await factory.create_member(
+            institution, role, status="invited", email=EMAIL, **overrides
+        )
         await admin_client.post(f"/memberships/{membership.id}/resend-invitation")
         return await accounts.read_mailed_code()
 
@@ -35,6 +39,12 @@ async def test_code_signs_a_new_candidate_in(accounts, mail_invitation, institut
     login = (await redeem_code(accounts, await mail_invitation())).json()
 
     assert login["identity"]["institution"]["id"] == str(institution.id)
+
+
+async def test_roster_phone_is_not_copied_to_the_account(accounts, mail_invitation, fetch_all):
+    await redeem_code(accounts, await mail_invitation(phone="+233244123456"))
+
+    assert await fetch_all(select(User.phone).where(User.email == EMAIL)) == [None]
 
 
 async def test_code_leads_new_staff_to_mfa_setup(accounts, mail_invitation):

@@ -82,15 +82,23 @@ async def test_lookup_hides_a_pending_institution(accounts, factory):
     )
 
 
-@pytest.mark.parametrize(("elapsed_days", "expected_kind"), [(0, "assignment"), (8, None)])
-async def test_lookup_identifies_a_join_code_until_the_assignment_closes(
-    accounts, factory, institution, clock, elapsed_days, expected_kind
-):
+@pytest.fixture
+async def join_code(factory, institution):
     await factory.create_assignment(
         await factory.create_subscription(institution), mode="self_register", join_code="ABCD2345"
     )
-    clock.advance_time(days=elapsed_days)
+    return "abcd-2345"
 
-    response = await accounts.post_json("/codes/lookup", code="abcd-2345")
 
-    assert response.json().get("kind") == expected_kind
+async def test_lookup_identifies_a_join_code(accounts, join_code):
+    response = await accounts.post_json("/codes/lookup", code=join_code)
+
+    assert response.json()["kind"] == "assignment"
+
+
+async def test_lookup_says_that_the_assignment_has_closed(accounts, join_code, clock):
+    clock.advance_time(days=8)
+
+    response = await accounts.post_json("/codes/lookup", code=join_code)
+
+    assert get_error(response) == (409, "enrollment_closed")

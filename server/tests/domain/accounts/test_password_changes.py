@@ -31,6 +31,16 @@ async def test_reset_replaces_the_password(accounts, candidate):
     assert await list_valid_passwords(accounts, candidate.email) == [NEW_PASSWORD]
 
 
+async def test_reset_mail_has_the_brand_of_the_membership(
+    accounts, candidate, institution, deliver_mails
+):
+    await accounts.post_json("/auth/password/forgot", email=candidate.email)
+
+    [mail] = await deliver_mails()
+
+    assert institution.name in mail["From"]
+
+
 async def test_reset_ends_every_login_session(accounts, candidate, candidate_client):
     await reset_password(accounts, candidate.email)
 

@@ -107,3 +107,14 @@ async def test_assignment_of_another_institution_is_not_found(driver, factory, s
     response = await client.get(f"/attempts?assignmentId={driver.attempt.assignment_id}")
 
     assert response.status_code == 404
+
+
+async def test_manager_sees_no_price(create_driver, factory, institution, sign_in):
+    group = await factory.create_group(institution)
+    manager = await factory.create_member(institution, "group_manager", groups=[group])
+    owner = await factory.create_member(institution, "candidate", groups=[group])
+    driver = await create_driver(owner=owner, retail_price=2000)
+
+    response = await (await sign_in(manager)).get(driver.url)
+
+    assert response.json()["amountDue"] is None

@@ -1,4 +1,6 @@
 import asyncio
+from contextlib import asynccontextmanager
+from datetime import timedelta
 from decimal import Decimal
 
 import pytest
@@ -120,6 +122,38 @@ async def test_timed_attempt_past_its_deadline_is_scored_and_marked(
     receipt = (await driver.submit_attempt([4], [4])).json()
 
     assert (receipt["state"], receipt["isSyncedLate"]) == ("scored", expected)
+
+
+@pytest.mark.parametrize(("delay_seconds", "expected_state"), [(5, "scored"), (6, "submitted")])
+async def test_transit_allowance_also_applies_to_a_deadline_at_the_closing_time(
+    create_started_driver, create_assignment, clock, delay_seconds, expected_state
+):
+    closes_at = clock.current_time + timedelta(minutes=10)
+    assignment = await create_assignment(is_timed=True, closes_at=closes_at)
+    driver = await create_started_driver(assignment)
+    clock.advance_time(minutes=10, seconds=delay_seconds)
+
+    receipt = (await driver.submit_attempt([4], [4])).json()
+
+    assert receipt["state"] == expected_state
+
+
+async def test_time_in_the_request_queue_does_not_make_a_submission_late(
+    create_started_driver, create_assignment, app, clock, monkeypatch
+):
+    closes_at = clock.current_time + timedelta(seconds=5)
+    driver = await create_started_driver(await create_assignment(closes_at=closes_at))
+
+    @asynccontextmanager
+    async def acquire_slot_after_closing():
+        clock.advance_time(seconds=15)
+        yield
+
+    monkeypatch.setattr(app.state.request_queue, "acquire_slot", acquire_slot_after_closing)
+
+    receipt = (await driver.submit_attempt([4], [4])).json()
+
+    assert receipt["state"] == "scored"
 
 
 async def test_thirtieth_attempt_on_the_platform_gives_earlier_results_a_percentile(

@@ -70,6 +70,20 @@ async def test_correction_sends_one_invitation_to_the_new_address(
     assert "ana@example.org" in mail["To"]
 
 
+async def test_correction_allows_another_reminder_on_the_same_day(
+    admin_client, factory, institution
+):
+    invitee = await factory.create_member(institution, "candidate", status="invited")
+    assignment = await factory.create_assignment(await factory.create_subscription(institution))
+    await factory.create_attempt(assignment, invitee)
+    reminder_body = {"candidateIds": [str(invitee.id)]}
+    await admin_client.post("/reminders", json=reminder_body)
+
+    await correct_email(admin_client, invitee.id, "ana@example.org")
+
+    assert (await admin_client.post("/reminders", json=reminder_body)).json()["sentCount"] == 1
+
+
 async def test_correction_to_an_address_in_use_is_refused(admin_client, invitee_id, candidate):
     response = await correct_email(admin_client, invitee_id, candidate.email)
 

@@ -71,10 +71,13 @@ async def test_deactivated_candidate_is_listed_only_on_request(admin_client, cre
     assert await list_names(admin_client, status="deactivated") == ["Ana"]
 
 
-async def test_list_omits_anonymized_and_other_institutions(
-    admin_client, factory, create_candidate
-):
+async def test_list_omits_anonymized_candidates(admin_client, create_candidate):
     await create_candidate(status="anonymized")
+
+    assert await list_names(admin_client, includesDeactivated=True) == []
+
+
+async def test_list_omits_other_institutions(admin_client, factory):
     await factory.create_member(await factory.create_institution(), "candidate")
 
     assert await list_names(admin_client, includesDeactivated=True) == []

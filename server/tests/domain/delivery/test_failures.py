@@ -7,9 +7,9 @@ from pathloom.domain.notifications.service import NotificationContent, notify_me
 
 @pytest.fixture
 def send_mail(begin_transaction, adapters, clock, deliver_mails):
-    async def notify_and_deliver(member, *, is_refused):
+    async def notify_and_deliver(member, *, is_refused, kind=NotificationKind.INVITE):
         clock.advance_time(minutes=1)
-        content = NotificationContent(NotificationKind.INVITE, "Welcome", "Join us.")
+        content = NotificationContent(kind, "Welcome", "Join us.")
         async with begin_transaction() as db_session:
             await notify_members(db_session, [member.id], content, clock.current_time)
         adapters.mail_sender.error = (
@@ -44,3 +44,11 @@ async def test_manager_sees_no_failure_outside_their_scope(
     manager_client = await sign_in(await factory.create_member(institution, "group_manager"))
 
     assert await list_failed_addresses(manager_client) == []
+
+
+async def test_subject_of_private_mail_is_withheld(send_mail, candidate, admin_client):
+    await send_mail(candidate, is_refused=True, kind=NotificationKind.SUPPORT)
+
+    [failure] = (await admin_client.get("/failed-deliveries")).json()["items"]
+
+    assert failure["title"] is None

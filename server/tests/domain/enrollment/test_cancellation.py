@@ -38,6 +38,7 @@ async def test_cancelling_an_attempt_without_a_seat_returns_none(
         ("started", "started_at"),
         ("expired", "paid_at"),
         ("expired", "started_at"),
+        ("expired", "restarted_at"),
     ],
 )
 async def test_started_or_paid_attempt_cannot_be_cancelled(

@@ -23,19 +23,19 @@ def code_body(offer):
 
 
 @pytest.fixture
-async def newcomer(factory):
+async def non_member(factory):
     return await factory.create_user()
 
 
 @pytest.fixture
-async def newcomer_client(sign_in, newcomer):
-    return await sign_in(newcomer)
+async def non_member_client(sign_in, non_member):
+    return await sign_in(non_member)
 
 
-async def test_newcomer_joins_the_destination_group_with_an_attempt(
-    newcomer_client, code_body, destination, fetch_all
+async def test_non_member_joins_the_destination_group_with_an_attempt(
+    non_member_client, code_body, destination, fetch_all
 ):
-    joined = (await newcomer_client.post("/join-codes/join", json=code_body)).json()
+    joined = (await non_member_client.post("/join-codes/join", json=code_body)).json()
 
     [candidate_id] = await fetch_all(
         select(GroupCandidate.candidate_id).filter_by(group_id=destination.id)
@@ -52,40 +52,40 @@ async def test_member_of_a_target_group_keeps_their_groups(
     assert await fetch_all(select(GroupCandidate.group_id)) == [classroom.id]
 
 
-async def test_preview_ignores_case_and_spaces(newcomer_client, code_body, institution):
+async def test_preview_ignores_case_and_spaces(non_member_client, code_body, institution):
     typed_code = " ".join(code_body["joinCode"].lower())
 
-    response = await newcomer_client.post("/join-codes/preview", json={"joinCode": typed_code})
+    response = await non_member_client.post("/join-codes/preview", json={"joinCode": typed_code})
 
     assert response.json()["branding"]["name"] == institution.name
 
 
-async def test_preview_recognizes_an_earlier_join(newcomer_client, code_body):
-    await newcomer_client.post("/join-codes/join", json=code_body)
+async def test_preview_recognizes_an_earlier_join(non_member_client, code_body):
+    await non_member_client.post("/join-codes/join", json=code_body)
 
-    assert (await newcomer_client.post("/join-codes/preview", json=code_body)).json()["hasJoined"]
+    assert (await non_member_client.post("/join-codes/preview", json=code_body)).json()["hasJoined"]
 
 
 async def test_refused_join_creates_no_membership(
-    candidate_client, newcomer_client, newcomer, code_body, fetch_all
+    candidate_client, non_member_client, non_member, code_body, fetch_all
 ):
     await candidate_client.post("/join-codes/join", json=code_body)
 
-    response = await newcomer_client.post("/join-codes/join", json=code_body)
+    response = await non_member_client.post("/join-codes/join", json=code_body)
 
     assert response.json()["code"] == "assignment_full"
-    assert await fetch_all(select(Membership).filter_by(user_id=newcomer.id)) == []
+    assert await fetch_all(select(Membership).filter_by(user_id=non_member.id)) == []
 
 
 async def test_revoked_code_stays_invalid_after_a_new_one_is_issued(
-    admin_client, newcomer_client, offer, code_body
+    admin_client, non_member_client, offer, code_body
 ):
     await admin_client.delete(f"/assignments/{offer['id']}/join-code")
     await admin_client.post(f"/assignments/{offer['id']}/join-code")
     settings = (await admin_client.get(f"/assignments/{offer['id']}")).json()["selfRegistration"]
 
-    old_code_response = await newcomer_client.post("/join-codes/join", json=code_body)
-    new_code_response = await newcomer_client.post(
+    old_code_response = await non_member_client.post("/join-codes/join", json=code_body)
+    new_code_response = await non_member_client.post(
         "/join-codes/join", json={"joinCode": settings["joinCode"]}
     )
 
@@ -93,19 +93,19 @@ async def test_revoked_code_stays_invalid_after_a_new_one_is_issued(
 
 
 async def test_code_of_a_suspended_institution_is_not_found(
-    newcomer_client, factory, institution, code_body
+    non_member_client, factory, institution, code_body
 ):
     institution.status = "suspended"
     await factory.save_rows(institution)
 
-    response = await newcomer_client.post("/join-codes/join", json=code_body)
+    response = await non_member_client.post("/join-codes/join", json=code_body)
 
     assert response.json()["code"] == "join_code_not_found"
 
 
 async def test_code_works_after_its_destination_is_deleted(
-    admin_client, newcomer_client, code_body, destination
+    admin_client, non_member_client, code_body, destination
 ):
     (await admin_client.delete(f"/groups/{destination.id}")).raise_for_status()
 
-    assert (await newcomer_client.post("/join-codes/join", json=code_body)).status_code == 200
+    assert (await non_member_client.post("/join-codes/join", json=code_body)).status_code == 200

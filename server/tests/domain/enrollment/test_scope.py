@@ -20,20 +20,20 @@ REQUESTS = [
 
 
 @pytest.fixture(params=["other_institution", "other_scope"])
-async def outsider_client(request, factory, sign_in, manager_client):
+async def out_of_scope_client(request, factory, sign_in, manager_client):
     if request.param == "other_scope":
         return manager_client
     return await sign_in(await factory.create_member(await factory.create_institution(), "admin"))
 
 
 @pytest.mark.parametrize(("method", "path", "body"), REQUESTS)
-async def test_assignment_is_not_found_by_outsiders(
-    outsider_client, factory, assignment, campus_candidate, method, path, body
+async def test_assignment_is_not_found_out_of_scope(
+    out_of_scope_client, factory, assignment, campus_candidate, method, path, body
 ):
     attempt = await factory.create_attempt(assignment, campus_candidate)
     url = path.format(assignment_id=assignment.id, attempt_id=attempt.id)
 
-    response = await outsider_client.request(method, url, json=body)
+    response = await out_of_scope_client.request(method, url, json=body)
 
     assert response.status_code == 404
 

@@ -95,6 +95,15 @@ async def test_reactivated_member_can_sign_in(admin_client, candidate, sign_in):
     assert (await client.get("/me")).status_code == 200
 
 
+async def test_reactivated_member_is_told(admin_client, factory, institution, deliver_mails):
+    member = await factory.create_member(institution, "candidate", status="deactivated")
+
+    await post_action(admin_client, member, "reactivate")
+
+    [mail] = await deliver_mails()
+    assert mail["Subject"] == "Your access is back"
+
+
 async def test_reactivation_revives_no_login_session(admin_client, candidate, candidate_client):
     await post_action(admin_client, candidate, "deactivate")
 

@@ -52,7 +52,7 @@ async def test_ending_wins_a_race_with_acceptance(
     assert await get_state(mentor_client, requested_session) == "cancelled"
 
 
-async def test_outsiders_cannot_end_a_connection(
+async def test_unrelated_members_cannot_end_a_connection(
     second_client, sign_in_to_other_tenant, connection_id
 ):
     for client in (second_client, await sign_in_to_other_tenant("admin")):
@@ -88,9 +88,11 @@ async def test_assignment_above_the_limit_connects_nobody(
 
 
 async def test_candidate_of_another_institution_cannot_be_assigned(admin_client, mentor, factory):
-    outsider = await factory.create_member(await factory.create_institution(), "candidate")
+    other_tenant_candidate = await factory.create_member(
+        await factory.create_institution(), "candidate"
+    )
 
-    assert (await post_assignment(admin_client, mentor, outsider)).status_code == 404
+    assert (await post_assignment(admin_client, mentor, other_tenant_candidate)).status_code == 404
 
 
 async def test_only_a_mentor_can_be_assigned(admin_client, candidate, second_candidate):

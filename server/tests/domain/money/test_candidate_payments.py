@@ -154,3 +154,13 @@ async def test_checkout_warns_when_closing_cuts_a_timed_test_short(seller, clock
     response = await client.get(f"/attempts/{attempt.id}/checkout")
 
     assert response.json()["shortenedDurationMin"] == 12
+
+
+async def test_checkout_of_a_deactivated_assessment_is_refused(seller, fetch_all):
+    client, attempt = await seller.invite_candidate()
+    [assessment] = await fetch_all(select(Assessment))
+    await seller.update_row(assessment, status="inactive")
+
+    response = await client.get(f"/attempts/{attempt.id}/checkout")
+
+    assert get_error_code(response) == "assessment_not_on_sale"

@@ -179,3 +179,12 @@ async def test_dismissed_typing_error_frees_its_transaction_id(seller, fetch_ret
     await payment.confirm_transfer(externalRef="TX100", amount=2000)
 
     assert await payment.fetch_status() == "succeeded"
+
+
+async def test_recorded_transaction_with_another_amount_is_refused(seller):
+    payment = await seller.start_sale()
+    await payment.confirm_transfer(amount=1500)
+
+    response = await payment.confirm_transfer(amount=2000)
+
+    assert get_error_code(response) == "transaction_amount_conflict"

@@ -8,13 +8,13 @@ from pathloom.domain.notifications.models import Notification
 
 @pytest.fixture
 def import_rows(operator_client):
-    """Import rows of "transaction ID,details,amount", and return their outcomes."""
+    """Import rows of "transaction ID,details,amount[,status[,type]]". Return their outcomes."""
 
-    async def post_statement(*rows, is_dry_run=False):
-        content = "\n".join(["Transaction ID,Details,Amount", *rows])
+    async def post_statement(*rows, is_dry_run=False, currency="USD"):
+        content = "\n".join(["Transaction ID,Details,Amount,Status,Type", *rows])
         response = await operator_client.post(
             "/operator/statement-imports",
-            params={"currency": "USD", "dryRun": is_dry_run},
+            params={"currency": currency, "dryRun": is_dry_run},
             files={"file": ("statement.csv", content.encode())},
         )
         return [row["outcome"] for row in response.json()["rows"]]
@@ -159,3 +159,42 @@ async def test_dismissed_row_is_not_listed_again(seller, import_rows, fetch_retu
     await seller.operator_client.post(f"/operator/returns/{item['id']}/dismiss")
 
     assert await import_rows(row) == ["already_recorded"]
+
+
+async def test_row_dismissed_for_a_wrong_account_currency_can_be_imported_again(
+    seller, import_rows, fetch_returns
+):
+    row = f"T1,{(await seller.start_sale()).reference},20.00"
+    await import_rows(row, currency="GHS")
+    [item] = await fetch_returns()
+    await seller.operator_client.post(f"/operator/returns/{item['id']}/dismiss")
+
+    assert await import_rows(row) == ["confirmed"]
+
+
+async def test_row_with_another_amount_than_its_confirmation_is_a_conflict(seller, import_rows):
+    payment = await seller.start_sale()
+    await payment.confirm_transfer(externalRef="T1")
+
+    assert await import_rows(f"T1,{payment.reference},15.00") == ["amount_conflict"]
+
+
+@pytest.mark.parametrize(
+    ("status", "transaction_type", "expected_outcome"),
+    [
+        ("SUCCESSFUL", "Transfer in", "confirmed"),
+        ("Completed", "Checkout payment", "confirmed"),
+        ("Unsuccessful", "", "unknown_status"),
+        ("Abandoned", "", "unknown_status"),
+        ("Completed", "Reversal", "unknown_status"),
+        ("", "Transfer out", "unknown_status"),
+    ],
+)
+async def test_only_money_that_has_arrived_confirms(
+    seller, import_rows, status, transaction_type, expected_outcome
+):
+    reference = (await seller.start_sale()).reference
+
+    outcomes = await import_rows(f"T1,{reference},20.00,{status},{transaction_type}")
+
+    assert outcomes == [expected_outcome]

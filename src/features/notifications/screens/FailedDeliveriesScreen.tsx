@@ -25,7 +25,7 @@ export function FailedDeliveriesScreen(): ReactElement {
         renderRow={member => (
           <ListRow
             title={member.fullName}
-            subtitle={`${member.email}\n${member.title} · ${formatDay(member.createdAt)}`}
+            subtitle={`${member.email}\n${member.title ?? 'A personal mail'} · ${formatDay(member.createdAt)}`}
             leading={<Avatar name={member.fullName} />}
             onPress={() =>
               member.role === 'candidate'

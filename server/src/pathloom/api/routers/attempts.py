@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Body, Depends, Query
 
 from pathloom.api.autocommit import use_autocommit
-from pathloom.api.dependencies import CurrentTime, DbSession, PageQuery
+from pathloom.api.dependencies import ArrivalTime, CurrentTime, DbSession, PageQuery
 from pathloom.api.policies import AccessPolicy, AdminOrManager
 from pathloom.core.pagination import Page
 from pathloom.domain.access.principal import Principal
@@ -67,13 +67,13 @@ async def get_attempt_content(
 async def submit_attempt(
     db_session: DbSession,
     principal: AttemptOwner,
-    current_time: CurrentTime,
+    arrival_time: ArrivalTime,
     attempt_id: UUID,
     body: schemas.Submission | None = None,
 ) -> schemas.SubmissionReceipt:
     queued_answers = body.answers if body else []
     return await submissions.submit_attempt(
-        db_session, principal, attempt_id, queued_answers, current_time
+        db_session, principal, attempt_id, queued_answers, arrival_time
     )
 
 

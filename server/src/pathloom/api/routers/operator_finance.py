@@ -10,7 +10,7 @@ from pathloom.core.pagination import Page
 from pathloom.domain.currencies.schemas import CurrencySettingInput, CurrencyUsage
 from pathloom.domain.finance.currency_usage import list_currencies_across_tenants
 from pathloom.domain.finance.monthly_summary import summarize_month_across_tenants
-from pathloom.domain.finance.queues import count_operator_queues
+from pathloom.domain.finance.queues import count_queues_across_tenants
 from pathloom.domain.finance.schemas import MonthlySummary, OperatorQueues
 from pathloom.domain.subscriptions.wholesale_changes import change_currency_setting
 
@@ -21,7 +21,7 @@ router = APIRouter(prefix="/operator")
 async def get_operator_queues(
     db_session: DbSession, _operator: Operator, current_time: CurrentTime
 ) -> OperatorQueues:
-    return await count_operator_queues(db_session, current_time)
+    return await count_queues_across_tenants(db_session, current_time)
 
 
 @router.get("/finance/monthly-summaries")

@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pathloom.core.errors import NotFoundError
 from pathloom.core.pagination import AnyRow, Page, PageRequest, fetch_page
 from pathloom.domain.access.principal import Principal
+from pathloom.domain.access.roles import Role
 from pathloom.domain.attempts import rules
 from pathloom.domain.attempts.access import select_assignment_attempts, select_visible_attempts
 from pathloom.domain.attempts.current_state import build_current_state_filter
@@ -36,7 +37,7 @@ async def list_attempts(
         page_request,
         sort_columns=[Attempt.created_at, Attempt.id],
         is_descending=True,
-        build_item=lambda row: _build_summary(row, current_time),
+        build_item=lambda row: _build_summary(row, principal, current_time),
     )
 
 
@@ -47,10 +48,10 @@ async def get_attempt(
     row = (await db_session.execute(statement.add_columns(Membership.full_name))).one_or_none()
     if row is None:
         raise NotFoundError(f"attempt {attempt_id} does not exist")
-    return _build_summary(row, current_time)
+    return _build_summary(row, principal, current_time)
 
 
-def _build_summary(row: AnyRow, current_time: datetime) -> AttemptSummary:
+def _build_summary(row: AnyRow, principal: Principal, current_time: datetime) -> AttemptSummary:
     attempt, assignment, assessment = row.Attempt, row.Assignment, row.Assessment
     return AttemptSummary(
         id=attempt.id,
@@ -72,7 +73,7 @@ def _build_summary(row: AnyRow, current_time: datetime) -> AttemptSummary:
         ),
         item_count=assessment.item_count,
         answered_count=attempt.answered_count,
-        amount_due=rules.get_amount_due(attempt),
+        amount_due=None if principal.role is Role.GROUP_MANAGER else rules.get_amount_due(attempt),
         opens_at=assignment.opens_at,
         closes_at=assignment.closes_at,
         deadline=rules.get_deadline(attempt, assignment, assessment),

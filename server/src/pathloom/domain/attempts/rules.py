@@ -88,6 +88,14 @@ def get_deadline(
     return min(attempt.started_at + get_duration(attempt, assessment), assignment.closes_at)
 
 
+def is_late_arrival(
+    attempt: Attempt, assignment: Assignment, assessment: Assessment, arrival_time: datetime
+) -> bool:
+    if deadline := get_deadline(attempt, assignment, assessment):
+        return arrival_time > deadline + TRANSIT_ALLOWANCE
+    return arrival_time >= assignment.closes_at
+
+
 def get_shortened_duration_min(
     attempt: Attempt, assignment: Assignment, assessment: Assessment, current_time: datetime
 ) -> int | None:

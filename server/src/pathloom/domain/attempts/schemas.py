@@ -8,8 +8,8 @@ from pathloom.core.schemas import Schema
 from pathloom.domain.attempts.models import AttemptState
 from pathloom.domain.attempts.rules import AttemptStep
 from pathloom.domain.catalog.models import ItemType
+from pathloom.domain.catalog.schemas import MAX_OPTION_COUNT
 
-MAX_OPTION_COUNT = 100
 MAX_ANSWER_COUNT = 1000
 MAX_SAFE_JSON_INTEGER = 2**53 - 1
 

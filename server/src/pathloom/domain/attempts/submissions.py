@@ -88,14 +88,13 @@ async def _complete_attempt(
     selections = await load_selections(db_session, [attempt.id])
     _require_enough_answers(assessment, answered_count=len(selections[attempt.id]))
     attempt.submitted_at = current_time
-    if current_time >= assignment.closes_at:
-        attempt.state, attempt.is_synced_late = AttemptState.SUBMITTED, True
+    attempt.is_synced_late = rules.is_late_arrival(attempt, assignment, assessment, current_time)
+    if attempt.is_synced_late and current_time >= assignment.closes_at:
+        attempt.state = AttemptState.SUBMITTED
         queue_state_event(db_session, attempt)
         await notify_of_late_submission(db_session, assessment, attempt, current_time)
-        return
-    if deadline := rules.get_deadline(attempt, assignment, assessment):
-        attempt.is_synced_late = current_time > deadline + rules.TRANSIT_ALLOWANCE
-    await score_attempts(db_session, assessment, [attempt], selections, current_time)
+    else:
+        await score_attempts(db_session, assessment, [attempt], selections, current_time)
 
 
 def _require_enough_answers(assessment: Assessment, *, answered_count: int) -> None:

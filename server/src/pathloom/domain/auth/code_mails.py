@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.settings import Settings
+from pathloom.domain.auth.notices import find_brand_institution_id
 from pathloom.domain.codes.errors import InvalidMailedCodeError
 from pathloom.domain.codes.models import CodePurpose
 from pathloom.domain.codes.service import consume_account_code
@@ -41,7 +42,9 @@ async def send_account_mail(
     current_time: datetime,
 ) -> None:
     institution = await find_active_institution_by_code(db_session, institution_code or "")
-    brand_institution_id = institution.id if institution else None
+    brand_institution_id = (
+        institution.id if institution else await find_brand_institution_id(db_session, user_id)
+    )
     await notify_user(
         db_session, user_id, content, current_time, brand_institution_id=brand_institution_id
     )

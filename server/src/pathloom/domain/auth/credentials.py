@@ -1,8 +1,4 @@
-"""Throttled password hashing.
-
-Both functions commit before they hash, which returns the connection to the pool for as long as
-the hash waits for a thread. Call them before the first write of a request.
-"""
+"""Throttled password hashing."""
 
 from datetime import datetime
 
@@ -51,7 +47,6 @@ async def hash_new_password(
     await require_below_limit(
         db_session, settings, WRONG_GUESSES_PER_IP_ADDRESS, ip_address, current_time
     )
-    await db_session.commit()
     return await hash_password(password)
 
 
@@ -60,7 +55,6 @@ async def _find_user_by_password(
 ) -> User | None:
     user = await find_user(db_session, email)
     password_hash = user.password_hash if user else None
-    await db_session.commit()
     if not await verify_password(password_hash, password) or user is None:
         return None
     # The password may have been reset while the hash ran.

@@ -33,12 +33,16 @@ MFA_RESET = NotificationContent(
 )
 
 
+async def find_brand_institution_id(db_session: AsyncSession, user_id: UUID) -> UUID | None:
+    """Mail about an account has the brand of the user's oldest membership."""
+    membership = await db_session.scalar(_select_active_memberships(user_id))
+    return membership.institution_id if membership else None
+
+
 async def send_security_notice(
     db_session: AsyncSession, user_id: UUID, content: NotificationContent, current_time: datetime
 ) -> None:
-    """Notify `user_id` in the brand of their oldest membership."""
-    membership = await db_session.scalar(_select_active_memberships(user_id))
-    brand_institution_id = membership.institution_id if membership else None
+    brand_institution_id = await find_brand_institution_id(db_session, user_id)
     await notify_user(
         db_session, user_id, content, current_time, brand_institution_id=brand_institution_id
     )

@@ -13,7 +13,9 @@ from pathloom.domain.users.models import User
 UNCONFIRMED_USER_LIFETIME = timedelta(days=1)
 
 
-async def purge_expired_credentials(db_session: AsyncSession, current_time: datetime) -> None:
+async def purge_credentials_across_tenants(
+    db_session: AsyncSession, current_time: datetime
+) -> None:
     await db_session.execute(
         delete(LoginSession).where(LoginSession.idle_expires_at <= current_time)
     )

@@ -16,13 +16,13 @@ from pathloom.domain.candidates.schemas import (
     CandidateDetailGroup,
     CandidateDetailMail,
 )
-from pathloom.domain.candidates.status import IS_STAFF_VISIBLE_MAIL
 from pathloom.domain.catalog.models import Assessment
 from pathloom.domain.groups.listing import build_visible_candidate_filter
 from pathloom.domain.groups.models import Group, GroupCandidate
 from pathloom.domain.groups.scope import select_visible_group_ids
 from pathloom.domain.memberships.models import Membership
 from pathloom.domain.notifications.models import Notification
+from pathloom.domain.notifications.staff_visibility import IS_STAFF_VISIBLE_MAIL
 
 RECENT_ATTEMPT_COUNT = 100
 RECENT_MAIL_COUNT = 5

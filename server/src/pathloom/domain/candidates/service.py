@@ -120,6 +120,7 @@ async def _revoke_invitations(db_session: AsyncSession, candidate_id: UUID) -> N
             Notification.membership_id == candidate_id,
             Notification.status.in_([DeliveryStatus.PENDING, DeliveryStatus.FAILED]),
         )
-        .values(status=DeliveryStatus.DROPPED)
+        # A reminder that did not arrive does not count as the one of its day.
+        .values(status=DeliveryStatus.DROPPED, reminder_date=None)
     )
     await revoke_invitation_codes(db_session, candidate_id)

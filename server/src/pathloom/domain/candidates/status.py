@@ -13,9 +13,8 @@ from pathloom.domain.memberships.models import Membership, MembershipStatus
 from pathloom.domain.notifications.models import (
     DeliveryStatus,
     Notification,
-    NotificationChannel,
-    NotificationKind,
 )
+from pathloom.domain.notifications.staff_visibility import IS_STAFF_VISIBLE_MAIL
 
 # The statuses that do not depend on attempts.
 MEMBERSHIP_STATUSES = {
@@ -29,11 +28,6 @@ OPENED_ATTEMPTS = join(
     (Assignment.id == Attempt.assignment_id)
     & (Assignment.opens_at <= CURRENT_TIME)
     & (Attempt.state != AttemptState.CANCELLED),
-)
-
-# Mail about payments, mentoring and support is private to the candidate.
-IS_STAFF_VISIBLE_MAIL = (Notification.channel == NotificationChannel.EMAIL) & Notification.kind.in_(
-    [NotificationKind.INVITE, NotificationKind.REMINDER, NotificationKind.RESULT]
 )
 
 HAS_FAILED_DELIVERY = func.coalesce(

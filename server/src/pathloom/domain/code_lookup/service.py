@@ -5,7 +5,6 @@ from datetime import datetime
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.settings import Settings
-from pathloom.domain.access.roles import InstitutionStatus
 from pathloom.domain.assignments.join_codes import find_assignment_by_join_code_across_tenants
 from pathloom.domain.code_lookup.schemas import (
     AssignmentCodeMatch,
@@ -15,6 +14,7 @@ from pathloom.domain.code_lookup.schemas import (
 )
 from pathloom.domain.codes.errors import UnknownCodeError
 from pathloom.domain.codes.service import normalize_code
+from pathloom.domain.enrollment.attempt_creation import require_open_enrollment
 from pathloom.domain.institutions.models import Institution
 from pathloom.domain.institutions.schemas import Branding
 from pathloom.domain.institutions.service import find_active_institution_by_code
@@ -65,11 +65,10 @@ async def _match_assignment(
 ) -> AssignmentCodeMatch | None:
     join_code = normalize_code(code)
     assignment = await find_assignment_by_join_code_across_tenants(db_session, join_code)
-    if assignment is None or assignment.closes_at <= current_time:
+    if assignment is None:
         return None
+    require_open_enrollment(assignment, current_time)
     institution = await db_session.get_one(Institution, assignment.institution_id)
-    if institution.status is not InstitutionStatus.ACTIVE:
-        return None
     return AssignmentCodeMatch(
         kind="assignment", institution=Branding.model_validate(institution), join_code=join_code
     )

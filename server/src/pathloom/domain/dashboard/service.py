@@ -21,7 +21,7 @@ from pathloom.domain.progress.counts import (
     build_count_columns,
     build_status_column,
     count_unfinished_attempts,
-    select_abandoned_count,
+    select_former_member_attempt_count,
     select_state_totals,
 )
 from pathloom.domain.progress.schemas import AssignmentStatus, ProgressCounts
@@ -40,7 +40,9 @@ async def get_dashboard(
     totals = select_state_totals().where(is_visible, is_active).subquery()
     result = await db_session.execute(select(*build_count_columns(totals, totals.c.state)))
     counts = ProgressCounts.model_validate(result.one())
-    abandoned_counts = await db_session.scalars(select_abandoned_count(principal).where(is_active))
+    former_member_attempt_counts = await db_session.scalars(
+        select_former_member_attempt_count(principal).where(is_active)
+    )
     late_submission_counts = await db_session.scalars(
         select(func.count()).where(is_visible, Attempt.state == AttemptState.SUBMITTED)
     )
@@ -53,7 +55,9 @@ async def get_dashboard(
         drafts = await list_drafts(db_session, principal)
     return Dashboard(
         counts=counts,
-        unfinished_count=count_unfinished_attempts(counts, abandoned_count=abandoned_counts.one()),
+        unfinished_count=count_unfinished_attempts(
+            counts, former_member_attempt_count=former_member_attempt_counts.one()
+        ),
         active_assignment_count=len(active_ids),
         active_assignments=assignments.items,
         late_submission_count=late_submission_counts.one(),

@@ -1,6 +1,6 @@
 """What staff see of failed deliveries: the members whose latest mail did not arrive."""
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import case, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -10,6 +10,7 @@ from pathloom.domain.delivery.schemas import UnreachableMember
 from pathloom.domain.groups.scope import build_scope_filter
 from pathloom.domain.memberships.models import CURRENT_STATUSES, Membership
 from pathloom.domain.notifications.models import DeliveryStatus, Notification, NotificationChannel
+from pathloom.domain.notifications.staff_visibility import IS_STAFF_VISIBLE_MAIL
 
 
 async def list_failed_deliveries(
@@ -40,7 +41,7 @@ def _select_failed_deliveries(principal: Principal) -> AnySelect:
     return (
         select(
             Notification.membership_id,
-            Notification.title,
+            case((IS_STAFF_VISIBLE_MAIL, Notification.title)).label("title"),
             Notification.created_at,
             Membership.role,
             Membership.full_name,

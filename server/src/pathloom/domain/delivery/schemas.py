@@ -12,5 +12,6 @@ class UnreachableMember(Schema):
     role: Role
     full_name: str
     email: str
-    title: str
+    title: str | None
+    """None if the mail is private to the member."""
     created_at: datetime

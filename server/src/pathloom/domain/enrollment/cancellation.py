@@ -14,7 +14,10 @@ from pathloom.domain.enrollment.scope import build_visible_attempt_filter
 from pathloom.domain.institutions.service import lock_institution
 from pathloom.domain.subscriptions.seats import return_seats
 
-IS_UNUSED = Attempt.started_at.is_(None) & Attempt.paid_at.is_(None)
+# A restarted attempt counts as started, because a phone can still hold answers to it.
+IS_UNUSED = (
+    Attempt.started_at.is_(None) & Attempt.restarted_at.is_(None) & Attempt.paid_at.is_(None)
+)
 IS_CANCELLABLE = Attempt.state.in_([AttemptState.INVITED, AttemptState.EXPIRED]) & IS_UNUSED
 
 

@@ -9,7 +9,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pathloom.core.errors import ConflictError
 from pathloom.core.settings import Settings
 from pathloom.domain.access.principal import Principal, UserPrincipal
-from pathloom.domain.access.roles import InstitutionStatus
 from pathloom.domain.assignments.join_codes import (
     find_assignment_by_join_code_across_tenants,
     generate_join_code,
@@ -50,10 +49,8 @@ async def check_join_code_across_tenants(
         db_session, normalize_code(join_code)
     )
     if assignment:
-        institution = await db_session.get_one(Institution, assignment.institution_id)
-        if institution.status is InstitutionStatus.ACTIVE:
-            require_open_enrollment(assignment, current_time)
-            return assignment
+        require_open_enrollment(assignment, current_time)
+        return assignment
     await record_hit(db_session, settings, limit, ip_address, current_time)
     return JoinCodeNotFoundError("joinCode matches no assignment of an active institution")
 

@@ -10,8 +10,10 @@ from pathloom.domain.payments.queries import select_payable
 from pathloom.domain.withdrawals.models import PENDING_STATUSES, Withdrawal
 
 
-async def count_operator_queues(db_session: AsyncSession, current_time: datetime) -> OperatorQueues:
-    """Count, across tenants, what waits for the operator."""
+async def count_queues_across_tenants(
+    db_session: AsyncSession, current_time: datetime
+) -> OperatorQueues:
+    """Count what waits for the operator."""
     counts = {
         "pending_payment_count": select_payable(func.count(), current_time),
         "return_count": select(func.count()).where(

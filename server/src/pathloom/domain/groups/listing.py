@@ -6,26 +6,22 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.query_plans import force_custom_plans
 from pathloom.domain.access.principal import Principal
-from pathloom.domain.access.roles import Role
 from pathloom.domain.groups.models import NATURAL_NAME_ORDER, Group, GroupCandidate
 from pathloom.domain.groups.schemas import GroupList, GroupNode
 from pathloom.domain.groups.scope import (
     build_scope_filter,
     select_visible_group_ids,
 )
-from pathloom.domain.memberships.models import CURRENT_STATUSES, Membership, MembershipStatus
+from pathloom.domain.memberships.filters import build_candidate_filter
+from pathloom.domain.memberships.models import CURRENT_STATUSES, Membership
 
 IS_UNGROUPED = ~exists().where(GroupCandidate.candidate_id == Membership.id)
 
 
 def build_visible_candidate_filter(principal: Principal) -> ColumnElement[bool]:
     """Match the candidate memberships that `principal` may see, deactivated ones included."""
-    return (
-        (Membership.institution_id == principal.institution_id)
-        & (Membership.role == Role.CANDIDATE)
-        & (Membership.status != MembershipStatus.ANONYMIZED)
-        & build_scope_filter(principal, Membership.id)
-    )
+    is_in_scope = build_scope_filter(principal, Membership.id)
+    return build_candidate_filter(principal.institution_id) & is_in_scope
 
 
 async def list_groups(db_session: AsyncSession, principal: Principal) -> GroupList:

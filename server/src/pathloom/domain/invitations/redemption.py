@@ -70,12 +70,10 @@ async def _authenticate_invitee(
     password_hash = await hash_new_password(
         db_session, settings, request.password, ip_address, current_time
     )
-    user = await create_confirmed_user(
+    return await create_confirmed_user(
         db_session,
         email=invitation.email,
         full_name=request.full_name or invitation.full_name,
         password_hash=password_hash,
         current_time=current_time,
     )
-    user.phone = invitation.phone
-    return user

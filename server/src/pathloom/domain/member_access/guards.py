@@ -5,10 +5,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.errors import NotFoundError
 from pathloom.domain.access.principal import Principal
-from pathloom.domain.access.roles import Role
 from pathloom.domain.groups.scope import build_scope_filter
 from pathloom.domain.institutions.service import lock_institution
 from pathloom.domain.member_access.errors import LastAdminError
+from pathloom.domain.memberships.filters import IS_ACTIVE_ADMIN
 from pathloom.domain.memberships.models import Membership, MembershipStatus
 
 
@@ -37,11 +37,7 @@ async def lock_managed_membership(
 
 async def list_active_admin_ids(db_session: AsyncSession, institution_id: UUID) -> list[UUID]:
     admin_ids = await db_session.scalars(
-        select(Membership.id).where(
-            Membership.institution_id == institution_id,
-            Membership.role == Role.ADMIN,
-            Membership.status == MembershipStatus.ACTIVE,
-        )
+        select(Membership.id).where(Membership.institution_id == institution_id, IS_ACTIVE_ADMIN)
     )
     return list(admin_ids)
 

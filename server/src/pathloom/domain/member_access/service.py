@@ -10,11 +10,11 @@ from pathloom.domain.auth.revocation import end_login_sessions
 from pathloom.domain.codes.service import revoke_invitation_codes
 from pathloom.domain.institutions.models import Institution
 from pathloom.domain.member_access.guards import lock_managed_membership, refuse_last_admin_removal
-from pathloom.domain.member_access.invitations import ROLE_PHRASES, send_invitations
+from pathloom.domain.member_access.invitations import ROLE_PHRASES, build_invitation_content
 from pathloom.domain.memberships.models import Membership, MembershipStatus
 from pathloom.domain.mentorships.termination import end_member_connections
 from pathloom.domain.notifications.models import NotificationKind
-from pathloom.domain.notifications.service import NotificationContent, notify_user
+from pathloom.domain.notifications.service import NotificationContent, notify_members, notify_user
 
 
 async def deactivate_membership(
@@ -39,12 +39,10 @@ async def deactivate_membership(
 async def reactivate_membership(
     db_session: AsyncSession, principal: Principal, membership_id: UUID, current_time: datetime
 ) -> None:
-    """Restore a membership. One that was never accepted is invited again."""
     membership = await lock_managed_membership(db_session, principal, membership_id)
     if membership.status is not MembershipStatus.DEACTIVATED:
         return
-    restore_membership_status(membership)
-    await send_invitations(db_session, principal, [membership_id], current_time)
+    await restore_membership(db_session, membership, current_time)
     record_member_action(
         db_session,
         principal,
@@ -54,8 +52,22 @@ async def reactivate_membership(
     )
 
 
-def restore_membership_status(membership: Membership) -> None:
-    membership.status = MembershipStatus.ACTIVE if membership.user_id else MembershipStatus.INVITED
+async def restore_membership(
+    db_session: AsyncSession, membership: Membership, current_time: datetime
+) -> None:
+    """Activate `membership` and tell its user. One that was never accepted is invited again."""
+    institution = await db_session.get_one(Institution, membership.institution_id)
+    if membership.user_id is None:
+        membership.status = MembershipStatus.INVITED
+        content = build_invitation_content(institution, membership.role)
+    else:
+        membership.status = MembershipStatus.ACTIVE
+        content = NotificationContent(
+            NotificationKind.ACCOUNT,
+            title="Your access is back",
+            body=f"You are {ROLE_PHRASES[membership.role]} at {institution.name} again.",
+        )
+    await notify_members(db_session, [membership.id], content, current_time)
 
 
 async def _notify_of_deactivation(

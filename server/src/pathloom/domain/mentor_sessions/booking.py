@@ -48,7 +48,7 @@ async def request_session(
     session = await _find_overlapping_session(db_session, principal.membership_id, interval)
     if session is None:
         await _require_free_slot(db_session, profile, interval, current_time)
-        await _require_request_allowance(db_session, principal.membership_id, current_time)
+        await _require_below_request_limit(db_session, principal.membership_id, current_time)
         session = await _create_request(
             db_session, principal, profile, interval, proposal, current_time
         )
@@ -147,7 +147,7 @@ async def _require_free_slot(
         )
 
 
-async def _require_request_allowance(
+async def _require_below_request_limit(
     db_session: AsyncSession, candidate_id: UUID, current_time: datetime
 ) -> None:
     request_counts = await db_session.scalars(

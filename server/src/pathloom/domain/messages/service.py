@@ -61,7 +61,7 @@ async def send_message(
         raise ConversationClosedError(
             f"connection {connection_id} is not active and has no open request"
         )
-    await _require_message_allowance(db_session, principal, current_time)
+    await _require_below_message_limit(db_session, principal, current_time)
     await _notify_partner(db_session, principal, conversation, current_time)
     message = Message(
         institution_id=principal.institution_id,
@@ -95,7 +95,7 @@ async def mark_messages_read(
     )
 
 
-async def _require_message_allowance(
+async def _require_below_message_limit(
     db_session: AsyncSession, principal: Principal, current_time: datetime
 ) -> None:
     message_counts = await db_session.scalars(

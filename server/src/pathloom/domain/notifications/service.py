@@ -10,8 +10,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.database import execute_without_orm
 from pathloom.core.events import MemberEvent, UserEvent, queue_event
-from pathloom.domain.access.roles import Role
-from pathloom.domain.memberships.models import CURRENT_STATUSES, Membership, MembershipStatus
+from pathloom.domain.memberships.filters import IS_ACTIVE_ADMIN
+from pathloom.domain.memberships.models import CURRENT_STATUSES, Membership
 from pathloom.domain.notifications.models import (
     DeliveryStatus,
     Notification,
@@ -89,11 +89,7 @@ async def notify_admins(
     current_time: datetime,
 ) -> None:
     admin_ids = await db_session.scalars(
-        select(Membership.id).where(
-            Membership.institution_id == institution_id,
-            Membership.role == Role.ADMIN,
-            Membership.status == MembershipStatus.ACTIVE,
-        )
+        select(Membership.id).where(Membership.institution_id == institution_id, IS_ACTIVE_ADMIN)
     )
     await notify_members(db_session, admin_ids.all(), content, current_time)
 

@@ -12,7 +12,7 @@ from pathloom.domain.codes.service import revoke_invitation_codes
 from pathloom.domain.institutions.service import lock_institution
 from pathloom.domain.member_access.guards import list_active_admin_ids
 from pathloom.domain.member_access.invitations import send_institution_invitations
-from pathloom.domain.member_access.service import restore_membership_status
+from pathloom.domain.member_access.service import restore_membership
 from pathloom.domain.memberships.models import Membership, MembershipStatus
 from pathloom.domain.operator_console.errors import AdminStillActiveError
 from pathloom.domain.staff.schemas import StaffContact
@@ -33,12 +33,12 @@ async def appoint_admin(
     await _revoke_admin_invitations(db_session, operator, institution_id, current_time)
     membership = await find_membership(db_session, institution_id, contact.email, Role.ADMIN)
     if membership:
-        restore_membership_status(membership)
+        await restore_membership(db_session, membership, current_time)
     else:
         membership = await create_invited_membership(
             db_session, institution_id, contact, Role.ADMIN, current_time
         )
-    await send_institution_invitations(db_session, institution, [membership.id], current_time)
+        await send_institution_invitations(db_session, institution, [membership.id], current_time)
     record_audit_entry(
         db_session,
         AuditAction.STAFF_INVITED,

@@ -10,7 +10,8 @@ from pathloom.domain.access.roles import InstitutionStatus, Role
 from pathloom.domain.currencies.models import CurrencySetting
 from pathloom.domain.institutions.models import Institution
 from pathloom.domain.institutions.regions import LOCALE
-from pathloom.domain.memberships.models import CURRENT_STATUSES, Membership, MembershipStatus
+from pathloom.domain.memberships.filters import IS_ACTIVE_ADMIN
+from pathloom.domain.memberships.models import CURRENT_STATUSES, Membership
 from pathloom.domain.onboarding.schemas import InstitutionProfile
 from pathloom.domain.operator_console.schemas import (
     InstitutionFilter,
@@ -20,11 +21,7 @@ from pathloom.domain.operator_console.schemas import (
 from pathloom.domain.staff.schemas import StaffSummary
 
 IS_CURRENT_CANDIDATE = (Membership.role == Role.CANDIDATE) & Membership.status.in_(CURRENT_STATUSES)
-HAS_ACTIVE_ADMIN = exists().where(
-    Membership.institution_id == Institution.id,
-    Membership.role == Role.ADMIN,
-    Membership.status == MembershipStatus.ACTIVE,
-)
+HAS_ACTIVE_ADMIN = exists().where(Membership.institution_id == Institution.id, IS_ACTIVE_ADMIN)
 FILTER_CONDITIONS = {
     InstitutionFilter.PENDING: Institution.status == InstitutionStatus.PENDING,
     InstitutionFilter.ACTIVE: Institution.status == InstitutionStatus.ACTIVE,

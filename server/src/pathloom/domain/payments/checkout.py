@@ -19,6 +19,7 @@ from pathloom.domain.payments.orders import (
     build_attempt_order,
     build_purchase_order,
     find_open_payment,
+    require_order_on_sale,
 )
 from pathloom.domain.payments.queries import get_payment
 from pathloom.domain.payments.schemas import (
@@ -64,6 +65,8 @@ async def get_attempt_checkout(
     assignment = await db_session.get_one(Assignment, attempt.assignment_id)
     assessment = await db_session.get_one(Assessment, attempt.assessment_id)
     open_payment = await find_open_payment(db_session, order)
+    if open_payment is None:
+        await require_order_on_sale(db_session, order)
     return AttemptCheckout(
         options=await list_payment_options(db_session, principal.currency),
         open_payment_id=open_payment.id if open_payment else None,

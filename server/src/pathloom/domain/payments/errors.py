@@ -21,6 +21,10 @@ class TransactionAlreadyUsedError(ConflictError):
     code = "transaction_already_used"
 
 
+class TransactionAmountConflictError(ConflictError):
+    code = "transaction_amount_conflict"
+
+
 class PaymentNotRefundableError(ConflictError):
     code = "payment_not_refundable"
 

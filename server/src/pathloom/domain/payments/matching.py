@@ -16,10 +16,14 @@ from pathloom.domain.payments.models import IncomingTransfer, Payment, ReturnRea
 from pathloom.domain.payments.queries import build_payable_filter
 from pathloom.domain.payments.schemas import TransferOutcome, TransferRefusal
 
-# A dismissed manual record frees its transaction ID. A dismissed statement row stays recorded.
-IS_VOID = (IncomingTransfer.status == TransferStatus.DISMISSED) & (
-    IncomingTransfer.statement_key.is_(None)
-)
+
+@dataclass(frozen=True)
+class Transaction:
+    """What a transaction ID stands for."""
+
+    payment_id: UUID
+    amount: int
+    currency: str
 
 
 @dataclass(frozen=True)
@@ -35,6 +39,10 @@ class Transfer:
     @property
     def transaction_key(self) -> str:
         return "".join(self.external_ref.upper().split())
+
+    @property
+    def transaction(self) -> Transaction:
+        return Transaction(self.payment.id, self.amount, self.currency)
 
 
 @dataclass(frozen=True)
@@ -59,16 +67,19 @@ class TransferMatcher:
     """Remembers each match, so that later transfers see its effect."""
 
     states_by_payment_id: dict[UUID, PaymentState] = field(default_factory=dict)
-    payment_ids_by_key: dict[str, UUID] = field(default_factory=dict)
+    transactions_by_key: dict[str, Transaction] = field(default_factory=dict)
 
     def match_transfer(self, transfer: Transfer) -> TransferMatch:
         payment_id = transfer.payment.id
         state = self.states_by_payment_id[payment_id]
         if state.is_suspended:
             return TransferMatch(transfer, TransferRefusal.INSTITUTION_SUSPENDED)
-        is_known_key = transfer.transaction_key in self.payment_ids_by_key
-        if self.payment_ids_by_key.setdefault(transfer.transaction_key, payment_id) != payment_id:
+        is_known_key = transfer.transaction_key in self.transactions_by_key
+        known = self.transactions_by_key.setdefault(transfer.transaction_key, transfer.transaction)
+        if known.payment_id != payment_id:
             return TransferMatch(transfer, TransferRefusal.TRANSACTION_REUSED)
+        if known != transfer.transaction:
+            return TransferMatch(transfer, TransferRefusal.AMOUNT_CONFLICT)
         if record := _find_manual_record(transfer, state, is_known_key=is_known_key):
             state.manual_records.remove(record)
             return TransferMatch(transfer, TransferOutcome.ALREADY_RECORDED, manual_record=record)
@@ -93,18 +104,23 @@ async def _load_matcher(
 ) -> TransferMatcher:
     payment_ids = {transfer.payment.id for transfer in transfers}
     transaction_keys = {transfer.transaction_key for transfer in transfers}
+    incoming_rows = {(transfer.transaction_key, transfer.transaction) for transfer in transfers}
     matcher = TransferMatcher()
     manual_records: dict[UUID, list[IncomingTransfer]] = defaultdict(list)
     for record in await db_session.scalars(
         select(IncomingTransfer).where(
             match_any(IncomingTransfer.transaction_key, transaction_keys)
-            | match_any(IncomingTransfer.payment_id, payment_ids),
-            ~IS_VOID,
+            | match_any(IncomingTransfer.payment_id, payment_ids)
         )
     ):
-        matcher.payment_ids_by_key[record.transaction_key] = record.payment_id
+        transaction = Transaction(record.payment_id, record.amount, record.currency)
+        # A dismissed record frees its transaction ID, except for a repeat of its statement row.
+        is_repeated = (record.statement_key, transaction) in incoming_rows
+        if record.status is TransferStatus.DISMISSED and not is_repeated:
+            continue
+        matcher.transactions_by_key[record.transaction_key] = transaction
         if record.statement_key:
-            matcher.payment_ids_by_key[record.statement_key] = record.payment_id
+            matcher.transactions_by_key[record.statement_key] = transaction
         else:
             manual_records[record.payment_id].append(record)
     for payment_id, is_paid, is_payable, is_suspended in await db_session.execute(

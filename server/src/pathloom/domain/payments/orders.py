@@ -18,6 +18,7 @@ from pathloom.domain.payments.models import Payment, PaymentPurpose, PaymentStat
 from pathloom.domain.subscriptions.errors import PricingModelUnavailableError
 from pathloom.domain.subscriptions.models import PricingModel, Subscription
 from pathloom.domain.subscriptions.offers import get_offer
+from pathloom.domain.subscriptions.service import require_assessment_on_sale
 from pathloom.domain.subscriptions.split import calculate_platform_fee
 
 
@@ -89,6 +90,13 @@ async def build_purchase_order(
     return Order(
         purpose, subscription.id, offer.id, amount, wholesale_amount=amount, seat_count=seat_count
     )
+
+
+async def require_order_on_sale(db_session: AsyncSession, order: Order) -> None:
+    # A seat or a year that the institution paid for stays sellable after a deactivation.
+    is_prepaid = order.purpose is PaymentPurpose.ATTEMPT and order.wholesale_amount == 0
+    if not is_prepaid:
+        await require_assessment_on_sale(db_session, order.assessment_id)
 
 
 async def find_open_payment(db_session: AsyncSession, order: Order) -> Payment | None:

@@ -119,6 +119,7 @@ class TransferOutcome(StrEnum):
 
 class TransferRefusal(StrEnum):
     TRANSACTION_REUSED = "transaction_reused"
+    AMOUNT_CONFLICT = "amount_conflict"
     INSTITUTION_SUSPENDED = "institution_suspended"
 
 

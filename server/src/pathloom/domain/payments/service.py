@@ -25,13 +25,13 @@ from pathloom.domain.payments.orders import (
     build_attempt_order,
     build_purchase_order,
     find_open_payment,
+    require_order_on_sale,
 )
 from pathloom.domain.payments.queries import lock_payment
 from pathloom.domain.payments.references import generate_reference
 from pathloom.domain.payments.schemas import PaymentCreate, TransferOutcome
 from pathloom.domain.payments.settlement import settle_payments
 from pathloom.domain.payments.transfers import record_transfer
-from pathloom.domain.subscriptions.service import require_assessment_on_sale
 
 
 async def create_payment(
@@ -112,10 +112,7 @@ async def _insert_payment(
     method: PaymentMethod,
     current_time: datetime,
 ) -> Payment:
-    # A seat or a year that the institution paid for stays sellable after a deactivation.
-    is_prepaid = order.purpose is PaymentPurpose.ATTEMPT and order.wholesale_amount == 0
-    if not is_prepaid:
-        await require_assessment_on_sale(db_session, order.assessment_id)
+    await require_order_on_sale(db_session, order)
     payment = Payment(
         **asdict(order),
         institution_id=principal.institution_id,

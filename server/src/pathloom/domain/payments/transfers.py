@@ -10,7 +10,10 @@ from pathloom.core.bulk_insert import build_bulk_insert
 from pathloom.core.queries import match_any
 from pathloom.domain.access.errors import InstitutionSuspendedError
 from pathloom.domain.attempts.models import Attempt
-from pathloom.domain.payments.errors import TransactionAlreadyUsedError
+from pathloom.domain.payments.errors import (
+    TransactionAlreadyUsedError,
+    TransactionAmountConflictError,
+)
 from pathloom.domain.payments.matching import Transfer, TransferMatch, match_transfers
 from pathloom.domain.payments.models import IncomingTransfer, ReturnReason, TransferStatus
 from pathloom.domain.payments.notices import WRONG_AMOUNT_NOTICE, notify_payers
@@ -28,6 +31,10 @@ async def record_transfer(
         raise InstitutionSuspendedError(f"institution {institution_id} is suspended")
     if match.outcome is TransferRefusal.TRANSACTION_REUSED:
         raise TransactionAlreadyUsedError("external_ref is already recorded for another payment")
+    if match.outcome is TransferRefusal.AMOUNT_CONFLICT:
+        raise TransactionAmountConflictError(
+            "external_ref is already recorded with another amount or currency"
+        )
     return match.outcome
 
 

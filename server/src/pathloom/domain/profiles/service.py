@@ -15,6 +15,8 @@ async def get_identity(db_session: AsyncSession, principal: UserPrincipal) -> Id
     if not isinstance(principal, Principal):
         return Identity(user=user, role=principal.role, membership_id=None, institution=None)
     institution = await db_session.get_one(Institution, principal.institution_id)
+    # A phone from a roster stays on its membership, so that no other institution receives it.
+    user.phone = (await db_session.get_one(Membership, principal.membership_id)).phone
     return Identity(
         user=user,
         role=principal.role,
@@ -27,9 +29,12 @@ async def update_profile(
     db_session: AsyncSession, principal: UserPrincipal, request: ProfileUpdate
 ) -> Identity:
     """Change the name and phone of the user and of their memberships in every institution."""
-    institution = (await get_identity(db_session, principal)).institution
-    phone = normalize_optional_phone(request.phone, institution.country if institution else None)
-    values = {"full_name": request.full_name, "phone": phone}
+    identity = await get_identity(db_session, principal)
+    country = identity.institution.country if identity.institution else None
+    phone = normalize_optional_phone(request.phone, country)
+    values: dict[str, str | None] = {"full_name": request.full_name}
+    if phone != identity.user.phone:
+        values["phone"] = phone
     await db_session.execute(update(User).where(User.id == principal.user_id).values(values))
     await db_session.execute(
         update(Membership).where(Membership.user_id == principal.user_id).values(values)

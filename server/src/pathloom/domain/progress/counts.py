@@ -62,7 +62,7 @@ def build_count_columns(
     ]
 
 
-def select_abandoned_count(principal: Principal) -> Select[int]:
+def select_former_member_attempt_count(principal: Principal) -> Select[int]:
     """Count the open attempts of former members in the caller's scope."""
     former_member_ids = select(Membership.id).where(
         Membership.institution_id == principal.institution_id,
@@ -75,9 +75,9 @@ def select_abandoned_count(principal: Principal) -> Select[int]:
     )
 
 
-def count_unfinished_attempts(counts: ProgressCounts, *, abandoned_count: int) -> int:
+def count_unfinished_attempts(counts: ProgressCounts, *, former_member_attempt_count: int) -> int:
     # Between `closes_at` and the expiry job, `counts` has no open attempts but the table does.
-    return max(counts.invited + counts.started - abandoned_count, 0)
+    return max(counts.invited + counts.started - former_member_attempt_count, 0)
 
 
 def build_status_column(current_time: TimeValue) -> ColumnElement[str]:

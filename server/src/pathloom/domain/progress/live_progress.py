@@ -1,4 +1,4 @@
-"""Staff reload this about once a second during a sitting, so it reads no answer rows."""
+"""Staff reload this about once a second during an exam, so it reads no answer rows."""
 
 from datetime import datetime, timedelta
 from functools import lru_cache
@@ -21,7 +21,7 @@ from pathloom.domain.groups.scope import select_visible_group_ids
 from pathloom.domain.progress.counts import (
     build_count_columns,
     count_unfinished_attempts,
-    select_abandoned_count,
+    select_former_member_attempt_count,
     select_state_totals,
 )
 from pathloom.domain.progress.participants import select_participants
@@ -30,7 +30,7 @@ from pathloom.domain.progress.schemas import (
     LiveProgress,
     Participant,
 )
-from pathloom.domain.progress.summaries import WATCHED_SCREEN_COUNT, get_assignment_summary
+from pathloom.domain.progress.summaries import STATEMENT_CACHE_SIZE, get_assignment_summary
 
 ANSWERING_WINDOW = timedelta(minutes=5)
 ANSWERING_LIMIT = 5
@@ -45,24 +45,26 @@ async def get_live_progress(
     result = await execute_without_orm(
         db_session, _select_details(principal, assignment_id), {"current_time": current_time}
     )
-    groups, answering, abandoned_count = result.one()
+    groups, answering, former_member_attempt_count = result.one()
     return LiveProgress(
         assignment=summary,
         groups=[GroupProgress.model_validate(group | {"counts": group}) for group in groups],
         answering_now=[Participant.model_validate(participant) for participant in answering],
-        remindable_count=count_unfinished_attempts(summary.counts, abandoned_count=abandoned_count),
+        remindable_count=count_unfinished_attempts(
+            summary.counts, former_member_attempt_count=former_member_attempt_count
+        ),
     )
 
 
-@lru_cache(WATCHED_SCREEN_COUNT)
+@lru_cache(STATEMENT_CACHE_SIZE)
 def _select_details(principal: Principal, assignment_id: UUID) -> AnySelect:
-    abandoned_count = select_abandoned_count(principal).where(
+    former_member_attempt_count = select_former_member_attempt_count(principal).where(
         Attempt.assignment_id == assignment_id
     )
     return select(
         _aggregate_as_json(_select_group_counts(principal, assignment_id)),
         _aggregate_as_json(_select_answering(principal, assignment_id)),
-        abandoned_count.scalar_subquery(),
+        former_member_attempt_count.scalar_subquery(),
     )
 
 

@@ -36,7 +36,7 @@ from pathloom.domain.progress.schemas import (
 
 # Building a statement costs as much as running it, so those of a watched screen are built once.
 # They hold no data: the scope and the counts are read on every request.
-WATCHED_SCREEN_COUNT = 64
+STATEMENT_CACHE_SIZE = 64
 
 
 async def list_assignments(
@@ -101,7 +101,7 @@ async def get_assignment_detail(
     )
 
 
-@lru_cache(WATCHED_SCREEN_COUNT)
+@lru_cache(STATEMENT_CACHE_SIZE)
 def _select_summary(principal: Principal, assignment_id: UUID) -> AnySelect:
     return _select_summaries(principal, CURRENT_TIME).where(Assignment.id == assignment_id)
 

@@ -10,21 +10,9 @@ from pathloom.domain.payments.references import find_references
 from pathloom.domain.statements.amounts import find_currency_code, is_debit, parse_statement_amount
 from pathloom.domain.statements.columns import StatementColumns, find_columns
 from pathloom.domain.statements.errors import StatementTooLongError
+from pathloom.domain.statements.statuses import is_outgoing_or_unsettled, is_received
 
 MAX_ROW_COUNT = 5000
-DEBIT_DIRECTIONS = {"d", "dr", "debit", "dbit", "s", "soll", "out", "withdrawal", "refund"}
-UNSETTLED_STATUSES = {
-    "pending",
-    "processing",
-    "failed",
-    "declined",
-    "rejected",
-    "cancelled",
-    "canceled",
-    "expired",
-    "reversed",
-    "refunded",
-}
 # "2.33244E+11" is not an ID: a spreadsheet has dropped its last digits.
 TRANSACTION_ID_PATTERN = re.compile(r"\w[\w ./:#-]{0,119}")
 
@@ -38,6 +26,8 @@ class StatementRow:
     currency: str
     external_ref: str
     has_derived_ref: bool
+    is_received: bool
+    """False if the row's direction or status leaves open whether the money arrived."""
 
 
 def parse_statement(content: bytes, account_currency: str) -> list[StatementRow]:
@@ -57,7 +47,9 @@ def parse_statement(content: bytes, account_currency: str) -> list[StatementRow]
         # After an unquoted delimiter, the amount cell holds part of the amount or another value.
         has_extra_cells = any(row[len(header) :])
         amount = None if has_extra_cells else parse_statement_amount(amount_text, currency)
-        if amount == 0 or not _is_incoming(columns, row):
+        direction, status = columns.get_cell(row, "direction"), columns.get_cell(row, "status")
+        is_credit = amount_text != "" and amount != 0 and not is_debit(amount_text)
+        if not is_credit or is_outgoing_or_unsettled(direction, status):
             continue
         references = sorted(find_references("|".join(row)))
         identity = f"{columns.get_cell(row, 'date')} {references} {amount} {currency}"
@@ -74,6 +66,7 @@ def parse_statement(content: bytes, account_currency: str) -> list[StatementRow]
                 currency,
                 external_ref,
                 has_derived_ref=transaction_id is None,
+                is_received=is_received(direction, status),
             )
         )
     return statement_rows
@@ -85,16 +78,6 @@ def _check_row_count(rows: list[list[str]]) -> None:
         raise StatementTooLongError(
             f"row_count {row_count} exceeds {MAX_ROW_COUNT}", max_row_count=MAX_ROW_COUNT
         )
-
-
-def _is_incoming(columns: StatementColumns, row: list[str]) -> bool:
-    amount_text = columns.get_cell(row, "amount")
-    return (
-        amount_text != ""
-        and not is_debit(amount_text)
-        and columns.get_cell(row, "direction").casefold().rstrip(".") not in DEBIT_DIRECTIONS
-        and columns.get_cell(row, "status").casefold() not in UNSETTLED_STATUSES
-    )
 
 
 def _get_transaction_id(columns: StatementColumns, row: list[str]) -> str | None:

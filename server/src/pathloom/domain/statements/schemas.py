@@ -13,6 +13,7 @@ class StatementProblem(StrEnum):
     UNKNOWN_REFERENCE = "unknown_reference"
     SEVERAL_REFERENCES = "several_references"
     UNREADABLE_AMOUNT = "unreadable_amount"
+    UNKNOWN_STATUS = "unknown_status"
 
 
 class StatementRowResult(Schema):

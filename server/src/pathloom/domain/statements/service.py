@@ -69,7 +69,10 @@ async def _find_transfers_across_tenants(
             has_derived_ref=row.has_derived_ref,
         )
         for row in rows
-        if row.amount and len(row.references) == 1 and row.references[0] in payments_by_reference
+        if row.amount
+        and row.is_received
+        and len(row.references) == 1
+        and row.references[0] in payments_by_reference
     }
 
 
@@ -101,4 +104,6 @@ def _get_problem(row: StatementRow) -> StatementProblem:
         return StatementProblem.NO_REFERENCE
     if len(row.references) > 1:
         return StatementProblem.SEVERAL_REFERENCES
+    if not row.is_received:
+        return StatementProblem.UNKNOWN_STATUS
     return StatementProblem.UNKNOWN_REFERENCE

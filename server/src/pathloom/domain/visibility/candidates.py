@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.errors import NotFoundError
@@ -11,17 +11,13 @@ from pathloom.domain.access.roles import Role
 from pathloom.domain.attempts.models import Attempt, AttemptState
 from pathloom.domain.connections.scope import select_connected_candidate_ids
 from pathloom.domain.groups.scope import build_scope_filter
-from pathloom.domain.memberships.models import Membership, MembershipStatus
+from pathloom.domain.memberships.filters import build_candidate_filter
+from pathloom.domain.memberships.models import Membership
 
 
 def build_readable_filter(principal: Principal) -> ColumnElement[bool]:
     """Limit `Membership` to the candidates that `principal` may read."""
-    return and_(
-        Membership.institution_id == principal.institution_id,
-        Membership.role == Role.CANDIDATE,
-        Membership.status != MembershipStatus.ANONYMIZED,
-        _build_role_filter(principal),
-    )
+    return build_candidate_filter(principal.institution_id) & _build_role_filter(principal)
 
 
 async def get_readable_candidate(
