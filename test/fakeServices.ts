@@ -26,7 +26,7 @@ export function createFakeServices() {
     shareText: jest.fn().mockResolvedValue(undefined),
     shareTextFile: jest.fn().mockResolvedValue(undefined),
     sharePdf: jest.fn().mockResolvedValue(undefined),
-    deleteSharedFiles: jest.fn().mockResolvedValue(undefined),
+    eraseSharedContent: jest.fn().mockResolvedValue(undefined),
   };
   return {
     billing: createFakeBilling(),

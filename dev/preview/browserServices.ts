@@ -71,7 +71,7 @@ const sharing: Sharing = {
     downloadFile(createFileName(baseName, format), content),
   // A browser cannot write a PDF unattended, so this saves the HTML that a phone would print.
   sharePdf: ({ baseName, html }) => downloadFile(createFileName(baseName, 'html'), html),
-  async deleteSharedFiles() {},
+  async eraseSharedContent() {},
 };
 
 export function createBrowserServices(billing: BillingService): Services {

@@ -11,6 +11,8 @@ export interface Credentials {
   /** Returns a new access token. Concurrent calls must share one refresh. */
   refreshTokens(): Promise<string>;
   onUnauthorized(): void;
+  /** Called when a request settles. Throwing replaces the request's outcome. */
+  onSettled?: () => void;
 }
 
 export type ApiClient = {
@@ -50,7 +52,9 @@ export function createApiClient(apiUrl: string, credentials?: Credentials): ApiC
         });
         return response.data;
       }
-      return credentials ? sendAuthenticated(sendRequest, credentials) : sendRequest();
+      return credentials
+        ? sendAuthenticated(sendRequest, credentials).finally(credentials.onSettled)
+        : sendRequest();
     };
   }
 

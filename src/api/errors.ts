@@ -2,6 +2,8 @@ import { isAxiosError } from 'axios';
 
 import type { ErrorCode, Schemas } from './types';
 
+const RETRYABLE_CODES: readonly ErrorCode[] = ['unauthenticated', 'mfa_required', 'rate_limited'];
+
 /** The server refused the request, so repeating it unchanged gives the same answer. */
 export class ApiError extends Error {
   readonly status: number;
@@ -27,8 +29,16 @@ export class NetworkError extends Error {
   }
 }
 
+/** The session ended before the response arrived, so another person may now hold the phone. */
+export class SessionEndedError extends Error {}
+
 export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): error is ApiError {
   return error instanceof ApiError && codes.includes(error.code);
+}
+
+/** Whether the server would refuse the same request again, also after a new sign-in. */
+export function isPermanentRefusal(error: unknown): error is ApiError {
+  return error instanceof ApiError && !RETRYABLE_CODES.includes(error.code);
 }
 
 export function convertAxiosError(error: unknown): unknown {

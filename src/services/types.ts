@@ -40,8 +40,8 @@ export interface Sharing {
   shareTextFile(file: { baseName: string; format: 'csv' | 'json'; content: string }): Promise<void>;
   /** Prints `html` to an A4 PDF. */
   sharePdf(file: { baseName: string; html: string }): Promise<void>;
-  /** Deletes every file that was written for sharing, and every copy of a picked document. */
-  deleteSharedFiles(): Promise<void>;
+  /** Erases copied text, the files written for sharing, and the copies of picked documents. */
+  eraseSharedContent(): Promise<void>;
 }
 
 export interface LocalNotification {

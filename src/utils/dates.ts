@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 
+import { getDateFormatter } from './formatters';
 import { getCanonicalTimeZone, getPortableTimeZone } from './timeZones';
 
 /** An ISO 8601 timestamp, milliseconds since the epoch, or a Date. */
@@ -11,7 +12,7 @@ const RELATIVE_DAY_LIMIT = 6;
 /** Formats in the phone's locale, and in its time zone unless `options` names another. */
 export function formatInstant(instant: Instant, options: Intl.DateTimeFormatOptions): string {
   const timeZone = getPortableTimeZone(options.timeZone);
-  return new Intl.DateTimeFormat(undefined, { ...options, timeZone }).format(new Date(instant));
+  return getDateFormatter({ ...options, timeZone }).format(new Date(instant));
 }
 
 /** "2027-01-28", in the phone's time zone. */

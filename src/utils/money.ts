@@ -1,3 +1,5 @@
+import { getNumberFormatter } from './formatters';
+
 export interface Currency {
   code: string;
   exponent: number;
@@ -10,7 +12,7 @@ function formatMinorUnits(
   currency: Currency,
   options: Intl.NumberFormatOptions,
 ): string {
-  const magnitude = new Intl.NumberFormat(undefined, {
+  const magnitude = getNumberFormatter({
     minimumFractionDigits: currency.exponent,
     maximumFractionDigits: currency.exponent,
     ...options,

@@ -96,7 +96,7 @@ test('a join link takes a newcomer through registration to the assessment', asyn
   expect(await screen.findByRole('button', { name: /^(Buy for|Start test)/ })).toBeOnTheScreen();
 });
 
-test('going back from the confirmation code keeps what was typed', async () => {
+test('going back from the confirmation code keeps the email', async () => {
   await launchApp(server);
   await pressButton('Create an account');
   await submitRegistration('mistyped@example.org');
@@ -104,6 +104,16 @@ test('going back from the confirmation code keeps what was typed', async () => {
   await pressButton('Go back');
 
   expect(await screen.findByDisplayValue('mistyped@example.org')).toBeOnTheScreen();
+});
+
+test('going back from the confirmation code clears the password', async () => {
+  await launchApp(server);
+  await pressButton('Create an account');
+  await submitRegistration('unattended@example.org');
+
+  await pressButton('Go back');
+
+  expect(await screen.findByLabelText('Password')).toHaveDisplayValue('');
 });
 
 test('a candidate who accepts a staff role sets up MFA before entering it', async () => {

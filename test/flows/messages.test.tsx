@@ -1,6 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { ApiClient } from '@/api/client';
+import { NetworkError } from '@/api/errors';
+import type { Session } from '@/store/sessionStore';
 import { ACCOUNTS } from '@dev/testAccounts';
 
 import { fillField, openTab, pressButton } from '../interactions';
@@ -74,6 +76,19 @@ test('a message written offline survives a restart and arrives once', async () =
   await phone.setOnline(true);
 
   await waitFor(async () => expect(await countStoredMessages('Written on the bus')).toBe(1));
+});
+
+test('a sent message stays in the thread when the reload fails', async () => {
+  const phone = await openCandidateConversation();
+  const { api } = phone.runtime.sessionStore.getState().session as Session;
+  jest.spyOn(api, 'get').mockRejectedValue(new NetworkError('timeout'));
+
+  await fillField('Message', 'Sent on one bar');
+  await pressButton('Send');
+  await waitFor(async () => expect(await countStoredMessages('Sent on one bar')).toBe(1));
+  await waitFor(() => expect(screen.queryByText('Sending')).not.toBeOnTheScreen());
+
+  expect(screen.getByText('Sent on one bar')).toBeOnTheScreen();
 });
 
 test('the next person on the phone neither sees nor sends a pending message', async () => {

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { SessionEndedError } from '@/api/errors';
 import { ACCOUNTS } from '@dev/testAccounts';
 
 import { fillField, openDrawerItem, openTab, pressButton } from '../interactions';
@@ -36,6 +37,24 @@ test('sign-out leaves nothing personal in storage', async () => {
 
   expect(services.secureStorage.entries.size).toBe(0);
   expect([...services.storage.entries.values()].join()).not.toContain(ACCOUNTS.candidate.email);
+});
+
+test('a response that arrives after sign-out is discarded', async () => {
+  const { runtime } = await launchApp(server, ACCOUNTS.candidate);
+  const response = runtime.sessionStore.getState().session?.api.get('/me');
+
+  const signOut = runtime.sessionManager.endSession('signedOut');
+
+  await expect(Promise.all([response, signOut])).rejects.toThrow(SessionEndedError);
+});
+
+test('a press without a touch, as from a screen reader, counts as activity', async () => {
+  const { runtime } = await launchApp(server, ACCOUNTS.candidate);
+  const recordActivity = jest.spyOn(runtime.sessionManager, 'recordActivity');
+
+  await pressButton('Open menu');
+
+  expect(recordActivity).toHaveBeenCalled();
 });
 
 test('a 401 returns to sign-in and says why', async () => {

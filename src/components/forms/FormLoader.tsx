@@ -24,7 +24,8 @@ export function FormLoader<Data, Draft>({
   children,
 }: FormLoaderProps<Data, Draft>): ReactElement {
   const draft = useRef<Draft>(undefined);
-  if (query.data !== undefined) {
+  // Saving a form that started from stale data would undo a newer change.
+  if (query.data !== undefined && !query.isFetching) {
     draft.current ??= createDraft(query.data);
   }
   if (draft.current) {
@@ -33,14 +34,18 @@ export function FormLoader<Data, Draft>({
   return (
     <Screen header={<ScreenHeader title={title} backKind="close" />}>
       <QueryBody query={query} skeleton={<FormSkeleton />}>
-        {() => (
-          <EmptyState
-            icon="file-search-outline"
-            tone="muted"
-            title="No longer available"
-            message="This was deleted in the meantime."
-          />
-        )}
+        {() =>
+          query.isFetching ? (
+            <FormSkeleton />
+          ) : (
+            <EmptyState
+              icon="file-search-outline"
+              tone="muted"
+              title="No longer available"
+              message="This was deleted in the meantime."
+            />
+          )
+        }
       </QueryBody>
     </Screen>
   );

@@ -3,8 +3,8 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useServices } from '@/hooks/useRuntime';
 import { matchesSearch } from '@/utils/text';
 
-import { SearchField } from './SearchField';
 import { SelectionMark } from './SelectionMark';
+import { SheetSearchField } from './SheetSearchField';
 import { Text } from '../common/Text';
 import { ListCard } from '../lists/ListCard';
 import { ListRow } from '../lists/ListRow';
@@ -46,7 +46,7 @@ export function OptionSheet<Value>({
 
   return (
     <Sheet title={title} isTall={isSearchable} onClose={onClose}>
-      {isSearchable && <SearchField label="Search" value={search} onChange={setSearch} />}
+      {isSearchable && <SheetSearchField label="Search" onChange={setSearch} />}
       {matches.length === 0 ? (
         <Text color="muted" align="center">
           {search ? 'Nothing matches your search.' : 'There is nothing to choose yet.'}

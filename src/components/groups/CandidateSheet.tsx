@@ -15,12 +15,7 @@ export function CandidateSheet(picker: PickerSheetProps<Candidate>): ReactElemen
   const [search, setSearch] = useState('');
   const query = useCandidates({ search: useDebouncedValue(search) });
   return (
-    <PickerSheet
-      picker={picker}
-      searchLabel="Search candidates"
-      search={search}
-      onSearch={setSearch}
-    >
+    <PickerSheet picker={picker} searchLabel="Search candidates" onSearch={setSearch}>
       <QueryView
         query={query}
         empty={

@@ -27,7 +27,7 @@ export function GroupSheet({
   const note = getListNote(matches.length, search);
 
   return (
-    <PickerSheet picker={picker} searchLabel="Search groups" search={search} onSearch={setSearch}>
+    <PickerSheet picker={picker} searchLabel="Search groups" onSearch={setSearch}>
       {children}
       {matches.length > 0 && (
         <ListCard>

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { getAccessibleData } from '@/hooks/api/getAccessibleData';
+import { loadNextPage } from '@/hooks/api/loadNextPage';
 import type { PagedQuery, Query } from '@/hooks/api/useApiQuery';
 import { useTheme } from '@/hooks/useTheme';
 import { spacing } from '@/theme/tokens';
@@ -28,17 +29,11 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
   const { colors } = useTheme();
   const pagedQuery = 'fetchNextPage' in query ? query : null;
 
-  function loadNextPage(): void {
-    if (pagedQuery?.hasNextPage && !pagedQuery.isFetchingNextPage) {
-      void pagedQuery.fetchNextPage();
-    }
-  }
-
   return (
     <CardList
       {...rowProps}
       items={items ?? []}
-      onEndReached={loadNextPage}
+      onEndReached={() => pagedQuery && loadNextPage(pagedQuery)}
       refreshControl={useRefreshControl(query.refetch)}
       ListHeaderComponent={
         <>

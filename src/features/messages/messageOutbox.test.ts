@@ -2,7 +2,12 @@ import { ApiError, NetworkError } from '@/api/errors';
 import type { ErrorCode } from '@/api/types';
 import { createMemoryStorage } from '@test/fakeServices';
 
-import { createMessageOutbox, type MessageOutbox, type OutgoingMessage } from './messageOutbox';
+import {
+  createMessageOutbox,
+  type MessageOutbox,
+  type OutgoingMessage,
+  UnreadableOutboxError,
+} from './messageOutbox';
 
 function createApiError(code: ErrorCode): ApiError {
   return new ApiError(409, { code, message: code, details: {} });
@@ -27,6 +32,23 @@ test('messages from before a restart are sent first', async () => {
   const outbox = await createOutboxWith(['three'], storage);
 
   expect(await flushAndListBodies(outbox)).toEqual(['one', 'two', 'three']);
+});
+
+test('a failed read at launch loses no stored message', async () => {
+  const storage = createMemoryStorage();
+  await createOutboxWith(['one'], storage);
+  jest.spyOn(storage, 'getItem').mockRejectedValueOnce(new Error('database is locked'));
+
+  const outbox = await createOutboxWith(['two'], storage);
+
+  expect(await flushAndListBodies(outbox)).toEqual(['one', 'two']);
+});
+
+test('an unreadable outbox refuses a new message', async () => {
+  const storage = createMemoryStorage();
+  jest.spyOn(storage, 'getItem').mockRejectedValue(new Error('database is locked'));
+
+  await expect(createOutboxWith(['one'], storage)).rejects.toThrow(UnreadableOutboxError);
 });
 
 test('another member on the same phone sends nothing of the first', async () => {

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { describeError } from '@/api/describeError';
-import { ApiError, hasErrorCode } from '@/api/errors';
+import { isPermanentRefusal } from '@/api/errors';
 import type { KeyValueStorage } from '@/services/types';
 import { createIdempotencyKey } from '@/utils/identifiers';
 
@@ -24,6 +24,8 @@ export interface MessageOutbox {
   flushMessages(sendMessage: (message: OutgoingMessage) => Promise<void>): Promise<void>;
 }
 
+export class UnreadableOutboxError extends Error {}
+
 export function createMessageOutbox(storage: KeyValueStorage, membershipId: string): MessageOutbox {
   const store = createStore(
     persist(() => ({ messages: [] as OutgoingMessage[] }), {
@@ -32,12 +34,23 @@ export function createMessageOutbox(storage: KeyValueStorage, membershipId: stri
       skipHydration: true,
     }),
   );
-  const hydration = store.persist.rehydrate();
+  const initialHydration = store.persist.rehydrate();
+
+  /** `rehydrate` also resolves when the read fails, and a write would then replace the messages. */
+  async function requireHydration(): Promise<void> {
+    await initialHydration;
+    if (!store.persist.hasHydrated()) {
+      await store.persist.rehydrate();
+    }
+    if (!store.persist.hasHydrated()) {
+      throw new UnreadableOutboxError(`outbox of membership ${membershipId} cannot be read`);
+    }
+  }
 
   async function updateMessages(
     update: (messages: OutgoingMessage[]) => OutgoingMessage[],
   ): Promise<void> {
-    await hydration;
+    await requireHydration();
     await store.setState(({ messages }) => ({ messages: update(messages) }));
   }
 
@@ -65,13 +78,13 @@ export function createMessageOutbox(storage: KeyValueStorage, membershipId: stri
     retryMessage: key => setRefusal(key, null),
     removeMessage,
     async flushMessages(sendMessage) {
-      await hydration;
+      await initialHydration;
       for (let message = findNextMessage(); message; message = findNextMessage()) {
         try {
           await sendMessage(message);
           await removeMessage(message.idempotencyKey);
         } catch (error) {
-          if (!isRefusal(error)) {
+          if (!isPermanentRefusal(error)) {
             return;
           }
           await setRefusal(message.idempotencyKey, describeError(error));
@@ -83,11 +96,4 @@ export function createMessageOutbox(storage: KeyValueStorage, membershipId: stri
 
 export function isPending(message: OutgoingMessage): boolean {
   return message.refusal === null;
-}
-
-function isRefusal(error: unknown): boolean {
-  return (
-    error instanceof ApiError &&
-    !hasErrorCode(error, 'rate_limited', 'unauthenticated', 'mfa_required')
-  );
 }

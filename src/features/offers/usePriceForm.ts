@@ -26,7 +26,7 @@ export function usePriceForm({
   });
   return useForm<PriceValues>({
     resolver: yupResolver(schema),
-    defaultValues: {
+    values: {
       pricingModel: subscription?.pricingModel ?? 'per_test',
       price: subscription ? formatAmountInput(subscription.retailPrice, currency) : '',
     },

@@ -2,6 +2,7 @@ import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/r
 
 import type { ApiClient } from '@/api/client';
 import { describeError } from '@/api/describeError';
+import { SessionEndedError } from '@/api/errors';
 
 import { useApi } from '../useSession';
 import { useToast } from '../useToast';
@@ -34,7 +35,7 @@ export function useApiMutation<Variables = void, Data = void>(
       }
     },
     onError(error) {
-      if (!hasInlineError) {
+      if (!hasInlineError && !(error instanceof SessionEndedError)) {
         toast.showError(describeError(error));
       }
     },

@@ -1,12 +1,19 @@
-import { useEffect } from 'react';
+import { useQuery } from '@tanstack/react-query';
 
 import type { ApiRequest, Schemas } from '@/api/types';
 import { purchaseOnce } from '@/services/billing/purchaseOnce';
 
 import { type Mutation, useApiMutation } from './useApiMutation';
-import { type PagedQuery, type Query, useApiPages, useApiQuery } from './useApiQuery';
+import {
+  createQueryKey,
+  type PagedQuery,
+  type Query,
+  useApiPages,
+  useApiQuery,
+  useSharedQueryOptions,
+} from './useApiQuery';
 import { useServices } from '../useRuntime';
-import { useIdentity } from '../useSession';
+import { useApi, useIdentity } from '../useSession';
 
 // A socket event can be lost while the payer is in their bank's app.
 const PENDING_POLL_INTERVAL_MS = 15_000;
@@ -45,20 +52,14 @@ export function usePendingPayments(): Schemas['PaymentView'][] {
 }
 
 export function usePayment(paymentId: string): Query<Schemas['PaymentDetail']> {
-  const query = useApiQuery('/payments/{payment_id}', {
-    path: { payment_id: paymentId },
-    liveEvents: ['payment.updated'],
+  const api = useApi();
+  const request = { path: { payment_id: paymentId } };
+  return useQuery({
+    ...useSharedQueryOptions({ liveEvents: ['payment.updated'] }),
+    queryKey: createQueryKey('/payments/{payment_id}', request),
+    queryFn: () => api.get('/payments/{payment_id}', request),
+    refetchInterval: query => (query.state.data?.isPayable ? PENDING_POLL_INTERVAL_MS : false),
   });
-  const { data, refetch } = query;
-
-  useEffect(() => {
-    if (data?.isPayable) {
-      const timer = setInterval(() => void refetch(), PENDING_POLL_INTERVAL_MS);
-      return () => clearInterval(timer);
-    }
-  }, [data?.isPayable, refetch]);
-
-  return query;
 }
 
 export function useCreatePayment(): Mutation<Schemas['PaymentCreate'], Schemas['PaymentView']> {

@@ -1,6 +1,6 @@
 import { describeError } from '@/api/describeError';
-import { ApiError } from '@/api/errors';
-import type { ErrorCode, Schemas } from '@/api/types';
+import { isPermanentRefusal } from '@/api/errors';
+import type { Schemas } from '@/api/types';
 
 import type { Clock, KeyValueStorage } from '../types';
 import type { AttemptApi } from './attemptApi';
@@ -13,8 +13,6 @@ import {
 } from './localAttempt';
 import { createQueueStorage } from './queueStorage';
 import { createQueueStore, type QueueStore } from './queueStore';
-
-const RETRYABLE_CODES: readonly ErrorCode[] = ['unauthenticated', 'rate_limited'];
 
 export interface AnswerQueue {
   store: QueueStore;
@@ -96,7 +94,7 @@ export function createAnswerQueue(options: QueueOptions): AnswerQueue {
         await store.updateAttempt(attemptId, current => acknowledgeAnswers(current, answers));
       }
     } catch (error) {
-      if (!(error instanceof ApiError) || RETRYABLE_CODES.includes(error.code)) {
+      if (!isPermanentRefusal(error)) {
         throw error;
       }
       const rejection = { code: error.code, message: describeError(error) };

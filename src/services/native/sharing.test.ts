@@ -1,10 +1,11 @@
+import Clipboard from '@react-native-clipboard/clipboard';
 import BlobUtil from 'react-native-blob-util';
 import { generatePDF } from 'react-native-html-to-pdf';
 import Share from 'react-native-share';
 
 import { sharing } from './sharing';
 
-jest.mock('@react-native-clipboard/clipboard', () => ({}));
+jest.mock('@react-native-clipboard/clipboard', () => ({ setString: jest.fn() }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('react-native-html-to-pdf', () => ({
   generatePDF: jest.fn(async () => ({ filePath: '/tmp/print.pdf' })),
@@ -50,16 +51,30 @@ test('a PDF is printed on white paper', async () => {
 
 test('a PDF is moved to the directory that a sign-out deletes', async () => {
   await sharing.sharePdf(report);
-  await sharing.deleteSharedFiles();
+  await sharing.eraseSharedContent();
 
   expect(BlobUtil.fs.mv).toHaveBeenCalledWith('/tmp/print.pdf', '/cache/shared/Report.pdf');
   expect(BlobUtil.fs.unlink).toHaveBeenNthCalledWith(2, '/cache/shared');
 });
 
 test('a sign-out deletes the copy of a picked document', async () => {
-  await sharing.deleteSharedFiles();
+  await sharing.eraseSharedContent();
 
   expect(BlobUtil.fs.unlink).toHaveBeenCalledWith('/cache/picker-directory/picked-document');
+});
+
+test('a sign-out clears text that the app copied', async () => {
+  sharing.copyText('recovery codes');
+
+  await sharing.eraseSharedContent();
+
+  expect(Clipboard.setString).toHaveBeenLastCalledWith('');
+});
+
+test('a sign-out keeps text that another app copied', async () => {
+  await sharing.eraseSharedContent();
+
+  expect(Clipboard.setString).not.toHaveBeenCalled();
 });
 
 test('sharing a file keeps the copy of a picked document', async () => {

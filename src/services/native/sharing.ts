@@ -21,12 +21,23 @@ const IOS_PAGE_OPTIONS = {
   paddingRight: 0,
 };
 
+let hasCopiedText = false;
+
 /** Excel needs the mark to read UTF-8, and decoding an HTTP response can strip it. */
 function addByteOrderMark(text: string): string {
   return text.replace(/^\ufeff?/, '\ufeff');
 }
 
-async function deleteSharedFiles(): Promise<void> {
+function copyText(text: string): void {
+  hasCopiedText = true;
+  Clipboard.setString(text);
+}
+
+async function eraseSharedContent(): Promise<void> {
+  if (hasCopiedText) {
+    hasCopiedText = false;
+    Clipboard.setString('');
+  }
   await deletePath(SHARE_DIRECTORY);
   await deletePickedDocuments();
 }
@@ -48,8 +59,8 @@ async function shareFile(
 }
 
 export const sharing: Sharing = {
-  deleteSharedFiles,
-  copyText: text => Clipboard.setString(text),
+  eraseSharedContent,
+  copyText,
   async shareText(message) {
     await Share.open({ message, failOnCancel: false });
   },

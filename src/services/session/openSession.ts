@@ -1,6 +1,7 @@
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 
 import { type ApiClient, createApiClient } from '@/api/client';
+import { SessionEndedError } from '@/api/errors';
 import { CACHE_LIFETIME_MS, createQueryClient } from '@/api/queryClient';
 import type { Identity } from '@/api/types';
 import type { Session, SessionEndReason } from '@/store/sessionStore';
@@ -37,6 +38,7 @@ export function hasTimedOut(record: SessionRecord, clock: Clock): boolean {
 export async function openSession(options: SessionOptions): Promise<OpenSession> {
   const { clock, sessionStorage, onEnd } = options;
   let { record } = options;
+  let isClosed = false;
   let lastReportAt = -Infinity;
   // The phone's clock can be set back, and the monotonic one stops in sleep, so both are checked.
   let monotonicActivityAt = clock.getMonotonicTime();
@@ -46,7 +48,11 @@ export async function openSession(options: SessionOptions): Promise<OpenSession>
     options.tokens,
     sessionStorage.saveRefreshToken,
   );
-  const credentials = { ...tokenManager, onUnauthorized: () => onEnd('unauthorized') };
+  const credentials = {
+    ...tokenManager,
+    onUnauthorized: () => onEnd('unauthorized'),
+    onSettled: requireOpenSession,
+  };
   const api = createApiClient(options.apiUrl, credentials);
   const queryClient = createQueryClient();
   const [stopPersisting, cacheRestoration] = persistQueryClient({
@@ -63,6 +69,12 @@ export async function openSession(options: SessionOptions): Promise<OpenSession>
   await Promise.allSettled([cacheRestoration]);
   // Live events were missed while the app was closed, so even recent data is stale.
   await queryClient.invalidateQueries();
+
+  function requireOpenSession(): void {
+    if (isClosed) {
+      throw new SessionEndedError(`session ${record.id} ended during the request`);
+    }
+  }
 
   function updateRecord(changes: Partial<SessionRecord>): void {
     record = { ...record, ...changes };
@@ -96,6 +108,7 @@ export async function openSession(options: SessionOptions): Promise<OpenSession>
   }
 
   async function close(): Promise<void> {
+    isClosed = true;
     stopPersisting();
     // Not awaited: offline, the server's own idle timeout ends the login session.
     void Promise.allSettled([tokenManager.revokeTokens()]);

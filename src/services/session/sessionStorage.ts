@@ -64,7 +64,7 @@ export function createSessionStorage(services: Services): SessionStorage {
         storage.removeItem(RECORD_KEY),
         storage.removeItem(QUERY_CACHE_KEY),
         storage.removeItem(ATTEMPT_CACHE_KEY),
-        services.sharing.deleteSharedFiles(),
+        services.sharing.eraseSharedContent(),
         services.notifications.cancelAll(),
       ]);
     },

@@ -34,11 +34,17 @@ export function ForgotPasswordScreen(): ReactElement {
   const requestReset = useRequestPasswordReset();
   const resetPassword = useResetPassword(nextLinkPath);
   const [sentValues, setSentValues] = useState<ResetValues | null>(null);
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, handleSubmit, setFocus, setValue } = useForm({
     resolver: yupResolver(resetSchema),
     defaultValues: { email, newPassword: '' },
   });
-  usePreventRemove(sentValues !== null && !resetPassword.isSuccess, () => setSentValues(null));
+  usePreventRemove(sentValues !== null && !resetPassword.isSuccess, returnToForm);
+
+  function returnToForm(): void {
+    // The next person on a shared phone could otherwise reveal the password.
+    setValue('newPassword', '');
+    setSentValues(null);
+  }
 
   const sendCode = handleSubmit(values => {
     resetPassword.reset();

@@ -25,7 +25,13 @@ export function RegisterScreen(): ReactElement {
     email: '',
     password: '',
   });
-  usePreventRemove(isCodeSent && !confirmRegistration.isSuccess, () => setIsCodeSent(false));
+  usePreventRemove(isCodeSent && !confirmRegistration.isSuccess, returnToForm);
+
+  function returnToForm(): void {
+    // The next person on a shared phone could otherwise reveal the password.
+    setRegistration({ ...registration, password: '' });
+    setIsCodeSent(false);
+  }
 
   function sendCode(values: Registration): void {
     setRegistration(values);

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import {
@@ -34,7 +35,7 @@ export function WithdrawalConfirmation({
   const [code, setCode] = useState('');
   const amount = parseValidAmount(values.amount, currency);
   const destination = buildDestination(values);
-  useHardwareBack(onBack);
+  useHardwareBack(useIsFocused() ? onBack : undefined);
 
   function submitRequest(): void {
     requestWithdrawal.mutate(

@@ -6,6 +6,7 @@ import type { Conversation } from '@/hooks/api/useConversations';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useToast } from '@/hooks/useToast';
 
+import { UnreadableOutboxError } from '../messageOutbox';
 import { useMessageOutbox } from '../useMessageOutbox';
 
 interface MessageComposerProps {
@@ -24,15 +25,20 @@ export function MessageComposer({
   const body = draft.trim();
   useDiscardGuard(body !== '');
 
-  function sendDraft(): void {
+  async function sendDraft(): Promise<void> {
     setDraft('');
-    outbox
-      .addMessage(connectionId, body)
-      .catch(() =>
+    try {
+      await outbox.addMessage(connectionId, body);
+    } catch (error) {
+      if (error instanceof UnreadableOutboxError) {
+        setDraft(body);
+        toast.showError('This phone could not save your message. Try again.');
+      } else {
         toast.showError(
           'This phone could not save your message. Keep the app open until it is sent.',
-        ),
-      );
+        );
+      }
+    }
   }
 
   if (conversation?.connectionStatus === 'blocked') {

@@ -13,6 +13,7 @@ import {
 } from '@/components';
 import { formatLongDay } from '@/components/mentoring/sessionText';
 import { getAccessibleData } from '@/hooks/api/getAccessibleData';
+import { loadNextPage } from '@/hooks/api/loadNextPage';
 import type { PagedQuery } from '@/hooks/api/useApiQuery';
 import type { ThreadMessage } from '@/hooks/api/useConversations';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
@@ -75,7 +76,7 @@ export function MessageList({
         renderScrollComponent={props => (
           <KeyboardChatScrollView {...props} inverted offset={insets.bottom} />
         )}
-        onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
+        onEndReached={() => loadNextPage(query)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         ListHeaderComponent={

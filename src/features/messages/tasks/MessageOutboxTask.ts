@@ -1,7 +1,9 @@
+import type { InfiniteData } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { createQueryKey } from '@/hooks/api/useApiQuery';
+import type { ThreadMessage } from '@/hooks/api/useConversations';
 import { useIsOnline } from '@/hooks/useConnection';
 import { useSession } from '@/hooks/useSession';
 import type { Session } from '@/store/sessionStore';
@@ -11,6 +13,8 @@ import { useMessageOutbox } from '../useMessageOutbox';
 
 const RETRY_DELAY_MS = 5_000;
 const MESSAGES_ROUTE = '/conversations/{connection_id}/messages';
+
+type Thread = InfiniteData<{ items: ThreadMessage[] }>;
 
 /** Sends the signed-in member's pending messages, from any screen. */
 export function MessageOutboxTask(): null {
@@ -46,7 +50,18 @@ async function sendMessage(
   { connectionId, body, idempotencyKey }: OutgoingMessage,
 ): Promise<void> {
   const path = { connection_id: connectionId };
-  await api.post(MESSAGES_ROUTE, { path, body: { body, idempotencyKey } });
-  // The open thread holds the stored message before the pending one is removed.
-  await queryClient.invalidateQueries({ queryKey: createQueryKey(MESSAGES_ROUTE, { path }) });
+  const message = await api.post(MESSAGES_ROUTE, { path, body: { body, idempotencyKey } });
+  const queryKey = createQueryKey(MESSAGES_ROUTE, { path });
+  // The refetch can fail, and the thread must hold the message before the pending one is removed.
+  queryClient.setQueriesData<Thread>({ queryKey }, thread => thread && addMessage(thread, message));
+  void queryClient.invalidateQueries({ queryKey });
+}
+
+function addMessage(thread: Thread, message: ThreadMessage): Thread {
+  const [newestPage, ...olderPages] = thread.pages;
+  if (!newestPage || newestPage.items.some(item => item.id === message.id)) {
+    return thread;
+  }
+  const items = [message, ...newestPage.items];
+  return { ...thread, pages: [{ ...newestPage, items }, ...olderPages] };
 }

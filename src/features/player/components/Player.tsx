@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useCallback } from 'react';
 
 import { EmptyState, Screen, ScrollBody } from '@/components';
@@ -46,7 +47,7 @@ export function Player({ attempt, content }: PlayerProps): ReactElement {
       navigation.goBack();
     }
   }
-  useHardwareBack(isCountingDown ? confirmLeaving : undefined);
+  useHardwareBack(useIsFocused() && isCountingDown ? confirmLeaving : undefined);
 
   const header = (
     <PlayerHeader

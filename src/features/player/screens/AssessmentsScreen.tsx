@@ -23,9 +23,9 @@ import { useIdentity } from '@/hooks/useSession';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { getFirstName } from '@/utils/text';
 
+import { AttemptInProgressCard } from '../components/AttemptInProgressCard';
 import { AttemptSection } from '../components/AttemptSection';
 import { AvailableSection } from '../components/AvailableSection';
-import { AttemptInProgressCard } from '../components/AttemptInProgressCard';
 import { useQueueState } from '../hooks/useAnswerQueue';
 import { listAttemptsInProgress } from '../listAttemptsInProgress';
 

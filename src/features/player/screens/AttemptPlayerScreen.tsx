@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 
 import { describeError } from '@/api/describeError';
@@ -17,6 +18,7 @@ import { useAttemptDownload } from '../hooks/useAttemptDownload';
 export function AttemptPlayerScreen(): ReactElement {
   const { attemptId } = useRouteParams<'AttemptPlayer'>();
   const navigation = useStackNavigation();
+  const isFocused = useIsFocused();
   const branding = useBranding();
   const attempt = useQueueState(state => state.attempts[attemptId] ?? EMPTY_ATTEMPT);
   const receipt = useQueueState(state => state.receipts[attemptId]);
@@ -28,12 +30,16 @@ export function AttemptPlayerScreen(): ReactElement {
   const isRestarted = hasErrorCode(downloadError, 'attempt_not_started');
 
   useEffect(() => {
+    if (!isFocused) {
+      // `replace` acts on the top screen.
+      return;
+    }
     if (receipt?.state === 'scored') {
       navigation.replace('IndividualReport', { attemptId });
     } else if (isRestarted) {
       navigation.replace('AttemptIntro', { attemptId });
     }
-  }, [attemptId, isRestarted, navigation, receipt]);
+  }, [attemptId, isFocused, isRestarted, navigation, receipt]);
 
   // A downloaded test that has merely closed can still be finished, as a late submission.
   const isRefused =

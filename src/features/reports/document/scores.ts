@@ -1,5 +1,6 @@
 import type { Schemas } from '@/api/types';
 import type { BarRow } from '@/components/charts/BarRows';
+import { getNumberFormatter } from '@/utils/formatters';
 import { formatCount, formatNumber, formatPercent } from '@/utils/text';
 
 export interface ScoreRange {
@@ -13,15 +14,6 @@ export interface NamedRange extends ScoreRange {
 }
 
 const ORDINAL_SUFFIXES = ['th', 'st', 'nd', 'rd'];
-
-const [ONE_DECIMAL_FORMAT, TWO_DECIMAL_FORMAT] = [createDecimalFormat(1), createDecimalFormat(2)];
-
-function createDecimalFormat(digitCount: number): Intl.NumberFormat {
-  return new Intl.NumberFormat(undefined, {
-    minimumFractionDigits: digitCount,
-    maximumFractionDigits: digitCount,
-  });
-}
 
 /** One decimal is too coarse for a range such as 0 to 1. */
 function needsTwoDecimals({ minScore, maxScore }: ScoreRange): boolean {
@@ -42,9 +34,9 @@ export function formatScore(score: number, range: ScoreRange): string {
   if (isProportion(range)) {
     return formatPercent(roundScore(score, range));
   }
-  return (needsTwoDecimals(range) ? TWO_DECIMAL_FORMAT : ONE_DECIMAL_FORMAT).format(
-    roundScore(score, range),
-  );
+  const digitCount = needsTwoDecimals(range) ? 2 : 1;
+  const options = { minimumFractionDigits: digitCount, maximumFractionDigits: digitCount };
+  return getNumberFormatter(options).format(roundScore(score, range));
 }
 
 /** "4.2 out of 5", or "63%". */

@@ -10,6 +10,11 @@ import { TicketSummaryCard } from '../components/TicketSummaryCard';
 
 export function TicketScreen(): ReactElement {
   const { ticketId } = useRouteParams<'Ticket'>();
+  // A link can replace the parameter, and a reply must not move to another person's ticket.
+  return <TicketView key={ticketId} ticketId={ticketId} />;
+}
+
+function TicketView({ ticketId }: { ticketId: string }): ReactElement {
   const query = useTicket(ticketId);
   const [replyText, setReplyText] = useState('');
   // A half-written reply stays on screen when the other side closes the ticket.
