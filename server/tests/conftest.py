@@ -7,6 +7,7 @@ import pytest
 from dev.fakes.payment_verifier import FakePaymentVerifier
 from dev.settings import create_dev_settings
 from pathloom.api.app import create_app
+from pathloom.api.batchers import create_batchers
 from pathloom.core.adapters import Adapters
 from pathloom.core.database import open_transaction
 from pathloom.domain.auth.models import LoginSession
@@ -64,6 +65,7 @@ def session_app(settings, session_engine):
 def app(session_app, adapters):
     """The API, built once because its routes are slow to build, with this test's adapters."""
     session_app.state.adapters = adapters
+    session_app.state.batchers = create_batchers(adapters)
     return session_app
 
 

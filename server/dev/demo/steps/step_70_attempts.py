@@ -11,7 +11,7 @@ from dev.demo.answers import draw_answers, draw_levels
 from dev.demo.context import DemoContext
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.assignments.models import Assignment
-from pathloom.domain.attempts.answers import save_answers
+from pathloom.domain.attempts.answers import AnswerWrite, save_to_locked_attempt
 from pathloom.domain.attempts.models import Attempt, AttemptState
 from pathloom.domain.attempts.results import score_attempts
 from pathloom.domain.attempts.rules import AttemptStep, get_next_step
@@ -122,9 +122,8 @@ async def _answer_items(demo: DemoContext, plans: Sequence[AttemptPlan]) -> None
         plan.attempt.started_at = plan.answered_at - ANSWERING_TIME
     await demo.db_session.flush()
     for plan in plans:
-        await save_answers(
-            demo.db_session, plan.principal, plan.attempt.id, plan.answers, plan.answered_at
-        )
+        write = AnswerWrite(plan.principal, plan.attempt.id, plan.answers)
+        await save_to_locked_attempt(demo.db_session, write, plan.answered_at)
 
 
 async def _submit_attempts(

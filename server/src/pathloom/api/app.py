@@ -3,6 +3,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
 
+from pathloom.api.batchers import create_batchers
 from pathloom.api.cache_control import NoStoreMiddleware
 from pathloom.api.error_handlers import ErrorResponse, register_error_handlers
 from pathloom.api.rate_limit import SessionRateLimiter
@@ -34,6 +35,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app = create_api()
     app.state.settings = settings
     app.state.adapters = adapters
+    app.state.batchers = create_batchers(adapters)
     app.state.rate_limiter = SessionRateLimiter(settings.requests_per_minute)
     app.state.request_queue = RequestQueue()
     app.add_middleware(NoStoreMiddleware)

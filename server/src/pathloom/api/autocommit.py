@@ -1,4 +1,4 @@
-"""Lets the busiest routes skip BEGIN and COMMIT, which are half the round trips of a save."""
+"""Lets the busiest routes skip BEGIN and COMMIT, which are half of their round trips."""
 
 from collections.abc import Callable
 from functools import lru_cache
@@ -20,10 +20,10 @@ def use_autocommit(endpoint: EndpointT) -> EndpointT:
 
 def get_request_engine(request: Request, engine: AsyncEngine) -> AsyncEngine:
     uses_autocommit = request.scope["endpoint"] in AUTOCOMMIT_ENDPOINTS
-    return _get_autocommit_engine(engine) if uses_autocommit else engine
+    return get_autocommit_engine(engine) if uses_autocommit else engine
 
 
 @lru_cache(maxsize=1)
-def _get_autocommit_engine(engine: AsyncEngine) -> AsyncEngine:
+def get_autocommit_engine(engine: AsyncEngine) -> AsyncEngine:
     """The returned engine shares the connection pool of `engine`."""
     return engine.execution_options(isolation_level="AUTOCOMMIT")

@@ -1,6 +1,7 @@
 """Request-scoped values. They are coroutines, because FastAPI runs plain functions in threads."""
 
 from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from datetime import datetime
 from typing import Annotated
 
@@ -8,6 +9,7 @@ from fastapi import Depends, Query, Request
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.api.autocommit import get_request_engine
+from pathloom.api.batchers import Batchers
 from pathloom.core.adapters import Adapters
 from pathloom.core.database import open_transaction
 from pathloom.core.pagination import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, PageRequest
@@ -28,10 +30,15 @@ async def get_current_time(request: Request) -> datetime:
     return (await get_adapters(request)).clock.get_current_time()
 
 
+def get_batchers(request: Request) -> Batchers:
+    batchers: Batchers = request.app.state.batchers
+    return batchers
+
+
+@asynccontextmanager
 async def open_request_transaction(request: Request) -> AsyncIterator[AsyncSession]:
     adapters = await get_adapters(request)
     engine = get_request_engine(request, adapters.engine)
-    request.state.arrival_time = adapters.clock.get_current_time()
     async with (
         request.app.state.request_queue.acquire_slot(),
         open_transaction(engine, adapters.event_publisher) as db_session,
@@ -39,10 +46,9 @@ async def open_request_transaction(request: Request) -> AsyncIterator[AsyncSessi
         yield db_session
 
 
-async def get_arrival_time(request: Request) -> datetime:
-    """Return the time at which the whole request was received, before it waited for a slot."""
-    arrival_time: datetime = request.state.arrival_time
-    return arrival_time
+async def provide_db_session(request: Request) -> AsyncIterator[AsyncSession]:
+    async with open_request_transaction(request) as db_session:
+        yield db_session
 
 
 async def parse_page_request(
@@ -55,7 +61,6 @@ async def parse_page_request(
 AppSettings = Annotated[Settings, Depends(get_settings)]
 AppAdapters = Annotated[Adapters, Depends(get_adapters)]
 CurrentTime = Annotated[datetime, Depends(get_current_time)]
-ArrivalTime = Annotated[datetime, Depends(get_arrival_time)]
 PageQuery = Annotated[PageRequest, Depends(parse_page_request)]
 # The function scope commits before the response is sent, so a 2xx means that the write is durable.
-DbSession = Annotated[AsyncSession, Depends(open_request_transaction, scope="function")]
+DbSession = Annotated[AsyncSession, Depends(provide_db_session, scope="function")]

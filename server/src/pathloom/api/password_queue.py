@@ -9,9 +9,9 @@ from collections.abc import AsyncIterator
 
 from fastapi import Depends
 
-from pathloom.core.database import POOL_SIZE
+from pathloom.api.request_queue import SLOT_COUNT
 
-PASSWORD_SEMAPHORE = asyncio.Semaphore(POOL_SIZE // 2)
+PASSWORD_SEMAPHORE = asyncio.Semaphore(SLOT_COUNT // 2)
 
 
 async def acquire_password_semaphore() -> AsyncIterator[None]:

@@ -6,15 +6,14 @@ from typing import Annotated
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from pathloom.api.dependencies import DbSession, get_current_time, get_settings
-from pathloom.core.errors import ForbiddenError, UnauthenticatedError
+from pathloom.api.dependencies import get_batchers, get_current_time, get_settings
+from pathloom.core.errors import DomainError, ForbiddenError, UnauthenticatedError
 from pathloom.domain.access.principal import (
     Principal,
     UserPrincipal,
     require_unsuspended_institution,
 )
 from pathloom.domain.access.roles import Role
-from pathloom.domain.auth.principals import load_principal
 from pathloom.domain.auth.tokens import TokenKind, decode_token
 
 BearerCredentials = Annotated[
@@ -22,9 +21,7 @@ BearerCredentials = Annotated[
 ]
 
 
-async def authenticate_request(
-    request: Request, db_session: DbSession, credentials: BearerCredentials
-) -> None:
+async def authenticate_request(request: Request, credentials: BearerCredentials) -> None:
     if credentials is None:
         raise UnauthenticatedError("Authorization header has no bearer token")
     settings, current_time = await get_settings(request), await get_current_time(request)
@@ -32,7 +29,10 @@ async def authenticate_request(
         settings, TokenKind.ACCESS, credentials.credentials, current_time
     )
     await request.app.state.rate_limiter.count_request(login_session_id)
-    request.state.principal = await load_principal(db_session, login_session_id, current_time)
+    result = await get_batchers(request).principals.process_item(login_session_id)
+    if isinstance(result, DomainError):
+        raise result
+    request.state.principal = result
 
 
 @dataclass(frozen=True)
@@ -62,3 +62,5 @@ AdminOrManager = Annotated[Principal, Depends(AccessPolicy((Role.ADMIN, Role.GRO
 Mentor = Annotated[Principal, Depends(AccessPolicy((Role.MENTOR,)))]
 Candidate = Annotated[Principal, Depends(AccessPolicy((Role.CANDIDATE,)))]
 CandidateOrMentor = Annotated[Principal, Depends(AccessPolicy((Role.CANDIDATE, Role.MENTOR)))]
+# A started attempt can be finished while its institution is suspended.
+AttemptOwner = Annotated[Principal, Depends(AccessPolicy((Role.CANDIDATE,), allows_suspended=True))]

@@ -5,8 +5,8 @@ from contextlib import asynccontextmanager
 from pathloom.core.database import POOL_SIZE
 from pathloom.core.errors import RateLimitedError
 
-# One connection stays free for the live events.
-SLOT_COUNT = POOL_SIZE - 1
+# The live events and the two batchers each use one connection.
+SLOT_COUNT = POOL_SIZE - 3
 # Shorter than the app's request timeout, so that no work is done for a client that has given up.
 MAX_WAIT_SECONDS = 20.0
 

@@ -1,15 +1,14 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Body, Depends, Query
+from fastapi import APIRouter, Depends, Query
 
-from pathloom.api.autocommit import use_autocommit
-from pathloom.api.dependencies import ArrivalTime, CurrentTime, DbSession, PageQuery
-from pathloom.api.policies import AccessPolicy, AdminOrManager
+from pathloom.api.dependencies import CurrentTime, DbSession, PageQuery
+from pathloom.api.policies import AccessPolicy, AdminOrManager, AttemptOwner
 from pathloom.core.pagination import Page
 from pathloom.domain.access.principal import Principal
 from pathloom.domain.access.roles import Role
-from pathloom.domain.attempts import answers, content, listing, schemas, service, submissions
+from pathloom.domain.attempts import content, listing, schemas, service, submissions
 from pathloom.domain.attempts.models import AttemptState
 
 router = APIRouter()
@@ -17,36 +16,6 @@ router = APIRouter()
 AttemptReader = Annotated[
     Principal, Depends(AccessPolicy((Role.CANDIDATE, Role.ADMIN, Role.GROUP_MANAGER)))
 ]
-# A started attempt can be finished while its institution is suspended.
-AttemptOwner = Annotated[Principal, Depends(AccessPolicy((Role.CANDIDATE,), allows_suspended=True))]
-
-
-@router.put("/attempts/{attempt_id}/answers/{item_id}", status_code=204)
-@use_autocommit
-async def save_answer(
-    db_session: DbSession,
-    principal: AttemptOwner,
-    current_time: CurrentTime,
-    attempt_id: UUID,
-    item_id: UUID,
-    body: schemas.AnswerContent,
-) -> None:
-    answer = schemas.ItemAnswer(
-        item_id=item_id, option_indexes=body.option_indexes, revision=body.revision
-    )
-    await answers.save_answers(db_session, principal, attempt_id, [answer], current_time)
-
-
-@router.put("/attempts/{attempt_id}/answers", status_code=204)
-@use_autocommit
-async def save_answers(
-    db_session: DbSession,
-    principal: AttemptOwner,
-    current_time: CurrentTime,
-    attempt_id: UUID,
-    body: Annotated[list[schemas.ItemAnswer], Body(max_length=schemas.MAX_ANSWER_COUNT)],
-) -> None:
-    await answers.save_answers(db_session, principal, attempt_id, body, current_time)
 
 
 @router.post("/attempts/{attempt_id}/start")
@@ -65,9 +34,10 @@ async def get_attempt_content(
 
 @router.post("/attempts/{attempt_id}/submit")
 async def submit_attempt(
+    # Dependencies resolve in order, so the wait for `db_session` cannot make a submission late.
+    arrival_time: CurrentTime,
     db_session: DbSession,
     principal: AttemptOwner,
-    arrival_time: ArrivalTime,
     attempt_id: UUID,
     body: schemas.Submission | None = None,
 ) -> schemas.SubmissionReceipt:

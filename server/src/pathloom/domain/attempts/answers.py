@@ -1,5 +1,6 @@
 from collections import defaultdict
 from collections.abc import Sequence
+from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
@@ -13,10 +14,10 @@ from pathloom.domain.attempts.access import lock_attempt
 from pathloom.domain.attempts.answer_upsert import (
     IS_ANSWERED,
     UPSERT_ANSWERS,
-    UPSERT_ANSWERS_IF_STARTED,
+    UPSERT_ANSWERS_IF_AVAILABLE,
 )
 from pathloom.domain.attempts.errors import InvalidAnswerError
-from pathloom.domain.attempts.models import Answer
+from pathloom.domain.attempts.models import Answer, AttemptState
 from pathloom.domain.attempts.rules import create_state_error, get_current_state
 from pathloom.domain.attempts.schemas import ItemAnswer
 
@@ -25,35 +26,49 @@ SELECT_SELECTIONS = select(Answer.attempt_id, Answer.item_id, Answer.option_inde
 )
 
 
+@dataclass(frozen=True)
+class AnswerWrite:
+    """The answers of one request."""
+
+    principal: Principal
+    attempt_id: UUID
+    answers: Sequence[ItemAnswer]
+
+
+async def save_answers_across_tenants(
+    db_session: AsyncSession, writes: Sequence[AnswerWrite], current_time: datetime
+) -> list[bool]:
+    """Run one statement that waits for no lock, and return whether it saved each of `writes`.
+
+    Pass an unsaved write to `save_answers`, which waits for its attempt or raises the reason.
+    """
+    assignment_ids = await _run_upsert(
+        db_session, UPSERT_ANSWERS_IF_AVAILABLE, writes, current_time
+    )
+    for write_index, assignment_id in assignment_ids.items():
+        _queue_progress_event(db_session, writes[write_index].principal, assignment_id)
+    return [write_index in assignment_ids for write_index in range(len(writes))]
+
+
 async def save_answers(
-    db_session: AsyncSession,
-    principal: Principal,
-    attempt_id: UUID,
-    answers: Sequence[ItemAnswer],
-    current_time: datetime,
+    db_session: AsyncSession, write: AnswerWrite, current_time: datetime
 ) -> None:
-    assignment_id = await _run_upsert(
-        db_session, UPSERT_ANSWERS_IF_STARTED, principal, attempt_id, answers, current_time
-    )
-    if assignment_id is None:
-        attempt, assignment, _ = await lock_attempt(db_session, principal, attempt_id)
-        raise create_state_error(attempt, get_current_state(attempt, assignment, current_time))
-    event = ProgressEvent(
-        "progress.updated", principal.institution_id, assignment_id, principal.membership_id
-    )
-    queue_event(db_session, event)
+    attempt, assignment, _ = await lock_attempt(db_session, write.principal, write.attempt_id)
+    state = get_current_state(attempt, assignment, current_time)
+    if state is not AttemptState.STARTED:
+        raise create_state_error(attempt, state)
+    await save_to_locked_attempt(db_session, write, current_time)
+    _queue_progress_event(db_session, write.principal, assignment.id)
 
 
-async def save_submitted_answers(
-    db_session: AsyncSession,
-    principal: Principal,
-    attempt_id: UUID,
-    answers: Sequence[ItemAnswer],
-    current_time: datetime,
+async def save_to_locked_attempt(
+    db_session: AsyncSession, write: AnswerWrite, current_time: datetime
 ) -> None:
-    """Save `answers` even after `closes_at`. The caller has locked the attempt and checked it."""
-    if answers:
-        await _run_upsert(db_session, UPSERT_ANSWERS, principal, attempt_id, answers, current_time)
+    """Save `write` even after `closes_at`. The caller has locked the attempt and checked it."""
+    if write.answers and not await _run_upsert(db_session, UPSERT_ANSWERS, [write], current_time):
+        raise InvalidAnswerError(
+            "an answer has an itemId or optionIndexes that the assessment lacks"
+        )
 
 
 async def load_answers(db_session: AsyncSession, attempt_id: UUID) -> list[ItemAnswer]:
@@ -78,30 +93,33 @@ async def load_selections(
 
 async def _run_upsert(
     db_session: AsyncSession,
-    statement: Select[UUID, int],
-    principal: Principal,
-    attempt_id: UUID,
-    answers: Sequence[ItemAnswer],
+    statement: Select[int, UUID],
+    writes: Sequence[AnswerWrite],
     current_time: datetime,
-) -> UUID | None:
-    """Return the ID of the assignment, or None if `statement` refused the attempt."""
-    # One statement cannot update a row twice, so each item keeps only its highest revision.
-    newest_answers = {
-        answer.item_id: answer.model_dump(mode="json")
-        for answer in sorted(answers, key=lambda answer: answer.revision)
-    }
+) -> dict[int, UUID]:
+    """Return the assignment ID of each saved write, by its index in `writes`."""
+    sent_answers = [
+        {
+            "write_index": write_index,
+            "attempt_id": str(write.attempt_id),
+            "candidate_id": str(write.principal.membership_id),
+            **answer.model_dump(mode="json"),
+        }
+        for write_index, write in enumerate(writes)
+        for answer in write.answers
+    ]
     parameters = {
-        "own_attempt_id": attempt_id,
-        "owner_id": principal.membership_id,
-        "sent_answers": list(newest_answers.values()),
+        "attempt_ids": [write.attempt_id for write in writes],
+        "sent_answers": sent_answers,
         "current_time": current_time,
     }
-    row = (await execute_without_orm(db_session, statement, parameters)).one_or_none()
-    if row is None:
-        return None
-    assignment_id, valid_count = row
-    if invalid_count := len(newest_answers) - valid_count:
-        raise InvalidAnswerError(
-            f"{invalid_count} answers have an itemId or optionIndexes that the assessment lacks"
-        )
-    return assignment_id
+    return dict((await execute_without_orm(db_session, statement, parameters)).all())
+
+
+def _queue_progress_event(
+    db_session: AsyncSession, principal: Principal, assignment_id: UUID
+) -> None:
+    event = ProgressEvent(
+        "progress.updated", principal.institution_id, assignment_id, principal.membership_id
+    )
+    queue_event(db_session, event)

@@ -9,7 +9,12 @@ from pathloom.domain.access.principal import Principal
 from pathloom.domain.assignments.models import Assignment
 from pathloom.domain.attempts import errors, rules
 from pathloom.domain.attempts.access import lock_attempt, select_assignment_attempts
-from pathloom.domain.attempts.answers import load_answers, load_selections, save_submitted_answers
+from pathloom.domain.attempts.answers import (
+    AnswerWrite,
+    load_answers,
+    load_selections,
+    save_to_locked_attempt,
+)
 from pathloom.domain.attempts.models import COMPLETED_STATES, Attempt, AttemptState
 from pathloom.domain.attempts.notifications import notify_of_late_submission, queue_state_event
 from pathloom.domain.attempts.results import load_submitted_scales, score_attempts
@@ -32,7 +37,8 @@ async def submit_attempt(
     if state in COMPLETED_STATES:
         ignored_answer_count = await _count_unsaved_answers(db_session, attempt_id, answers)
     elif state is AttemptState.STARTED or (state is AttemptState.EXPIRED and was_started):
-        await save_submitted_answers(db_session, principal, attempt_id, answers, current_time)
+        write = AnswerWrite(principal, attempt_id, answers)
+        await save_to_locked_attempt(db_session, write, current_time)
         await _complete_attempt(db_session, attempt, assignment, assessment, current_time)
     else:
         raise rules.create_state_error(attempt, state)

@@ -1,13 +1,14 @@
 """Resolves a login session on every request, so a revocation takes effect on the next one."""
 
+from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, select
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.database import execute_without_orm
-from pathloom.core.errors import UnauthenticatedError
+from pathloom.core.errors import DomainError, UnauthenticatedError
 from pathloom.core.pagination import AnyRow
 from pathloom.domain.access.errors import MfaRequiredError
 from pathloom.domain.access.principal import Principal, UserPrincipal
@@ -38,24 +39,32 @@ SELECT_LIVE_SESSIONS = (
         LoginSession.membership_id.is_(None) | (Membership.status == MembershipStatus.ACTIVE),
     )
 )
-SELECT_LIVE_SESSION = SELECT_LIVE_SESSIONS.where(LoginSession.id == bindparam("login_session_id"))
+SELECT_LIVE_SESSIONS_BY_ID = SELECT_LIVE_SESSIONS.where(
+    LoginSession.id == any_(bindparam("login_session_ids", type_=ARRAY(Uuid)))
+)
 
 
 async def load_principal(
     db_session: AsyncSession, login_session_id: UUID, current_time: datetime
 ) -> UserPrincipal:
-    parameters = {"login_session_id": login_session_id, "current_time": current_time}
-    row = (await execute_without_orm(db_session, SELECT_LIVE_SESSION, parameters)).one_or_none()
-    if row is None:
-        raise UnauthenticatedError(f"login session {login_session_id} has ended")
-    principal = (
-        _build_member_principal(row)
-        if row.membership_id
-        else UserPrincipal(row.user_id, row.id, Role.OPERATOR if row.is_operator else None)
-    )
-    if principal.role and principal.role.is_staff and not row.is_mfa_verified:
-        raise MfaRequiredError(f"role {principal.role} needs MFA in this login session")
-    return principal
+    [result] = await resolve_login_sessions(db_session, [login_session_id], current_time)
+    if isinstance(result, DomainError):
+        raise result
+    return result
+
+
+async def resolve_login_sessions(
+    db_session: AsyncSession, login_session_ids: Sequence[UUID], current_time: datetime
+) -> list[UserPrincipal | DomainError]:
+    """Return the principal of each of `login_session_ids`, or the reason that it has none."""
+    parameters = {"login_session_ids": login_session_ids, "current_time": current_time}
+    rows = await execute_without_orm(db_session, SELECT_LIVE_SESSIONS_BY_ID, parameters)
+    results = {row.id: _resolve_row(row) for row in rows}
+    return [
+        results.get(login_session_id)
+        or UnauthenticatedError(f"login session {login_session_id} has ended")
+        for login_session_id in login_session_ids
+    ]
 
 
 async def load_principals_across_tenants(
@@ -67,6 +76,17 @@ async def load_principals_across_tenants(
         SELECT_LIVE_SESSIONS.where(member_filter, has_passed_mfa), {"current_time": current_time}
     )
     return [_build_member_principal(row) for row in rows]
+
+
+def _resolve_row(row: AnyRow) -> UserPrincipal | MfaRequiredError:
+    principal = (
+        _build_member_principal(row)
+        if row.membership_id
+        else UserPrincipal(row.user_id, row.id, Role.OPERATOR if row.is_operator else None)
+    )
+    if principal.role and principal.role.is_staff and not row.is_mfa_verified:
+        return MfaRequiredError(f"role {principal.role} needs MFA in this login session")
+    return principal
 
 
 def _build_member_principal(row: AnyRow) -> Principal:
