@@ -1,3 +1,5 @@
+import asyncio
+
 from sqlalchemy import update
 
 from pathloom.domain.auth.models import LoginSession
@@ -38,3 +40,16 @@ async def test_staff_login_session_without_mfa_is_refused(admin_client, begin_tr
 
 async def test_personal_data_stays_out_of_http_caches(candidate_client):
     assert (await candidate_client.get("/me")).headers["Cache-Control"] == "no-store"
+
+
+async def test_concurrent_requests_each_get_their_own_principal(factory, sign_in):
+    first_member, ended_member, second_member = [
+        await factory.create_member(await factory.create_institution(), "candidate", status=status)
+        for status in ("active", "deactivated", "active")
+    ]
+    clients = [await sign_in(member) for member in (first_member, ended_member, second_member)]
+
+    responses = await asyncio.gather(*(client.get("/me") for client in clients * 2))
+
+    membership_ids = [response.json().get("membershipId") for response in responses]
+    assert membership_ids == [str(first_member.id), None, str(second_member.id)] * 2

@@ -54,11 +54,13 @@ export function usePendingPayments(): Schemas['PaymentView'][] {
 export function usePayment(paymentId: string): Query<Schemas['PaymentDetail']> {
   const api = useApi();
   const request = { path: { payment_id: paymentId } };
+  const sharedOptions = useSharedQueryOptions({ liveEvents: ['payment.updated'] });
   return useQuery({
-    ...useSharedQueryOptions({ liveEvents: ['payment.updated'] }),
+    ...sharedOptions,
     queryKey: createQueryKey('/payments/{payment_id}', request),
     queryFn: () => api.get('/payments/{payment_id}', request),
-    refetchInterval: query => (query.state.data?.isPayable ? PENDING_POLL_INTERVAL_MS : false),
+    refetchInterval: query =>
+      query.state.data?.isPayable ? PENDING_POLL_INTERVAL_MS : sharedOptions.refetchInterval,
   });
 }
 

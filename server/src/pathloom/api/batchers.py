@@ -1,5 +1,6 @@
 """Concurrent requests share the two statements that an exam runs most often."""
 
+import asyncio
 from collections.abc import Awaitable, Callable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
@@ -16,11 +17,19 @@ from pathloom.domain.access.principal import UserPrincipal
 from pathloom.domain.attempts.answers import AnswerWrite, save_answers_across_tenants
 from pathloom.domain.auth.principals import resolve_login_sessions
 
+BATCH_TIMEOUT_SECONDS = 10
+
 
 @dataclass(frozen=True)
 class Batchers:
     principals: Batcher[UUID, UserPrincipal | DomainError]
     answer_writes: Batcher[AnswerWrite, bool]
+
+    async def load_principal(self, login_session_id: UUID) -> UserPrincipal:
+        result = await self.principals.process_item(login_session_id)
+        if isinstance(result, DomainError):
+            raise result
+        return result
 
 
 def create_batchers(adapters: Adapters) -> Batchers:
@@ -39,7 +48,11 @@ def _create_batcher(
     engine = get_autocommit_engine(adapters.engine)
 
     async def process_batch(items: Sequence[ItemT]) -> Sequence[ResultT]:
-        async with open_transaction(engine, adapters.event_publisher) as db_session:
+        # A connection that never answers would otherwise block every later batch.
+        async with (
+            asyncio.timeout(BATCH_TIMEOUT_SECONDS),
+            open_transaction(engine, adapters.event_publisher) as db_session,
+        ):
             return await run_statement(db_session, items, adapters.clock.get_current_time())
 
     return Batcher(process_batch)

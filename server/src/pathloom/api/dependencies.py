@@ -1,4 +1,4 @@
-"""Request-scoped values. They are coroutines, because FastAPI runs plain functions in threads."""
+"""Request-scoped values. A dependency is async, because FastAPI runs a plain one in a thread."""
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -28,6 +28,12 @@ async def get_adapters(request: Request) -> Adapters:
 
 async def get_current_time(request: Request) -> datetime:
     return (await get_adapters(request)).clock.get_current_time()
+
+
+def get_arrival_time(request: Request) -> datetime:
+    """Return when an authenticated request was received, before any wait for the database."""
+    arrival_time: datetime = request.state.arrival_time
+    return arrival_time
 
 
 def get_batchers(request: Request) -> Batchers:

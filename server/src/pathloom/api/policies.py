@@ -7,7 +7,7 @@ from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from pathloom.api.dependencies import get_batchers, get_current_time, get_settings
-from pathloom.core.errors import DomainError, ForbiddenError, UnauthenticatedError
+from pathloom.core.errors import ForbiddenError, UnauthenticatedError
 from pathloom.domain.access.principal import (
     Principal,
     UserPrincipal,
@@ -29,10 +29,8 @@ async def authenticate_request(request: Request, credentials: BearerCredentials)
         settings, TokenKind.ACCESS, credentials.credentials, current_time
     )
     await request.app.state.rate_limiter.count_request(login_session_id)
-    result = await get_batchers(request).principals.process_item(login_session_id)
-    if isinstance(result, DomainError):
-        raise result
-    request.state.principal = result
+    request.state.principal = await get_batchers(request).load_principal(login_session_id)
+    request.state.arrival_time = current_time
 
 
 @dataclass(frozen=True)

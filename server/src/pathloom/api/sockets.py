@@ -1,13 +1,12 @@
 """The socket.io endpoint. A socket joins one room, named by its login session ID."""
 
 import socketio
+from fastapi import FastAPI
 from starlette.types import ASGIApp
 
 from pathloom.core.adapters import Adapters
-from pathloom.core.database import open_transaction
 from pathloom.core.errors import DomainError
 from pathloom.core.settings import Settings
-from pathloom.domain.auth.principals import load_principal
 from pathloom.domain.auth.tokens import TokenKind, decode_token
 
 
@@ -25,15 +24,14 @@ def create_socket_server(
 
 
 def mount_socket_server(
-    app: ASGIApp, socket_server: socketio.AsyncServer, settings: Settings, adapters: Adapters
+    app: FastAPI, socket_server: socketio.AsyncServer, settings: Settings, adapters: Adapters
 ) -> ASGIApp:
     async def authenticate_socket(socket_id: str, _environ: object, auth: object) -> None:
         access_token = str(auth.get("accessToken")) if isinstance(auth, dict) else ""
         current_time = adapters.clock.get_current_time()
         try:
             login_session_id = decode_token(settings, TokenKind.ACCESS, access_token, current_time)
-            async with open_transaction(adapters.engine, adapters.event_publisher) as db_session:
-                await load_principal(db_session, login_session_id, current_time)
+            await app.state.batchers.load_principal(login_session_id)
         except DomainError as error:
             raise socketio.exceptions.ConnectionRefusedError(error.code) from error
         await socket_server.enter_room(socket_id, str(login_session_id))

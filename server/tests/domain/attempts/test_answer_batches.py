@@ -122,3 +122,12 @@ async def test_request_for_a_locked_attempt_is_saved_after_the_lock(
     await request
 
     assert await driver.fetch_selections() == [[1]]
+
+
+async def test_batch_that_gets_no_reply_times_out(driver, begin_transaction, monkeypatch):
+    monkeypatch.setattr("pathloom.api.batchers.BATCH_TIMEOUT_SECONDS", 0.1)
+
+    async with begin_transaction() as db_session:
+        await db_session.execute(text("LOCK TABLE answers"))
+        with pytest.raises(TimeoutError):
+            await driver.save_answer(0, [1])

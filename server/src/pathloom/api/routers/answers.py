@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Body, Request
 
-from pathloom.api.dependencies import get_batchers, get_current_time, open_request_transaction
+from pathloom.api.dependencies import get_arrival_time, get_batchers, open_request_transaction
 from pathloom.api.policies import AttemptOwner
 from pathloom.domain.attempts import answers
 from pathloom.domain.attempts.answers import AnswerWrite
@@ -34,4 +34,4 @@ async def _save_write(request: Request, write: AnswerWrite) -> None:
     is_saved = await get_batchers(request).answer_writes.process_item(write)
     if not is_saved:
         async with open_request_transaction(request) as db_session:
-            await answers.save_answers(db_session, write, await get_current_time(request))
+            await answers.save_answers(db_session, write, get_arrival_time(request))

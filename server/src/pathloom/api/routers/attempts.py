@@ -1,9 +1,9 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Query
+from fastapi import APIRouter, Depends, Query, Request
 
-from pathloom.api.dependencies import CurrentTime, DbSession, PageQuery
+from pathloom.api.dependencies import CurrentTime, DbSession, PageQuery, get_arrival_time
 from pathloom.api.policies import AccessPolicy, AdminOrManager, AttemptOwner
 from pathloom.core.pagination import Page
 from pathloom.domain.access.principal import Principal
@@ -34,8 +34,7 @@ async def get_attempt_content(
 
 @router.post("/attempts/{attempt_id}/submit")
 async def submit_attempt(
-    # Dependencies resolve in order, so the wait for `db_session` cannot make a submission late.
-    arrival_time: CurrentTime,
+    request: Request,
     db_session: DbSession,
     principal: AttemptOwner,
     attempt_id: UUID,
@@ -43,7 +42,7 @@ async def submit_attempt(
 ) -> schemas.SubmissionReceipt:
     queued_answers = body.answers if body else []
     return await submissions.submit_attempt(
-        db_session, principal, attempt_id, queued_answers, arrival_time
+        db_session, principal, attempt_id, queued_answers, get_arrival_time(request)
     )
 
 

@@ -108,10 +108,13 @@ async def _load_matcher(
     matcher = TransferMatcher()
     manual_records: dict[UUID, list[IncomingTransfer]] = defaultdict(list)
     for record in await db_session.scalars(
-        select(IncomingTransfer).where(
+        select(IncomingTransfer)
+        .where(
             match_any(IncomingTransfer.transaction_key, transaction_keys)
             | match_any(IncomingTransfer.payment_id, payment_ids)
         )
+        # A freed transaction ID can have a newer record too, and the dismissed one must win.
+        .order_by(IncomingTransfer.status == TransferStatus.DISMISSED)
     ):
         transaction = Transaction(record.payment_id, record.amount, record.currency)
         # A dismissed record frees its transaction ID, except for a repeat of its statement row.
