@@ -9,6 +9,8 @@ export interface PreviewControls {
   setConditions(names: readonly ConditionName[]): void;
   /** Resolves once no query is fetching and the DOM has stopped changing. */
   waitUntilIdle(): Promise<void>;
+  /** Acts as if the link `pathloom://<linkPath>` had opened the app. */
+  openLink(linkPath: string): void;
   /** The component name of the focused screen. */
   getScreenName(): string | undefined;
   /** The component names of all registered screens. */
@@ -43,6 +45,8 @@ export function createPreviewControls(runtime: Runtime): PreviewControls {
       }
       observer.disconnect();
     },
+
+    openLink: pendingLinkPath => runtime.sessionStore.setState({ pendingLinkPath }),
 
     getScreenName() {
       const { identity } = runtime.sessionStore.getState();

@@ -120,3 +120,10 @@ test('devices, MFA reset and idle timeout', async ({ preview, recorder }) => {
   await expect(preview.getText('I already have an account')).toBeVisible();
   await recorder.captureAppearance('accounts/institution-link');
 });
+
+test('an expired invitation link', async ({ preview, recorder, page }) => {
+  await expect(preview.getText('Welcome back')).toBeVisible();
+  await page.evaluate(() => previewControls.openLink('invite/AAAAA22222'));
+  await expect(preview.getText('This link was used or has expired')).toBeVisible();
+  await recorder.captureAppearance('accounts/expired-link');
+});

@@ -26,6 +26,18 @@ test('wizard', async ({ preview, recorder }) => {
   await recorder.captureAppearance('institutions/new-builder');
 });
 
+test('a currency without an exchange rate', async ({ preview, recorder }) => {
+  await registerFounder(preview, { fullName: 'Aline Uwase', email: 'aline@kigali.example' });
+  await fillWizardDetails(preview, 'Kigali Skills Center', 'Rwanda');
+  await preview.pressButton('Continue');
+  await preview.chooseOption('Purple');
+  await preview.pressButton('Continue');
+  await preview.pressButton('Create center');
+  await preview.openTab('Catalog');
+  await expect(preview.getText('No prices in RWF yet')).toBeVisible();
+  await recorder.captureAppearance('institutions/prices-not-ready');
+});
+
 test('settings and audit log', async ({ preview, recorder }) => {
   await preview.signIn(ACCOUNTS.admin);
   await preview.openDrawerItem('Settings');

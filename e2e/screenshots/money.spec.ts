@@ -85,6 +85,8 @@ test('payment by reference and payment history', async ({ preview, recorder }) =
   await recorder.captureAppearance('money/payment-pending');
   await preview.pressButton(/^Close$/);
   await preview.pressButton('Go back');
+  await preview.openTab('Home');
+  await recorder.captureAppearance('money/home-pending-order');
   await preview.openTab('Finance');
   await expect(preview.getText('Requested')).toBeVisible();
   await recorder.captureAppearance('money/finance-pending-withdrawal');
@@ -134,10 +136,11 @@ test('operator payments and statement import', async ({ preview, recorder }) => 
   const operator = await preview.server.createClient(ACCOUNTS.operator);
   const { items } = await operator.get('/operator/payments', { query: { status: 'pending' } });
   const statement = [
-    'Date;Transaction ID;Details;Amount',
+    'Date;Transaction ID;Details;Amount;Status',
     `08.01.2027;T101;Fees ${items[1]?.reference} thank you;20,00`,
     `08.01.2027;T102;${items[2]?.reference};15,00`,
     '08.01.2027;T103;Career test for Kofi;20,00',
+    `08.01.2027;T104;${items[2]?.reference};20,00;Abandoned`,
   ];
   await preview.signIn(ACCOUNTS.operator);
   await preview.openTab('Finance');

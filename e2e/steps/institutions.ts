@@ -1,11 +1,15 @@
 import type { Preview } from '../preview';
 
-export async function fillWizardDetails(preview: Preview, institutionName: string): Promise<void> {
+export async function fillWizardDetails(
+  preview: Preview,
+  institutionName: string,
+  countryName = 'Ghana',
+): Promise<void> {
   await preview.fillField('Name of your center', institutionName);
   await preview.chooseOption('Training');
   await preview.pressButton('Country:');
-  await preview.fillField('Search', 'Ghana');
-  await preview.chooseOption('Ghana');
+  await preview.fillField('Search', countryName);
+  await preview.chooseOption(countryName);
 }
 
 export async function chooseLogo(preview: Preview): Promise<void> {

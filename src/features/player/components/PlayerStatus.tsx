@@ -39,7 +39,7 @@ export function PlayerStatus(props: PlayerStatusProps): ReactElement {
       <EmptyState
         icon="alert-circle-outline"
         tone="danger"
-        title="This test cannot go on"
+        title="This test did not open"
         message={errorMessage}
         action={{ label: 'Try again', onPress: onRetry }}
         secondaryAction={exitAction}
