@@ -44,6 +44,18 @@ test('an invitation link that launches the app creates the account, and opens on
   expect(screen.queryByText('Have a code?')).not.toBeOnTheScreen();
 });
 
+test('applying the brand of a linked code does not look it up again', async () => {
+  await inviteCandidate('branded@example.org');
+  const code = await server.readMailedCode('branded@example.org');
+  const { runtime } = await launchApp(server);
+  const post = jest.spyOn(runtime.publicApi, 'post');
+
+  await openDeepLink(`invite/${code}`);
+  await fillField('Full name', 'Zoé');
+
+  expect(post).toHaveBeenCalledTimes(1);
+});
+
 test('a confirmed address accepts its invitation without the code', async () => {
   await inviteCandidate('confirmed@example.org');
   await launchApp(server);

@@ -19,6 +19,7 @@ export function EnterCodeScreen(): ReactElement {
   const linkedCode = useRouteParams<'EnterCode'>()?.code;
   const isSignedIn = useContext(SessionContext) !== null;
   const currentCode = useBranding().code;
+  const isOwnInstitutionLink = isSignedIn && linkedCode?.toUpperCase() === currentCode;
   const { preferencesStore } = useRuntime();
   const navigation = useStackNavigation();
   const lookUpCode = useLookUpCode();
@@ -32,13 +33,13 @@ export function EnterCodeScreen(): ReactElement {
             preferencesStore.setState({ branding: match.institution });
           } else if (match.kind === 'assignment') {
             navigation.replace('JoinAssignment', { joinCode: match.joinCode });
-          } else if (linkedCode?.toUpperCase() === currentCode) {
+          } else if (isOwnInstitutionLink) {
             // A member who opens the link of their own institution has nothing to join.
             navigation.goBack();
           }
         },
       }),
-    [currentCode, isSignedIn, linkedCode, navigation, preferencesStore, sendLookup],
+    [isOwnInstitutionLink, isSignedIn, navigation, preferencesStore, sendLookup],
   );
 
   useEffect(() => {
