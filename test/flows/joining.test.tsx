@@ -72,7 +72,7 @@ test('a confirmed address accepts its invitation without the code', async () => 
   expect(await screen.findByLabelText('Profile tab')).toBeOnTheScreen();
 });
 
-test('a newcomer joins with the code of an institution that allows self-registration', async () => {
+test('a new user joins with the code of an institution that allows self-registration', async () => {
   const adminApi = await server.createClient(ACCOUNTS.otherAdmin);
   await adminApi.patch('/institution', { body: { allowsSelfRegistration: true } });
   await launchApp(server);
@@ -81,14 +81,14 @@ test('a newcomer joins with the code of an institution that allows self-registra
   await pressButton('Continue');
 
   await pressButton('Create an account');
-  await submitRegistration('newcomer@example.org');
-  await fillField('6-digit code', await server.readMailedCode('newcomer@example.org'));
+  await submitRegistration('unregistered@example.org');
+  await fillField('6-digit code', await server.readMailedCode('unregistered@example.org'));
   await pressButton('Join');
 
   expect(await screen.findByLabelText('Profile tab')).toBeOnTheScreen();
 });
 
-test('a join link takes a newcomer through registration to the assessment', async () => {
+test('a join link takes a new user through registration to the assessment', async () => {
   const adminApi = await server.createClient(ACCOUNTS.admin);
   const { items } = await adminApi.get('/assignments');
   const assignmentId = String(items.find(item => item.mode === 'self_register')?.id);

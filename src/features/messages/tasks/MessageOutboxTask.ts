@@ -53,11 +53,14 @@ async function sendMessage(
   const message = await api.post(MESSAGES_ROUTE, { path, body: { body, idempotencyKey } });
   const queryKey = createQueryKey(MESSAGES_ROUTE, { path });
   // The refetch can fail, and the thread must hold the message before the pending one is removed.
-  queryClient.setQueriesData<Thread>({ queryKey }, thread => thread && addMessage(thread, message));
+  queryClient.setQueriesData<Thread>(
+    { queryKey },
+    thread => thread && prependMessage(thread, message),
+  );
   void queryClient.invalidateQueries({ queryKey });
 }
 
-function addMessage(thread: Thread, message: ThreadMessage): Thread {
+function prependMessage(thread: Thread, message: ThreadMessage): Thread {
   const [newestPage, ...olderPages] = thread.pages;
   if (!newestPage || newestPage.items.some(item => item.id === message.id)) {
     return thread;

@@ -67,7 +67,7 @@ async def save_to_locked_attempt(
     """Save `write` even after `closes_at`. The caller has locked the attempt and checked it."""
     if write.answers and not await _run_upsert(db_session, UPSERT_ANSWERS, [write], current_time):
         raise InvalidAnswerError(
-            "an answer has an itemId or optionIndexes that the assessment lacks"
+            f"attempt {write.attempt_id} got an itemId or optionIndexes that its assessment lacks"
         )
 
 

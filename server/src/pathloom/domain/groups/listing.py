@@ -12,8 +12,8 @@ from pathloom.domain.groups.scope import (
     build_scope_filter,
     select_visible_group_ids,
 )
-from pathloom.domain.memberships.filters import build_candidate_filter
 from pathloom.domain.memberships.models import CURRENT_STATUSES, Membership
+from pathloom.domain.memberships.queries import build_candidate_filter
 
 IS_UNGROUPED = ~exists().where(GroupCandidate.candidate_id == Membership.id)
 

@@ -8,8 +8,8 @@ from pathloom.domain.access.principal import Principal
 from pathloom.domain.groups.scope import build_scope_filter
 from pathloom.domain.institutions.service import lock_institution
 from pathloom.domain.member_access.errors import LastAdminError
-from pathloom.domain.memberships.filters import IS_ACTIVE_ADMIN
 from pathloom.domain.memberships.models import Membership, MembershipStatus
+from pathloom.domain.memberships.queries import list_active_admin_ids
 
 
 async def lock_managed_membership(
@@ -33,13 +33,6 @@ async def lock_managed_membership(
     if membership is None:
         raise NotFoundError(f"membership {membership_id} does not exist")
     return membership
-
-
-async def list_active_admin_ids(db_session: AsyncSession, institution_id: UUID) -> list[UUID]:
-    admin_ids = await db_session.scalars(
-        select(Membership.id).where(Membership.institution_id == institution_id, IS_ACTIVE_ADMIN)
-    )
-    return list(admin_ids)
 
 
 async def refuse_last_admin_removal(db_session: AsyncSession, membership: Membership) -> None:

@@ -10,8 +10,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.core.database import execute_without_orm
 from pathloom.core.events import MemberEvent, UserEvent, queue_event
-from pathloom.domain.memberships.filters import IS_ACTIVE_ADMIN
 from pathloom.domain.memberships.models import CURRENT_STATUSES, Membership
+from pathloom.domain.memberships.queries import list_active_admin_ids
 from pathloom.domain.notifications.models import (
     DeliveryStatus,
     Notification,
@@ -88,10 +88,8 @@ async def notify_admins(
     content: NotificationContent,
     current_time: datetime,
 ) -> None:
-    admin_ids = await db_session.scalars(
-        select(Membership.id).where(Membership.institution_id == institution_id, IS_ACTIVE_ADMIN)
-    )
-    await notify_members(db_session, admin_ids.all(), content, current_time)
+    admin_ids = await list_active_admin_ids(db_session, institution_id)
+    await notify_members(db_session, admin_ids, content, current_time)
 
 
 async def notify_user(

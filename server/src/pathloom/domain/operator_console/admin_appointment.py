@@ -10,10 +10,10 @@ from pathloom.domain.audit.models import AuditAction
 from pathloom.domain.audit.service import record_audit_entry
 from pathloom.domain.codes.service import revoke_invitation_codes
 from pathloom.domain.institutions.service import lock_institution
-from pathloom.domain.member_access.guards import list_active_admin_ids
 from pathloom.domain.member_access.invitations import send_institution_invitations
 from pathloom.domain.member_access.service import restore_membership
 from pathloom.domain.memberships.models import Membership, MembershipStatus
+from pathloom.domain.memberships.queries import list_active_admin_ids
 from pathloom.domain.operator_console.errors import AdminStillActiveError
 from pathloom.domain.staff.schemas import StaffContact
 from pathloom.domain.staff.service import create_invited_membership, find_membership

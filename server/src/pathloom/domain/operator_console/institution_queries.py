@@ -10,8 +10,8 @@ from pathloom.domain.access.roles import InstitutionStatus, Role
 from pathloom.domain.currencies.models import CurrencySetting
 from pathloom.domain.institutions.models import Institution
 from pathloom.domain.institutions.regions import LOCALE
-from pathloom.domain.memberships.filters import IS_ACTIVE_ADMIN
 from pathloom.domain.memberships.models import CURRENT_STATUSES, Membership
+from pathloom.domain.memberships.queries import IS_ACTIVE_ADMIN
 from pathloom.domain.onboarding.schemas import InstitutionProfile
 from pathloom.domain.operator_console.schemas import (
     InstitutionFilter,

@@ -75,10 +75,12 @@ class TransferMatcher:
         if state.is_suspended:
             return TransferMatch(transfer, TransferRefusal.INSTITUTION_SUSPENDED)
         is_known_key = transfer.transaction_key in self.transactions_by_key
-        known = self.transactions_by_key.setdefault(transfer.transaction_key, transfer.transaction)
-        if known.payment_id != payment_id:
+        recorded = self.transactions_by_key.setdefault(
+            transfer.transaction_key, transfer.transaction
+        )
+        if recorded.payment_id != payment_id:
             return TransferMatch(transfer, TransferRefusal.TRANSACTION_REUSED)
-        if known != transfer.transaction:
+        if recorded != transfer.transaction:
             return TransferMatch(transfer, TransferRefusal.AMOUNT_CONFLICT)
         if record := _find_manual_record(transfer, state, is_known_key=is_known_key):
             state.manual_records.remove(record)

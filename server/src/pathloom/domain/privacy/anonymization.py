@@ -6,8 +6,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pathloom.domain.access.roles import Role
 from pathloom.domain.auth.models import LoginSession, RecoveryCode
 from pathloom.domain.codes.models import MailedCode
-from pathloom.domain.member_access.guards import list_active_admin_ids
 from pathloom.domain.memberships.models import Membership, MembershipStatus
+from pathloom.domain.memberships.queries import list_active_admin_ids
 from pathloom.domain.notifications.models import Notification, NotificationKind
 from pathloom.domain.notifications.service import NotificationContent, notify_operators
 from pathloom.domain.privacy.deletion_requests import GRACE_PERIOD

@@ -11,8 +11,8 @@ from pathloom.domain.access.roles import Role
 from pathloom.domain.attempts.models import Attempt, AttemptState
 from pathloom.domain.connections.scope import select_connected_candidate_ids
 from pathloom.domain.groups.scope import build_scope_filter
-from pathloom.domain.memberships.filters import build_candidate_filter
 from pathloom.domain.memberships.models import Membership
+from pathloom.domain.memberships.queries import build_candidate_filter
 
 
 def build_readable_filter(principal: Principal) -> ColumnElement[bool]:

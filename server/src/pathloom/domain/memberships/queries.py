@@ -1,6 +1,7 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_
+from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from pathloom.domain.access.roles import Role
 from pathloom.domain.memberships.models import Membership, MembershipStatus
@@ -15,3 +16,10 @@ def build_candidate_filter(institution_id: UUID) -> ColumnElement[bool]:
         Membership.role == Role.CANDIDATE,
         Membership.status != MembershipStatus.ANONYMIZED,
     )
+
+
+async def list_active_admin_ids(db_session: AsyncSession, institution_id: UUID) -> list[UUID]:
+    admin_ids = await db_session.scalars(
+        select(Membership.id).where(Membership.institution_id == institution_id, IS_ACTIVE_ADMIN)
+    )
+    return list(admin_ids)
